@@ -86,7 +86,12 @@ export function checkReferences(content: Content): ContentError[] {
       new Set(collection.map(({ entry }) => entry.id)),
     ]),
   );
+  // A listed topic with no file is reported once, on its subject, and not on each link to it.
+  const missingTopicErrors = content.subjects.flatMap((entry) => findUnknownIds(entry, idsByType));
+  idsByType.set('topic', new Set(content.subjects.flatMap(({ entry }) => entry.topicIds)));
+
   return [
+    ...missingTopicErrors,
     ...Object.values(collections).flatMap(findDuplicateIds),
     ...Object.values(collections).flat().flatMap((entry) => findUnknownIds(entry, idsByType)),
     ...content.topics.flatMap((topic) => checkTopic(topic, content, idsByType)),
