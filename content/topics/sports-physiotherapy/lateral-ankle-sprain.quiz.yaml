@@ -1,0 +1,106 @@
+- id: first-ligament
+  type: mcq
+  difficulty: 1
+  section: The ligaments and how they fail
+  prompt: Which ligament usually tears first when a plantarflexed foot is forced into inversion?
+  options:
+  - Calcaneofibular
+  - Anterior talofibular
+  - Posterior talofibular
+  - Anterior tibiofibular
+  answerIndex: 1
+  explanation: The anterior talofibular ligament is the weakest lateral band and is tight in plantarflexion, so it takes the load first.
+- id: ottawa-finding
+  type: mcq
+  difficulty: 2
+  section: Ruling out a fracture
+  prompt: After an inversion injury with midfoot pain, which finding calls for a radiograph under the Ottawa rules?
+  options:
+  - Bruising below the malleolus
+  - A limp over four steps
+  - Laxity on anterior drawer
+  - Tenderness of the navicular
+  answerIndex: 3
+  explanation: The foot rule uses bone tenderness at the navicular or fifth metatarsal base, or inability to take four steps. Limping counts as walking.
+- id: high-sprain
+  type: mcq
+  difficulty: 2
+  section: Injuries that mimic a sprain
+  prompt: A rugby player's dorsiflexed foot is twisted outwards. He has pain above the front of the ankle and cannot push off. What is most likely?
+  options:
+  - Injury to the syndesmosis
+  - Calcaneofibular tear
+  - Fifth metatarsal base fracture
+  - Plantar fascia rupture
+  answerIndex: 0
+  explanation: External rotation of the talus forces the tibia and fibula apart, injuring the ligaments that join them above the joint line.
+- id: delayed-examination
+  type: mcq
+  difficulty: 3
+  section: Examination and grading
+  prompt: When is clinical examination most accurate for diagnosing an acute lateral ankle ligament rupture?
+  options:
+  - Two to three hours after injury
+  - About twelve hours after injury
+  - Four to five days after injury
+  - On the morning after the injury
+  answerIndex: 2
+  explanation: By four to five days the diffuse pain and guarding have eased, bruising has appeared and the drawer test can be trusted.
+- id: functional-instability
+  type: mcq
+  difficulty: 3
+  section: Chronic ankle instability and prevention
+  prompt: A netball player's ankle still gives way 14 months after a sprain, but ligament tests are normal. What is the first-line treatment?
+  options:
+  - Surgical repair of the ligaments
+  - Balance and strength training
+  - Six weeks in a walking boot
+  - A course of pulsed ultrasound
+  answerIndex: 1
+  explanation: Giving way without laxity is functional instability, a sensorimotor problem that responds to training.
+- id: ottawa-confirms
+  type: tf
+  difficulty: 2
+  section: Ruling out a fracture
+  prompt: A positive result on the Ottawa ankle rules confirms a fracture.
+  answerIndex: 1
+  explanation: The rules are sensitive but not specific. Most people with a positive result have a normal radiograph.
+- id: functional-treatment
+  type: tf
+  difficulty: 1
+  section: Early management
+  prompt: After a lateral ankle sprain, early supported weight bearing restores activity sooner than several weeks in a cast.
+  answerIndex: 0
+  explanation: Functional treatment protects the ligament while limiting stiffness and weakness.
+- id: talar-tilt
+  type: tf
+  difficulty: 2
+  section: Examination and grading
+  prompt: The talar tilt test with the ankle in neutral mainly stresses the calcaneofibular ligament.
+  answerIndex: 0
+  explanation: In neutral this ligament is the main restraint to inversion of the heel.
+- id: peroneal-reflex
+  type: tf
+  difficulty: 3
+  section: Rebuilding the ankle
+  prompt: The peroneal reflex is normally fast enough by itself to stop a sudden inversion on landing.
+  answerIndex: 1
+  explanation: The ligament is loaded before useful reflex force develops, so foot position and muscle activity before landing matter more.
+- id: ottawa-sites
+  type: card
+  difficulty: 2
+  section: Ruling out a fracture
+  prompt: Which four bony sites are palpated in the Ottawa ankle and foot rules?
+  explanation: The posterior edge or tip of each malleolus (distal 6 cm), the base of the fifth metatarsal and the navicular.
+- id: grade-three
+  type: card
+  difficulty: 1
+  section: Examination and grading
+  prompt: What is a grade III lateral ankle sprain?
+  explanation: A complete tear, often of both the anterior talofibular and calcaneofibular ligaments, with clear laxity and marked swelling.
+- id: prevent-recurrence
+  type: card
+  difficulty: 1
+  section: Chronic ankle instability and prevention
+  prompt: Which two measures reduce the recurrence of ankle sprains?
+  explanation: Balance training, and external support with a brace or tape during sport.
