@@ -1,0 +1,86 @@
+- id: fractured-leg-posture
+  type: mcq
+  difficulty: 1
+  section: Recognising a hip fracture
+  prompt: How does the leg typically lie after a displaced fracture of the femoral neck?
+  options: [Shortened and medially rotated, Shortened and laterally rotated, Lengthened and laterally rotated, Lengthened and medially rotated]
+  answerIndex: 1
+  explanation: Muscles pull the shaft upwards, while gravity and the lateral rotators turn it outwards.
+- id: femoral-head-artery
+  type: mcq
+  difficulty: 2
+  section: The site decides the operation
+  prompt: Which artery provides most of the blood supply to the adult femoral head?
+  options: [Lateral circumflex femoral, Superior gluteal, Medial circumflex femoral, Deep circumflex iliac]
+  answerIndex: 2
+  explanation: Its retinacular branches run along the neck inside the capsule, where a displaced fracture tears them.
+- id: frail-patient-operation
+  type: mcq
+  difficulty: 3
+  section: The site decides the operation
+  prompt: A frail 88-year-old who walks indoors with a frame has a Garden IV hip fracture. Which operation is usual?
+  options: [Hemiarthroplasty, Sliding hip screw, Intramedullary nail, Hip resurfacing]
+  answerIndex: 0
+  explanation: The displaced head has probably lost its blood supply. Replacing it allows immediate weight bearing and avoids failed fixation.
+- id: posterior-risk-activity
+  type: mcq
+  difficulty: 2
+  section: Precautions and dislocation
+  prompt: Which activity breaks the traditional precautions after a posterior-approach hip replacement?
+  options: [Lying supine with the legs apart, Bridging on the bed, Abducting the hip in standing, Bending to tie a shoelace]
+  answerIndex: 3
+  explanation: Reaching the foot flexes the hip beyond 90° and directs the head towards the repaired posterior capsule.
+- id: lateral-approach-effect
+  type: mcq
+  difficulty: 3
+  section: Elective hip replacement
+  prompt: Which problem is particularly associated with the direct lateral approach to the hip?
+  options: [Posterior dislocation, Trendelenburg gait, Foot drop, Quadriceps paralysis]
+  answerIndex: 1
+  explanation: The approach splits gluteus medius and minimus and passes near their nerve, so the abductors may stay weak.
+- id: walking-excludes-fracture
+  type: tf
+  difficulty: 2
+  section: Recognising a hip fracture
+  prompt: An older person who can walk after a fall cannot have a hip fracture.
+  answerIndex: 1
+  explanation: An impacted or undisplaced fracture may allow painful walking and can displace later.
+- id: next-day-mobilisation
+  type: tf
+  difficulty: 1
+  section: Rehabilitation after fracture
+  prompt: Mobilisation should normally begin by the day after hip fracture surgery.
+  answerIndex: 0
+  explanation: Early mobilisation limits delirium, chest infection, thrombosis and loss of strength.
+- id: trochanteric-necrosis
+  type: tf
+  difficulty: 2
+  section: The site decides the operation
+  prompt: Avascular necrosis is more common after trochanteric fractures than after intracapsular hip fractures.
+  answerIndex: 1
+  explanation: Trochanteric fractures lie outside the capsule and spare the vessels that run up the neck.
+- id: precaution-evidence
+  type: tf
+  difficulty: 3
+  section: Precautions and dislocation
+  prompt: Routine movement precautions have not been shown to reduce dislocation after uncomplicated primary hip replacement.
+  answerIndex: 0
+  explanation: Dislocation rates are similar with and without them, so many units reserve them for patients at higher risk.
+- id: hemiarthroplasty-meaning
+  type: card
+  difficulty: 1
+  section: Elective hip replacement
+  prompt: How does a hip hemiarthroplasty differ from a total hip replacement?
+  explanation: It replaces only the femoral side and leaves the patient's own acetabulum.
+- id: stair-sequence
+  type: card
+  difficulty: 1
+  section: Regaining function
+  prompt: Which leg leads on stairs after hip surgery?
+  explanation: The unoperated leg leads going up, and the operated leg leads going down.
+- id: dislocation-signs
+  type: card
+  difficulty: 2
+  section: Precautions and dislocation
+  prompt: What are the signs of posterior dislocation of a hip replacement?
+  explanation: Sudden pain and inability to stand, with the leg shortened, adducted and medially rotated.

@@ -1,0 +1,90 @@
+- id: best-clinical-test
+  type: mcq
+  difficulty: 1
+  section: Making the diagnosis
+  prompt: Which finding is most useful in diagnosing patellofemoral pain?
+  options: [Crepitus during knee extension, A large joint effusion, Anterior pain on squatting, A Q angle of more than 15°]
+  answerIndex: 2
+  explanation: Squatting reproduces the pain in about 80% of patients. Crepitus and a large Q angle are common without pain, and an effusion suggests another diagnosis.
+- id: low-stress-exercise
+  type: mcq
+  difficulty: 3
+  section: How the joint is loaded
+  prompt: Which pair of exercise ranges keeps patellofemoral stress lowest?
+  options:
+    - Squat 0° to 45°; seated extension 90° to 45°
+    - Squat 45° to 90°; seated extension 45° to 0°
+    - Squat 45° to 90°; seated extension 90° to 45°
+    - Squat 0° to 45°; seated extension 45° to 0°
+  answerIndex: 0
+  explanation: Quadriceps demand rises with depth in a squat, but rises towards full extension when lifting an ankle weight.
+- id: best-treatment
+  type: mcq
+  difficulty: 1
+  section: Exercise and load management
+  prompt: Which treatment has the best evidence for patellofemoral pain?
+  options: [Arthroscopic lateral release, Therapeutic ultrasound, Patellar mobilisation alone, Hip and knee strengthening]
+  answerIndex: 3
+  explanation: Combined strengthening improves pain and function. Passive treatments alone and arthroscopy are not recommended.
+- id: running-change
+  type: mcq
+  difficulty: 2
+  section: Useful additions
+  prompt: Which change is most likely to reduce patellofemoral load per step in a runner?
+  options: [A longer stride, A higher step rate, More downhill running, A deeper knee bend in stance]
+  answerIndex: 1
+  explanation: Quicker, shorter steps reduce knee flexion and quadriceps force in stance.
+- id: tender-tuberosity
+  type: mcq
+  difficulty: 2
+  section: Making the diagnosis
+  prompt: A 13-year-old footballer has anterior knee pain and a tender, prominent tibial tuberosity. What is the likeliest diagnosis?
+  options: [Osgood-Schlatter disease, Patellofemoral pain, Osteochondritis dissecans, Fat pad irritation]
+  answerIndex: 0
+  explanation: Focal pain at the tuberosity during growth is a traction apophysitis. Patellofemoral pain is felt around or behind the patella.
+- id: isolating-vastus-medialis
+  type: tf
+  difficulty: 2
+  section: Exercise and load management
+  prompt: Inner-range knee extension isolates vastus medialis obliquus from the rest of the quadriceps.
+  answerIndex: 1
+  explanation: The vasti work together throughout the range, and no exercise has been shown to isolate one part.
+- id: q-angle-prediction
+  type: tf
+  difficulty: 3
+  section: Contributing factors
+  prompt: The static Q angle reliably predicts who will develop patellofemoral pain.
+  answerIndex: 1
+  explanation: Prospective studies have not found it to be a risk factor, unlike quadriceps weakness.
+- id: taping-short-term
+  type: tf
+  difficulty: 1
+  section: Useful additions
+  prompt: Patellar taping can give short-term relief of patellofemoral pain.
+  answerIndex: 0
+  explanation: Tailored taping eases pain for up to about four weeks, which can make exercise easier.
+- id: dislocation-direction
+  type: tf
+  difficulty: 1
+  section: Patellar instability
+  prompt: The patella usually dislocates laterally.
+  answerIndex: 0
+  explanation: The quadriceps has a lateral line of pull, and near extension the trochlea offers little restraint.
+- id: q-angle-landmarks
+  type: card
+  difficulty: 1
+  section: Contributing factors
+  prompt: Which three landmarks define the Q angle?
+  explanation: The anterior superior iliac spine, the centre of the patella and the tibial tuberosity.
+- id: patellar-restraint
+  type: card
+  difficulty: 2
+  section: Patellar instability
+  prompt: Which ligament is the main restraint to lateral patellar displacement near extension?
+  explanation: The medial patellofemoral ligament.
+- id: adolescent-hip-check
+  type: card
+  difficulty: 3
+  section: Making the diagnosis
+  prompt: Which hip condition must be excluded in a limping adolescent with knee pain?
+  explanation: Slipped upper femoral epiphysis, which refers pain to the knee and limits medial rotation of the hip.
