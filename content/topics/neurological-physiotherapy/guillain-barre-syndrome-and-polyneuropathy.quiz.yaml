@@ -1,0 +1,94 @@
+- id: typical-presentation
+  type: mcq
+  difficulty: 1
+  section: Recognising Guillain-Barré syndrome
+  prompt: Which pattern is typical of Guillain-Barré syndrome?
+  options:
+    - One-sided weakness with brisk reflexes
+    - Ascending weakness with lost reflexes
+    - Fatigable weakness with normal reflexes
+    - Spastic weakness with a sensory level
+  answerIndex: 1
+  explanation: The syndrome affects peripheral nerves and roots symmetrically, usually beginning in the legs.
+- id: respiratory-monitoring
+  type: mcq
+  difficulty: 2
+  section: The two threats to life
+  prompt: Which measurement gives the earliest warning of ventilatory failure in Guillain-Barré syndrome?
+  options: [Resting oxygen saturation, Arterial oxygen tension, Daily chest radiograph, Serial vital capacity]
+  answerIndex: 3
+  explanation: Vital capacity falls as the respiratory muscles weaken, well before gas exchange changes.
+- id: vital-capacity-threshold
+  type: mcq
+  difficulty: 3
+  section: The two threats to life
+  prompt: By the 20/30/40 rule, below what vital capacity is a 70 kg patient with Guillain-Barré syndrome at risk of respiratory failure?
+  options: [1.4 L, 2.1 L, 2.8 L, 3.5 L]
+  answerIndex: 0
+  explanation: The threshold is 20 mL/kg, and 20 × 70 = 1,400 mL. The 30 and 40 refer to pressures.
+- id: inherited-neuropathy
+  type: mcq
+  difficulty: 2
+  section: Inherited and toxic neuropathies
+  prompt: A teenager has high arches, thin calves and bilateral foot drop, as does one parent. What is the likely diagnosis?
+  options: [Duchenne muscular dystrophy, Miller Fisher syndrome, Charcot-Marie-Tooth disease, Diabetic sensory polyneuropathy]
+  answerIndex: 2
+  explanation: Slow distal wasting with pes cavus and dominant inheritance is the classic picture of this hereditary neuropathy.
+- id: hot-neuropathic-foot
+  type: mcq
+  difficulty: 3
+  section: Diabetic polyneuropathy
+  prompt: A person with diabetic neuropathy has a hot, swollen, almost painless midfoot. What should you do?
+  options:
+    - Apply ice and continue gait training
+    - Offload it and refer urgently
+    - Mobilise the joints of the midfoot
+    - Fit an insole and review in a month
+  answerIndex: 1
+  explanation: This may be Charcot neuroarthropathy or infection. Continued walking can collapse the foot.
+- id: steroid-treatment
+  type: tf
+  difficulty: 2
+  section: Recognising Guillain-Barré syndrome
+  prompt: Corticosteroids are the first-line treatment for Guillain-Barré syndrome.
+  answerIndex: 1
+  explanation: They are ineffective. Intravenous immunoglobulin or plasma exchange is used.
+- id: suction-bradycardia
+  type: tf
+  difficulty: 2
+  section: The two threats to life
+  prompt: Airway suction can provoke severe bradycardia in Guillain-Barré syndrome.
+  answerIndex: 0
+  explanation: Autonomic nerves are often involved, so vagal stimulation may produce an exaggerated response.
+- id: walking-prognosis
+  type: tf
+  difficulty: 1
+  section: Rehabilitation by phase
+  prompt: Most people with Guillain-Barré syndrome walk independently again within six months.
+  answerIndex: 0
+  explanation: About 80% do, although fatigue, pain and distal weakness may persist.
+- id: neuropathy-weight-bearing
+  type: tf
+  difficulty: 1
+  section: Diabetic polyneuropathy
+  prompt: Walking exercise is contraindicated in diabetic neuropathy even when the feet are healthy and the skin intact.
+  answerIndex: 1
+  explanation: Graded walking in suitable footwear, with daily foot checks, has not been shown to increase ulceration.
+- id: miller-fisher-triad
+  type: card
+  difficulty: 3
+  section: Recognising Guillain-Barré syndrome
+  prompt: What is the triad of Miller Fisher syndrome?
+  explanation: Ophthalmoplegia, ataxia and areflexia.
+- id: monofilament-meaning
+  type: card
+  difficulty: 1
+  section: Diabetic polyneuropathy
+  prompt: What does failure to feel a 10 g monofilament on the sole mean?
+  explanation: Protective sensation has been lost, so the foot is at risk of unnoticed injury and ulceration.
+- id: conduction-patterns
+  type: card
+  difficulty: 2
+  section: Axon or myelin
+  prompt: How do nerve conduction studies separate axonal from demyelinating neuropathy?
+  explanation: Axonal loss reduces the size of the response. Demyelination slows or blocks conduction.

@@ -1,0 +1,90 @@
+- id: humeral-shaft-nerve
+  type: mcq
+  difficulty: 1
+  section: The classic palsies
+  prompt: A patient cannot extend the wrist after a humeral shaft fracture. Which nerve is injured?
+  options: [Median, Axillary, Radial, Ulnar]
+  answerIndex: 2
+  explanation: The radial nerve lies against the shaft in the spiral groove and supplies the wrist and finger extensors.
+- id: regrowth-time
+  type: mcq
+  difficulty: 2
+  section: Degeneration and regrowth
+  prompt: An axonotmesis lies 120 mm from the nearest paralysed muscle. Roughly when should that muscle begin to recover?
+  options: [After 4 months, After 12 days, After 4 weeks, After 24 months]
+  answerIndex: 0
+  explanation: At about 1 mm a day, axons need around 120 days to cover the distance.
+- id: root-or-nerve
+  type: mcq
+  difficulty: 3
+  section: The classic palsies
+  prompt: In a patient with foot drop, which finding favours an L5 root lesion over a common fibular nerve palsy?
+  options: [Weak ankle eversion, Weak great toe extension, A numb dorsum of the foot, Weak ankle inversion]
+  answerIndex: 3
+  explanation: Tibialis posterior receives L5 fibres through the tibial nerve, so it is spared in a fibular nerve palsy.
+- id: facial-palsy-priority
+  type: mcq
+  difficulty: 1
+  section: Bell's palsy
+  prompt: Alongside early corticosteroids, what is the first priority in a complete Bell's palsy?
+  options: [Electrical stimulation, Protection of the eye, Forceful facial exercise, Chewing gum every hour]
+  answerIndex: 1
+  explanation: An eye that cannot close dries out and may develop a corneal ulcer.
+- id: ulnar-splint
+  type: mcq
+  difficulty: 3
+  section: Treating the denervated limb
+  prompt: Which movement should a splint block to correct an ulnar claw hand?
+  options:
+    - Metacarpophalangeal hyperextension
+    - Proximal interphalangeal extension
+    - Carpometacarpal abduction of the thumb
+    - Metacarpophalangeal flexion
+  answerIndex: 0
+  explanation: With the knuckles held in some flexion, the long extensors can straighten the interphalangeal joints.
+- id: neurapraxia-degeneration
+  type: tf
+  difficulty: 1
+  section: Grades of injury
+  prompt: Wallerian degeneration occurs after neurapraxia.
+  answerIndex: 1
+  explanation: The axon remains continuous in neurapraxia. Only conduction across the injured segment is blocked.
+- id: advancing-tinel
+  type: tf
+  difficulty: 2
+  section: Degeneration and regrowth
+  prompt: A Tinel sign that moves distally over the months after a nerve injury suggests regeneration.
+  answerIndex: 0
+  explanation: The growing axon tips are mechanically sensitive, so the sign marks their progress.
+- id: maximal-facial-exercise
+  type: tf
+  difficulty: 2
+  section: Retraining the face
+  prompt: Maximal-effort grimacing is the recommended exercise during recovery from facial palsy.
+  answerIndex: 1
+  explanation: Small, slow, symmetrical movements are preferred, because strong effort encourages mass movement and overactivity of the healthy side.
+- id: ulnar-paradox
+  type: tf
+  difficulty: 3
+  section: The classic palsies
+  prompt: An ulnar nerve lesion at the wrist causes more obvious clawing than one at the elbow.
+  answerIndex: 0
+  explanation: A distal lesion spares flexor digitorum profundus, which continues to flex the ring and little fingers.
+- id: seddon-grades
+  type: card
+  difficulty: 1
+  section: Grades of injury
+  prompt: Name Seddon's three grades of nerve injury, from mildest to most severe.
+  explanation: Neurapraxia (conduction block), axonotmesis (axons interrupted) and neurotmesis (the whole nerve divided).
+- id: synkinesis-definition
+  type: card
+  difficulty: 2
+  section: Retraining the face
+  prompt: What is facial synkinesis?
+  explanation: Unwanted movement accompanying an intended one, such as eye closure on smiling, after axons regrow to the wrong muscles.
+- id: ramsay-hunt
+  type: card
+  difficulty: 2
+  section: Bell's palsy
+  prompt: What does facial palsy with painful vesicles in the ear suggest?
+  explanation: Ramsay Hunt syndrome, a reactivation of varicella zoster virus that needs prompt antiviral and steroid treatment.

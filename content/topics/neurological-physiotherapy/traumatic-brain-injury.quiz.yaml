@@ -1,0 +1,94 @@
+- id: perfusion-calculation
+  type: mcq
+  difficulty: 2
+  section: Pressure inside the skull
+  prompt: Mean arterial pressure is 85 mmHg and intracranial pressure is 30 mmHg. What is the cerebral perfusion pressure?
+  options: [115 mmHg, 70 mmHg, 55 mmHg, 25 mmHg]
+  answerIndex: 2
+  explanation: Perfusion pressure is 85 − 30 = 55 mmHg, which is below the usual target of 60–70 mmHg.
+- id: raised-pressure-position
+  type: mcq
+  difficulty: 1
+  section: Physiotherapy in the acute phase
+  prompt: Which position suits a patient with raised intracranial pressure?
+  options:
+    - Head up 30° with the neck in midline
+    - Head down 15° with the neck in midline
+    - Head up 30° with the neck fully rotated
+    - Lying flat with both hips fully flexed
+  answerIndex: 0
+  explanation: Elevation and a straight neck both help venous blood to leave the skull.
+- id: lucid-interval
+  type: mcq
+  difficulty: 2
+  section: Primary and secondary injury
+  prompt: A cyclist is struck on the temple, talks normally for an hour and then becomes unconscious. What is the likely lesion?
+  options: [Diffuse axonal injury, Chronic subdural haematoma, Uncomplicated concussion, Extradural haematoma]
+  answerIndex: 3
+  explanation: A torn middle meningeal artery bleeds outside the dura, and consciousness falls once the skull's reserve is exhausted.
+- id: agitated-patient
+  type: mcq
+  difficulty: 3
+  section: Emerging from coma
+  prompt: Which plan best suits a confused, agitated patient at Rancho Los Amigos level IV?
+  options:
+    - A circuit class in the main gym
+    - Familiar tasks in a quiet room
+    - A written programme to follow alone
+    - New dual tasks with varied staff
+  answerIndex: 1
+  explanation: Stimulation increases agitation and new information is not retained, so short, familiar activities in calm surroundings work best.
+- id: severe-coma-score
+  type: mcq
+  difficulty: 1
+  section: Grading severity
+  prompt: Which range of Glasgow Coma Scale scores defines severe traumatic brain injury?
+  options: [0–2, 13–15, 3–8, 9–12]
+  answerIndex: 2
+  explanation: Severe is 3–8, moderate is 9–12 and mild is 13–15. The scale has no score below 3.
+- id: normal-scan-coma
+  type: tf
+  difficulty: 2
+  section: Primary and secondary injury
+  prompt: Diffuse axonal injury can cause deep coma despite a nearly normal CT scan.
+  answerIndex: 0
+  explanation: The shearing damage is microscopic and widespread, so CT may show little.
+- id: carbon-dioxide-effect
+  type: tf
+  difficulty: 2
+  section: Pressure inside the skull
+  prompt: A rise in arterial carbon dioxide tends to raise intracranial pressure.
+  answerIndex: 0
+  explanation: Carbon dioxide dilates cerebral vessels and increases the volume of blood inside the skull.
+- id: nasal-suction
+  type: tf
+  difficulty: 1
+  section: Physiotherapy in the acute phase
+  prompt: The nose is the preferred route for suction after a fracture of the skull base.
+  answerIndex: 1
+  explanation: Nasal suction is contraindicated because the catheter may pass through the fracture or introduce infection.
+- id: decerebrate-arms
+  type: tf
+  difficulty: 3
+  section: Grading severity
+  prompt: In decerebrate posturing, the arms are flexed and the legs are extended.
+  answerIndex: 1
+  explanation: That is decorticate posturing. In decerebrate posturing the arms extend too.
+- id: cushing-triad
+  type: card
+  difficulty: 2
+  section: Pressure inside the skull
+  prompt: What is Cushing's triad?
+  explanation: Hypertension, bradycardia and irregular breathing, a late sign of dangerously raised intracranial pressure.
+- id: post-traumatic-amnesia
+  type: card
+  difficulty: 1
+  section: Grading severity
+  prompt: What is post-traumatic amnesia?
+  explanation: The period from a brain injury until continuous day-to-day memory returns. The longer it lasts, the worse the likely outcome.
+- id: minimally-conscious-state
+  type: card
+  difficulty: 3
+  section: Emerging from coma
+  prompt: What separates the minimally conscious state from the vegetative state?
+  explanation: Reproducible, although inconsistent, signs of awareness, such as visual pursuit or following a command.
