@@ -1,0 +1,106 @@
+- id: delirium-feature
+  type: mcq
+  difficulty: 1
+  section: Telling them apart
+  prompt: Which feature most strongly suggests delirium instead of dementia?
+  options:
+  - Poor memory for recent events
+  - Difficulty in finding words
+  - Sudden, fluctuating inattention
+  - Gradual loss of household skills
+  answerIndex: 2
+  explanation: Delirium develops over hours or days, varies through the day and chiefly impairs attention.
+- id: lewy-features
+  type: mcq
+  difficulty: 2
+  section: The main dementias
+  prompt: A 76-year-old has variable alertness, sees children who are not there and walks with a shuffle. Which dementia is most likely?
+  options:
+  - Lewy body dementia
+  - Alzheimer's disease
+  - Frontotemporal dementia
+  - Vascular dementia
+  answerIndex: 0
+  explanation: Fluctuation, formed visual hallucinations and parkinsonism are its core features.
+- id: preserved-memory
+  type: mcq
+  difficulty: 2
+  section: Rehabilitation with dementia
+  prompt: Which kind of memory is preserved longest in Alzheimer's disease?
+  options:
+  - Episodic
+  - Working
+  - Prospective
+  - Procedural
+  answerIndex: 3
+  explanation: Skill learning relies on the basal ganglia and cerebellum, which are affected late.
+- id: drowsy-patient
+  type: mcq
+  difficulty: 3
+  section: Recognising delirium
+  prompt: Two days after hip surgery, a previously alert woman is sleepy and cannot follow a conversation. What should you do?
+  options:
+  - Record that she declined treatment
+  - Screen for delirium and report it
+  - Refer her to a memory clinic
+  - Let her rest until next week
+  answerIndex: 1
+  explanation: An acute change with drowsiness and inattention suggests hypoactive delirium, whose cause must be found promptly.
+- id: best-instruction
+  type: mcq
+  difficulty: 1
+  section: Communication, distress and pain
+  prompt: Which approach best helps a person with moderate dementia to stand up?
+  options:
+  - Explaining all of the steps first
+  - Giving a written sheet
+  - One short cue with a gesture
+  - Prompting from behind the chair
+  answerIndex: 2
+  explanation: A single cue with a demonstration makes the least demand on memory and language.
+- id: mobilise-prevents
+  type: tf
+  difficulty: 1
+  section: Treating and preventing delirium
+  prompt: Early mobilisation is part of the prevention of delirium in hospital.
+  answerIndex: 0
+  explanation: Together with hydration, sleep, sensory aids and reorientation, it prevents about a third of cases.
+- id: always-agitated
+  type: tf
+  difficulty: 1
+  section: Recognising delirium
+  prompt: A patient must be agitated for delirium to be diagnosed.
+  answerIndex: 1
+  explanation: Many patients are quiet and drowsy, which is why hypoactive delirium is missed.
+- id: random-practice
+  type: tf
+  difficulty: 3
+  section: Rehabilitation with dementia
+  prompt: People with Alzheimer's disease learn transfers best through varied, trial-and-error practice.
+  answerIndex: 1
+  explanation: They have difficulty learning from mistakes, so constant and errorless practice works better.
+- id: resistance-pain
+  type: tf
+  difficulty: 2
+  section: Communication, distress and pain
+  prompt: Resisting movement can be a sign of pain in advanced dementia.
+  answerIndex: 0
+  explanation: When speech is lost, pain shows in behaviour, facial expression and vocal sounds.
+- id: pinch-me
+  type: card
+  difficulty: 2
+  section: Treating and preventing delirium
+  prompt: Which causes of delirium does PINCH ME list?
+  explanation: Pain, infection, nutrition, constipation, hydration, medication and environment.
+- id: hydrocephalus
+  type: card
+  difficulty: 2
+  section: The main dementias
+  prompt: What is the triad of normal pressure hydrocephalus?
+  explanation: Gait disturbance, urinary incontinence and cognitive decline.
+- id: confusion-method
+  type: card
+  difficulty: 3
+  section: Recognising delirium
+  prompt: What does the Confusion Assessment Method require for delirium?
+  explanation: Acute onset or fluctuation, and inattention, plus either disorganised thinking or an altered level of consciousness.

@@ -1,0 +1,106 @@
+- id: elbow-angle
+  type: mcq
+  difficulty: 1
+  section: Measuring
+  prompt: How much should the elbow be flexed when holding a correctly fitted walking stick?
+  options:
+  - 0–5°
+  - 20–30°
+  - 45–55°
+  - 70–90°
+  answerIndex: 1
+  explanation: Slight flexion lets the elbow extensors push down effectively without raising the shoulder.
+- id: three-point
+  type: mcq
+  difficulty: 2
+  section: Weight bearing and gait patterns
+  prompt: Which crutch gait suits a patient who is partially weight bearing on one leg?
+  options:
+  - Four-point gait
+  - Two-point gait
+  - Swing-through gait
+  - Three-point gait
+  answerIndex: 3
+  explanation: Both crutches advance with the affected leg and share its load.
+- id: crutch-palsy
+  type: mcq
+  difficulty: 2
+  section: Measuring
+  prompt: Which nerve is most often compressed by leaning on axillary crutches?
+  options:
+  - Radial nerve
+  - Ulnar nerve
+  - Median nerve
+  - Long thoracic nerve
+  answerIndex: 0
+  explanation: The radial nerve is pressed against the humerus in the axilla, weakening elbow and wrist extension.
+- id: wrist-fracture
+  type: mcq
+  difficulty: 1
+  section: Choosing an aid
+  prompt: Which aid suits a patient who needs support but cannot take weight through the wrist?
+  options:
+  - Four-point stick
+  - Elbow crutch
+  - Gutter crutch
+  - Pick-up frame
+  answerIndex: 2
+  explanation: A gutter transfers the load through the forearm.
+- id: axle-position
+  type: mcq
+  difficulty: 3
+  section: Propulsion and safety
+  prompt: How is a wheelchair adapted for a person with bilateral transfemoral amputations?
+  options:
+  - The front castors are made smaller
+  - The rear axle is moved back
+  - The rear axle is moved forwards
+  - The seat is made wider
+  answerIndex: 1
+  explanation: Without the weight of the legs, the centre of mass lies further back and the chair tips more easily.
+- id: stairs-up
+  type: tf
+  difficulty: 1
+  section: Chairs and stairs
+  prompt: When climbing stairs with crutches, the affected leg goes up first.
+  answerIndex: 1
+  explanation: The sound leg leads because it must lift the body. The affected leg leads going down.
+- id: footplates-high
+  type: tf
+  difficulty: 3
+  section: Fitting a wheelchair
+  prompt: Wheelchair footplates that are too high increase pressure on the ischial tuberosities.
+  answerIndex: 0
+  explanation: They lift the thighs off the cushion, so the weight is carried on a smaller area.
+- id: stick-side
+  type: tf
+  difficulty: 1
+  section: Weight bearing and gait patterns
+  prompt: A single stick is normally held on the side opposite the affected leg.
+  answerIndex: 0
+  explanation: This reduces the demand on the affected hip's abductors and preserves a reciprocal arm swing.
+- id: pull-frame
+  type: tf
+  difficulty: 2
+  section: Chairs and stairs
+  prompt: A patient should pull on the walking frame to rise from a chair.
+  answerIndex: 1
+  explanation: The frame can tip. The patient pushes from the armrests and holds the frame once upright.
+- id: four-point
+  type: card
+  difficulty: 2
+  section: Weight bearing and gait patterns
+  prompt: What is the sequence of a four-point crutch gait?
+  explanation: One crutch, the opposite foot, the other crutch, then the remaining foot.
+- id: seat-depth
+  type: card
+  difficulty: 2
+  section: Fitting a wheelchair
+  prompt: How is wheelchair seat depth measured?
+  explanation: From the back of the buttock to the back of the knee, minus about 5 cm.
+- id: tilt-recline
+  type: card
+  difficulty: 3
+  section: Fitting a wheelchair
+  prompt: How does tilt-in-space differ from recline?
+  explanation: Tilt tips the whole seat with the hip angle unchanged. Recline opens the hip angle and creates more shear.
