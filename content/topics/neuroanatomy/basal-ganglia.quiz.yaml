@@ -1,0 +1,106 @@
+- id: striatum-parts
+  type: mcq
+  difficulty: 1
+  section: The nuclei and their names
+  prompt: Which structure joins the caudate nucleus to form the striatum?
+  options:
+    - Globus pallidus
+    - Thalamus
+    - Substantia nigra
+    - Putamen
+  answerIndex: 3
+  explanation: The caudate and putamen share the same cell types and form the input station. The putamen and globus pallidus form the lentiform nucleus.
+- id: hemiballismus-site
+  type: mcq
+  difficulty: 3
+  section: Too little or too much movement
+  prompt: A patient suddenly develops violent flinging of the right arm and leg. Which is the classic site of the lesion?
+  options:
+    - Left subthalamic nucleus
+    - Right subthalamic nucleus
+    - Left cerebellar hemisphere
+    - Right substantia nigra
+  answerIndex: 0
+  explanation: Losing subthalamic drive weakens the brake on the thalamus and cortex of that side, which control the opposite limbs.
+- id: output-nucleus
+  type: mcq
+  difficulty: 2
+  section: Input and output
+  prompt: Which structure is a main output station of the basal ganglia?
+  options:
+    - External globus pallidus
+    - Head of the caudate nucleus
+    - Internal globus pallidus
+    - Posterior part of the putamen
+  answerIndex: 2
+  explanation: The internal pallidum, with the pars reticulata, sends continuous inhibition to the thalamus.
+- id: striatal-transmitter
+  type: mcq
+  difficulty: 2
+  section: Input and output
+  prompt: Which transmitter do the projection neurones of the striatum release?
+  options:
+    - Dopamine
+    - GABA
+    - Glutamate
+    - Serotonin
+  answerIndex: 1
+  explanation: Striatal neurones inhibit the pallidum with GABA. They receive glutamate from the cortex and dopamine from the substantia nigra.
+- id: dopamine-loss
+  type: mcq
+  difficulty: 3
+  section: What dopamine does
+  prompt: What follows the loss of dopamine from the striatum?
+  options:
+    - The direct pathway becomes more active
+    - The subthalamic nucleus becomes less active
+    - The internal pallidum becomes less active
+    - The motor thalamus becomes less active
+  answerIndex: 3
+  explanation: A weaker direct pathway and stronger indirect pathway both raise pallidal output, which inhibits the thalamus.
+- id: direct-role
+  type: tf
+  difficulty: 1
+  section: The direct and indirect pathways
+  prompt: The direct pathway of the basal ganglia facilitates movement.
+  answerIndex: 0
+  explanation: It inhibits the internal pallidum and so releases the thalamus to excite the cortex.
+- id: spinal-projection
+  type: tf
+  difficulty: 2
+  section: Input and output
+  prompt: The basal ganglia project directly to spinal motor neurones.
+  answerIndex: 1
+  explanation: They act through the thalamus and cortex and through brainstem centres.
+- id: rigidity-speed
+  type: tf
+  difficulty: 1
+  section: From circuit to clinic
+  prompt: Parkinsonian rigidity is felt only when a limb is moved quickly.
+  answerIndex: 1
+  explanation: Rigidity is present even in slow movement. Strong dependence on speed is the mark of spasticity.
+- id: drug-parkinsonism
+  type: tf
+  difficulty: 2
+  section: Too little or too much movement
+  prompt: Drugs that block D2 dopamine receptors can cause parkinsonism.
+  answerIndex: 0
+  explanation: They remove dopamine's restraint on the indirect pathway, which then suppresses movement.
+- id: dopamine-source
+  type: card
+  difficulty: 1
+  section: What dopamine does
+  prompt: Which neurones degenerate to cause the motor signs of Parkinson's disease?
+  explanation: The dopaminergic neurones of the substantia nigra pars compacta, which project to the striatum.
+- id: dopamine-receptors
+  type: card
+  difficulty: 3
+  section: What dopamine does
+  prompt: What does dopamine do at striatal D1 and D2 receptors?
+  explanation: It excites the direct pathway through D1 and inhibits the indirect pathway through D2. Both effects favour movement.
+- id: cueing
+  type: card
+  difficulty: 2
+  section: From circuit to clinic
+  prompt: Why can floor markings or a metronome improve parkinsonian gait?
+  explanation: Externally cued movement uses cortical and cerebellar routes that depend less on the basal ganglia than automatic movement does.
