@@ -1,0 +1,94 @@
+- id: opening-muscle
+  type: mcq
+  difficulty: 1
+  section: The muscles of mastication
+  prompt: Which muscle of mastication helps to open the mouth?
+  options: [Medial pterygoid, Anterior temporalis, Superficial masseter, Lateral pterygoid]
+  answerIndex: 3
+  explanation: It pulls the condyle forwards along the articular eminence. The other three close the jaw.
+- id: normal-opening
+  type: mcq
+  difficulty: 1
+  section: Opening and closing
+  prompt: What is the normal range of adult mouth opening between the incisors?
+  options: [10–20 mm, 25–30 mm, 40–50 mm, 70–80 mm]
+  answerIndex: 2
+  explanation: About 40 to 50 mm is normal, roughly the width of three of the person's own fingers.
+- id: stiff-right-joint
+  type: mcq
+  difficulty: 3
+  section: Clicks, locks and deviations
+  prompt: The right mandibular condyle cannot translate. What would you expect?
+  options:
+    - Deflection to the right and reduced left excursion
+    - Deflection to the left and reduced right excursion
+    - Deflection to the right and reduced right excursion
+    - Deflection to the left and reduced left excursion
+  answerIndex: 0
+  explanation: The left condyle advances alone and swings the chin to the right. Moving the chin left needs the right condyle to slide.
+- id: retrusion-muscle
+  type: mcq
+  difficulty: 2
+  section: The muscles of mastication
+  prompt: Which muscle retrudes the mandible?
+  options: [Medial pterygoid, Temporalis, Lateral pterygoid, Buccinator]
+  answerIndex: 1
+  explanation: The posterior fibres of temporalis run almost horizontally and pull the coronoid process backwards.
+- id: reciprocal-click
+  type: mcq
+  difficulty: 2
+  section: Clicks, locks and deviations
+  prompt: A jaw opens fully, with one click on opening and another near the end of closing. What does this suggest?
+  options:
+    - Disc displacement without reduction
+    - Dislocation of the condyle
+    - Disc displacement with reduction
+    - Fibrous ankylosis of the joint
+  answerIndex: 2
+  explanation: The condyle snaps under the displaced disc as it moves forwards, and slips off it again on the way back.
+- id: upper-compartment
+  type: tf
+  difficulty: 2
+  section: One joint with two compartments
+  prompt: Translation takes place mainly in the upper compartment of the temporomandibular joint.
+  answerIndex: 0
+  explanation: The disc and condyle slide together on the temporal bone, while rotation occurs below the disc.
+- id: mastication-nerve
+  type: tf
+  difficulty: 1
+  section: The muscles of mastication
+  prompt: The muscles of mastication are supplied by the facial nerve.
+  answerIndex: 1
+  explanation: They are supplied by the mandibular division of the trigeminal nerve.
+- id: early-opening
+  type: tf
+  difficulty: 2
+  section: Opening and closing
+  prompt: The first part of mouth opening is mainly translation of the condyle.
+  answerIndex: 1
+  explanation: Rotation dominates for the first 20 to 25 mm, and translation afterwards.
+- id: trigeminal-deviation
+  type: tf
+  difficulty: 3
+  section: The muscles of mastication
+  prompt: With a one-sided trigeminal motor lesion, the opening jaw swings towards the weak side.
+  answerIndex: 0
+  explanation: The healthy lateral pterygoid is unopposed and pushes the chin across.
+- id: rest-position
+  type: card
+  difficulty: 1
+  section: One joint with two compartments
+  prompt: What is the resting position of the jaw?
+  explanation: Lips together, tongue against the palate and teeth about 2 to 4 mm apart.
+- id: lateral-excursion
+  type: card
+  difficulty: 3
+  section: Forward and sideways movement
+  prompt: What does each mandibular condyle do when the chin moves to the right?
+  explanation: The right condyle pivots in its fossa, while the left slides forwards and inwards.
+- id: closed-lock
+  type: card
+  difficulty: 2
+  section: Clicks, locks and deviations
+  prompt: What is a closed lock of the jaw?
+  explanation: A disc that stays displaced in front of the condyle and blocks translation, limiting opening to about 25 to 30 mm.
