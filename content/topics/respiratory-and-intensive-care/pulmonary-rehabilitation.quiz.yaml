@@ -1,0 +1,90 @@
+- id: unchanged-outcome
+  type: mcq
+  difficulty: 1
+  section: What it changes
+  prompt: Which outcome is least likely to improve with pulmonary rehabilitation in COPD?
+  options: [Walking distance, Exertional breathlessness, Quality of life, Airflow obstruction]
+  answerIndex: 3
+  explanation: Training changes muscle function and confidence, but it does not repair the airways.
+- id: walking-prescription
+  type: mcq
+  difficulty: 3
+  section: Prescribing the training
+  prompt: A patient walks 300 m in a six-minute test. How far should they cover in 20 minutes at 80% of that speed?
+  options: [600 m, 800 m, 1000 m, 1200 m]
+  answerIndex: 1
+  explanation: Test speed is 50 m a minute, 80% of that is 40 m a minute, and 40 × 20 = 800 m.
+- id: important-difference
+  type: mcq
+  difficulty: 2
+  section: Measuring and keeping the gains
+  prompt: What is the accepted minimal important difference in six-minute walk distance in chronic lung disease?
+  options: [About 30 m, About 10 m, About 90 m, About 150 m]
+  answerIndex: 0
+  explanation: Estimates cluster around 30 m as the smallest change that matters to patients.
+- id: true-exclusion
+  type: mcq
+  difficulty: 1
+  section: Who should be referred
+  prompt: Which of these is a reason to defer pulmonary rehabilitation?
+  options: [Continued smoking, Home oxygen use, Unstable angina, Age over 80 years]
+  answerIndex: 2
+  explanation: Unstable cardiac disease makes training unsafe. Smokers, oxygen users and older people all benefit.
+- id: intolerant-of-continuous
+  type: mcq
+  difficulty: 2
+  section: When the patient cannot reach the dose
+  prompt: Breathlessness stops a patient with severe, stable COPD after three minutes of cycling. What is the best adjustment?
+  options:
+    - Replace cycling with education
+    - Use short intervals with rests
+    - Aim for a higher heart rate
+    - Switch to breathing exercises alone
+  answerIndex: 1
+  explanation: Intervals load the leg muscles while giving ventilation time to recover.
+- id: clock-during-rest
+  type: tf
+  difficulty: 2
+  section: Field walking tests
+  prompt: The clock is paused when a patient rests during a six-minute walk test.
+  answerIndex: 1
+  explanation: Rests are allowed, but they count as part of the six minutes.
+- id: shuttle-pacing
+  type: tf
+  difficulty: 1
+  section: Field walking tests
+  prompt: The incremental shuttle walk test is paced by audio signals.
+  answerIndex: 0
+  explanation: The signals quicken every minute until the patient can no longer keep up.
+- id: heart-rate-guide
+  type: tf
+  difficulty: 3
+  section: Prescribing the training
+  prompt: Age-predicted heart rate is the best guide to training intensity in severe COPD.
+  answerIndex: 1
+  explanation: Ventilation limits exercise before the heart does, so symptoms and measured workload are better guides.
+- id: benefits-fade
+  type: tf
+  difficulty: 1
+  section: Measuring and keeping the gains
+  prompt: The benefits of pulmonary rehabilitation tend to fade within a year if exercise stops.
+  answerIndex: 0
+  explanation: Training effects are reversible, so a maintenance plan is part of the programme.
+- id: programme-length
+  type: card
+  difficulty: 1
+  section: Prescribing the training
+  prompt: What is the minimum length and frequency of a pulmonary rehabilitation programme?
+  explanation: Six to eight weeks, with at least two supervised classes a week and additional home exercise.
+- id: training-mechanism
+  type: card
+  difficulty: 3
+  section: What it changes
+  prompt: How does leg training reduce breathlessness in COPD?
+  explanation: Trained muscle produces less lactate and carbon dioxide, so the same task needs less ventilation and causes less gas trapping.
+- id: practice-walk
+  type: card
+  difficulty: 2
+  section: Field walking tests
+  prompt: Why are two six-minute walk tests performed at baseline?
+  explanation: People walk further once they know the test, and this learning effect could be mistaken for a benefit of treatment.
