@@ -1,0 +1,106 @@
+- id: levator-part
+  type: mcq
+  difficulty: 1
+  section: The muscle layers
+  prompt: Which muscle is part of levator ani?
+  options:
+  - Obturator internus
+  - Bulbospongiosus
+  - Pubococcygeus
+  - Piriformis
+  answerIndex: 2
+  explanation: Levator ani comprises puborectalis, pubococcygeus and iliococcygeus. The two hip rotators line the pelvic walls, and bulbospongiosus is superficial.
+- id: pudendal-roots
+  type: mcq
+  difficulty: 1
+  section: Nerve supply
+  prompt: From which spinal segments does the pudendal nerve arise?
+  options:
+  - T11–L2
+  - L2–L4
+  - L4–S1
+  - S2–S4
+  answerIndex: 3
+  explanation: The pudendal nerve carries fibres from S2 to S4 to the external sphincters and perineal skin.
+- id: oxford-grade
+  type: mcq
+  difficulty: 2
+  section: Grading the contraction
+  prompt: Palpation shows a moderate pelvic floor squeeze with a definite lift, but none against resistance. What is the Modified Oxford grade?
+  options:
+  - Grade 2
+  - Grade 3
+  - Grade 4
+  - Grade 5
+  answerIndex: 1
+  explanation: Lift first appears at grade 3. Grades 4 and 5 require lift against resistance.
+- id: anorectal-angle
+  type: mcq
+  difficulty: 2
+  section: The muscle layers
+  prompt: Which muscle maintains the anorectal angle?
+  options:
+  - Puborectalis
+  - Coccygeus
+  - Ischiocavernosus
+  - Iliococcygeus
+  answerIndex: 0
+  explanation: It loops behind the anorectal junction and draws it towards the pubis.
+- id: perfect-reading
+  type: mcq
+  difficulty: 3
+  section: Grading the contraction
+  prompt: A PERFECT assessment of the pelvic floor is recorded as 2/6/4/8. What does the 6 represent?
+  options:
+  - The grade of muscle strength
+  - The number of fast squeezes
+  - The hold time in seconds
+  - The number of holds
+  answerIndex: 2
+  explanation: The order is power, endurance, repetitions and fast contractions, so the second figure is endurance.
+- id: bulge-correct
+  type: tf
+  difficulty: 1
+  section: Consent and examination
+  prompt: The perineum should bulge downwards during a correct pelvic floor contraction.
+  answerIndex: 1
+  explanation: It should draw inwards and upwards. Bulging shows straining.
+- id: slow-fibres
+  type: tf
+  difficulty: 2
+  section: The muscle layers
+  prompt: Most fibres in levator ani are slow type I fibres.
+  answerIndex: 0
+  explanation: About two-thirds are slow fibres, which suits continuous support of the organs.
+- id: emg-force
+  type: tf
+  difficulty: 3
+  section: Instruments
+  prompt: Surface electromyography directly measures the force of a pelvic floor contraction.
+  answerIndex: 1
+  explanation: It records electrical activity, which is affected by electrode position and nearby muscles.
+- id: overactive-first
+  type: tf
+  difficulty: 2
+  section: From findings to a plan
+  prompt: A painful pelvic floor that cannot relax is treated with relaxation before strengthening.
+  answerIndex: 0
+  explanation: More contraction without release can increase pain and difficulty with emptying.
+- id: perineal-body
+  type: card
+  difficulty: 2
+  section: The bony frame and the perineum
+  prompt: What is the perineal body?
+  explanation: A fibromuscular mass in front of the anus that anchors several pelvic floor muscles.
+- id: functions
+  type: card
+  difficulty: 1
+  section: What the pelvic floor does
+  prompt: What are the main functions of the pelvic floor?
+  explanation: Organ support, urinary and anal continence, relaxation for emptying and birth, sexual function and pressure control in the trunk.
+- id: manometry-validity
+  type: card
+  difficulty: 3
+  section: Instruments
+  prompt: Why must the perineum be observed during vaginal manometry?
+  explanation: Straining also raises the pressure, so only a reading accompanied by an inward lift reflects a true contraction.
