@@ -1,0 +1,106 @@
+- id: vibration-receptor
+  type: mcq
+  difficulty: 1
+  section: Receptors in the skin
+  prompt: Which receptor is most sensitive to high-frequency vibration?
+  options:
+    - Pacinian corpuscle
+    - Meissner corpuscle
+    - Ruffini ending
+    - Merkel disc
+  answerIndex: 0
+  explanation: Its layered capsule filters out steady pressure, leaving it most sensitive at about 250 Hz.
+- id: tendon-organ-signal
+  type: mcq
+  difficulty: 1
+  section: Tendon organs and joint receptors
+  prompt: What does a Golgi tendon organ mainly signal?
+  options:
+    - Muscle length
+    - Speed of stretch
+    - Muscle tension
+    - Joint pressure
+  answerIndex: 2
+  explanation: It lies in series with muscle fibres and is deformed by the force that they transmit.
+- id: gamma-effect
+  type: mcq
+  difficulty: 2
+  section: The muscle spindle
+  prompt: What is the direct effect of gamma motor neurone activity?
+  options:
+    - Extrafusal fibres produce more force
+    - Tendon organs become less sensitive
+    - The antagonist muscle is inhibited
+    - Spindles become more sensitive
+  answerIndex: 3
+  explanation: Gamma fibres make the ends of intrafusal fibres contract, which tightens their sensory middle.
+- id: foam-eyes-closed
+  type: mcq
+  difficulty: 2
+  section: Using and testing proprioception
+  prompt: On which input does a person mainly rely when standing on foam with the eyes closed?
+  options:
+    - Plantar pressure sense
+    - Vestibular sense
+    - Ankle position sense
+    - Peripheral vision
+  answerIndex: 1
+  explanation: Vision is removed and the foam makes signals from the feet and ankles unreliable.
+- id: evoked-twitch
+  type: mcq
+  difficulty: 3
+  section: Tendon organs and joint receptors
+  prompt: Only the alpha motor axons to a muscle are stimulated, and it shortens against a load. How do its receptors respond?
+  options:
+    - Spindles fire more, tendon organs less
+    - Spindles and tendon organs both fire more
+    - Spindles fire less, tendon organs more
+    - Spindles and tendon organs both fire less
+  answerIndex: 2
+  explanation: Shortening unloads the parallel spindles, while the force of contraction loads the tendon organs in series.
+- id: canals
+  type: tf
+  difficulty: 1
+  section: The vestibular receptors
+  prompt: The semicircular canals detect rotation of the head.
+  answerIndex: 0
+  explanation: Their fluid lags behind when the head turns and bends the cupula. The otolith organs detect tilt and linear acceleration.
+- id: joint-replacement
+  type: tf
+  difficulty: 3
+  section: Tendon organs and joint receptors
+  prompt: Replacing a joint abolishes the sense of its position.
+  answerIndex: 1
+  explanation: Muscle spindles and skin provide most position information, and they remain.
+- id: field-size
+  type: tf
+  difficulty: 2
+  section: Coding a stimulus
+  prompt: Large receptive fields give the finest two-point discrimination.
+  answerIndex: 1
+  explanation: Fine discrimination needs small, densely packed fields, as on the fingertips.
+- id: nociceptor-form
+  type: tf
+  difficulty: 2
+  section: Receptors in the skin
+  prompt: Nociceptors are free nerve endings.
+  answerIndex: 0
+  explanation: They are the unencapsulated endings of A-delta and C fibres.
+- id: spindle-afferents
+  type: card
+  difficulty: 3
+  section: The muscle spindle
+  prompt: What do group Ia and group II spindle afferents each signal?
+  explanation: Ia afferents signal length and the speed of lengthening. Group II afferents mainly signal steady length.
+- id: tonic-phasic
+  type: card
+  difficulty: 1
+  section: Coding a stimulus
+  prompt: How do slowly and rapidly adapting receptors differ?
+  explanation: Slowly adapting receptors fire for as long as a stimulus lasts. Rapidly adapting receptors fire only when it changes.
+- id: digit-grip
+  type: card
+  difficulty: 2
+  section: Using and testing proprioception
+  prompt: Why is a toe held by its sides when position sense is tested?
+  explanation: Pressure on the nail or pulp would reveal the direction of movement through touch.
