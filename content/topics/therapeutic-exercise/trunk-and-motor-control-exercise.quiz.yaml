@@ -3,7 +3,7 @@
   difficulty: 1
   section: Local and global muscles
   prompt: Which muscle belongs to the local stabilising system of the lumbar spine?
-  options: [Rectus abdominis, External oblique, Lumbar multifidus, Latissimus dorsi]
+  options: [Rectus abdominis, External oblique, Multifidus, Latissimus dorsi]
   answerIndex: 2
   explanation: Multifidus is deep and attaches segment by segment. The others span the trunk and produce movement.
 - id: prone-pressure
@@ -35,7 +35,7 @@
   difficulty: 3
   section: What trials show
   prompt: A patient with chronic back pain braces constantly and is afraid to bend. Which approach fits best?
-  options: [Longer holds of the front plank, Drawing in before every movement, Graded practice of relaxed bending, A lumbar belt for daily tasks]
+  options: [Longer holds of the front plank, Drawing in before every movement, Graded and relaxed bending, A lumbar belt for daily tasks]
   answerIndex: 2
   explanation: This patient already has too much co-contraction. Further stiffening would reinforce both the guarding and the fear.
 - id: superiority
