@@ -1,0 +1,106 @@
+- id: fibrocartilage-site
+  type: mcq
+  difficulty: 1
+  section: Three kinds of cartilage
+  prompt: Which structure is made of fibrocartilage?
+  options:
+    - Epiglottis
+    - Tracheal cartilage
+    - Knee meniscus
+    - Growth plate
+  answerIndex: 2
+  explanation: The menisci are rich in type I collagen. The epiglottis is elastic cartilage, and the trachea and growth plate are hyaline.
+- id: resorbing-cell
+  type: mcq
+  difficulty: 1
+  section: Bone matrix and cells
+  prompt: Which multinucleated cell resorbs bone?
+  options:
+    - Osteoblast
+    - Osteoclast
+    - Osteocyte
+    - Chondrocyte
+  answerIndex: 1
+  explanation: Osteoclasts form by fusion of cells of the monocyte line, and dissolve bone with acid and enzymes.
+- id: membranous-bone
+  type: mcq
+  difficulty: 2
+  section: How bone forms
+  prompt: Which bone forms by intramembranous ossification?
+  options:
+    - Parietal
+    - Humerus
+    - Calcaneus
+    - Metacarpal
+  answerIndex: 0
+  explanation: The flat bones of the skull vault form directly in mesenchyme. The others replace a cartilage model.
+- id: weak-zone
+  type: mcq
+  difficulty: 3
+  section: How bone forms
+  prompt: Through which zone of the growth plate do fractures usually pass?
+  options:
+    - Resting
+    - Proliferative
+    - Ossifying
+    - Hypertrophic
+  answerIndex: 3
+  explanation: Its enlarged cells leave little matrix between them, making it the weakest layer.
+- id: bone-stimulus
+  type: mcq
+  difficulty: 2
+  section: Remodelling
+  prompt: Which activity gives the strongest stimulus to bone formation at the hip?
+  options:
+    - Long bouts of swimming
+    - Long bouts of easy cycling
+    - Short bouts of jumping
+    - Short bouts of stretching
+  answerIndex: 2
+  explanation: Bone responds best to large, rapid and unfamiliar strains, and needs only a few repetitions.
+- id: cartilage-nutrition
+  type: tf
+  difficulty: 1
+  section: Articular cartilage
+  prompt: Adult articular cartilage is nourished mainly by synovial fluid.
+  answerIndex: 0
+  explanation: It has no vessels, so nutrients diffuse in from the joint cavity.
+- id: defect-repair
+  type: tf
+  difficulty: 2
+  section: Articular cartilage
+  prompt: A cartilage defect that reaches the underlying bone heals with normal hyaline cartilage.
+  answerIndex: 1
+  explanation: It fills with fibrocartilage, which is less durable.
+- id: spongy-turnover
+  type: tf
+  difficulty: 2
+  section: Compact and spongy bone
+  prompt: Spongy bone turns over faster than compact bone.
+  answerIndex: 0
+  explanation: Remodelling takes place on surfaces, and spongy bone has far more surface for its mass.
+- id: superficial-fibres
+  type: tf
+  difficulty: 3
+  section: Articular cartilage
+  prompt: Collagen fibres in the superficial zone of articular cartilage stand perpendicular to the surface.
+  answerIndex: 1
+  explanation: They lie parallel to the surface to resist shear. The upright fibres are in the deep zone.
+- id: wolffs-law
+  type: card
+  difficulty: 1
+  section: Remodelling
+  prompt: What does Wolff's law state?
+  explanation: Bone adapts its mass and structure to the loads placed on it.
+- id: osteon
+  type: card
+  difficulty: 2
+  section: Compact and spongy bone
+  prompt: What is an osteon?
+  explanation: The unit of compact bone, made of concentric layers around a central canal that carries vessels and nerves.
+- id: porosis-malacia
+  type: card
+  difficulty: 3
+  section: Remodelling
+  prompt: How does bone tissue differ between osteoporosis and osteomalacia?
+  explanation: In osteoporosis there is too little bone but it is normally mineralised. In osteomalacia the osteoid is poorly mineralised.
