@@ -1,0 +1,98 @@
+- id: open-question
+  type: mcq
+  difficulty: 1
+  section: Opening the interview
+  prompt: Which of these is an open question?
+  options:
+    - Does the pain wake you at night?
+    - How does the pain affect you?
+    - It hurts on stairs, doesn't it?
+    - Is the pain sharp or is it dull?
+  answerIndex: 1
+  explanation: It invites an account in the patient's own words instead of a yes, a no or a choice between options.
+- id: most-irritable
+  type: mcq
+  difficulty: 3
+  section: Severity, irritability and nature
+  prompt: Which description of shoulder pain indicates the highest irritability?
+  options:
+    - Starts after an hour of tennis and lasts ten minutes
+    - Catches sharply on reaching and stops straight away
+    - Builds over a working day and eases with a short rest
+    - Starts after one reach and lasts for two hours
+  answerIndex: 3
+  explanation: Very little activity provokes it and it is slow to settle, so the examination should be brief and gentle.
+- id: inflammatory-feature
+  type: mcq
+  difficulty: 2
+  section: How the symptoms behave
+  prompt: Which feature of back pain most suggests an inflammatory cause?
+  options:
+    - An hour of stiffness on waking
+    - Relief within minutes of lying down
+    - Onset during a single heavy lift
+    - A sharp catch on bending one way
+  answerIndex: 0
+  explanation: Prolonged morning stiffness is typical of inflammation. The other features are mechanical.
+- id: pack-years
+  type: mcq
+  difficulty: 2
+  section: The person and their life
+  prompt: A patient has smoked 10 cigarettes a day for 30 years. How many pack-years is that?
+  options: ["3", "10", "15", "30"]
+  answerIndex: 2
+  explanation: Ten cigarettes are half of a pack of 20, and 0.5 × 30 is 15.
+- id: rapid-swelling
+  type: mcq
+  difficulty: 2
+  section: The story so far
+  prompt: A knee became tensely swollen within an hour of a twisting injury. What does this suggest?
+  options: [A synovial effusion, A haemarthrosis, Septic arthritis, A bursitis]
+  answerIndex: 1
+  explanation: Only bleeding fills a joint so quickly. Synovial fluid takes many hours to accumulate.
+- id: severe-means-irritable
+  type: tf
+  difficulty: 2
+  section: Severity, irritability and nature
+  prompt: A severe pain is always a highly irritable one.
+  answerIndex: 1
+  explanation: An intense pain that stops as soon as the movement ends is severe but not irritable.
+- id: symptom-definition
+  type: tf
+  difficulty: 1
+  section: Opening the interview
+  prompt: Pins and needles reported by a patient are a symptom and not a sign.
+  answerIndex: 0
+  explanation: Symptoms are experienced and reported by the patient. Signs are observed or measured by the examiner.
+- id: relative-interpreter
+  type: tf
+  difficulty: 1
+  section: Opening the interview
+  prompt: A family member is the preferred interpreter for a clinical history.
+  answerIndex: 1
+  explanation: A relative may edit the account or inhibit disclosure, so a professional interpreter is preferred.
+- id: related-areas
+  type: tf
+  difficulty: 2
+  section: Mapping the symptoms
+  prompt: Two areas of pain that always worsen and ease together are likely to share a source.
+  answerIndex: 0
+  explanation: Linked behaviour suggests that one is referred from the same structure as the other.
+- id: socrates
+  type: card
+  difficulty: 1
+  section: Mapping the symptoms
+  prompt: What does SOCRATES stand for in a pain history?
+  explanation: Site, onset, character, radiation, associated symptoms, time course, exacerbating and relieving factors, and severity.
+- id: patient-perspective
+  type: card
+  difficulty: 2
+  section: The person and their life
+  prompt: Which three things should you explore to understand a patient's view of their problem?
+  explanation: Their ideas about what is wrong, their concerns about it and their expectations of care.
+- id: irritable-examination
+  type: card
+  difficulty: 3
+  section: Severity, irritability and nature
+  prompt: How should high irritability change the physical examination?
+  explanation: Use only a few essential tests, stop each at the first onset of symptoms and leave out overpressure.

@@ -1,0 +1,90 @@
+- id: normal-breathing-rate
+  type: mcq
+  difficulty: 1
+  section: Normal resting values
+  prompt: What is the normal resting breathing rate of an adult, in breaths per minute?
+  options: [6 to 10, 12 to 20, 22 to 28, 30 to 40]
+  answerIndex: 1
+  explanation: Adults normally take 12 to 20 breaths a minute, and a rising rate is an early sign of deterioration.
+- id: falsely-high-pressure
+  type: mcq
+  difficulty: 2
+  section: Blood pressure
+  prompt: Which error makes a blood pressure reading falsely high?
+  options:
+    - Using a cuff that is too small
+    - Using a cuff that is too large
+    - Raising the arm above the heart
+    - Starting within the auscultatory gap
+  answerIndex: 0
+  explanation: A small cuff needs extra pressure to close the artery. The other errors lower the systolic reading.
+- id: mean-pressure
+  type: mcq
+  difficulty: 3
+  section: Blood pressure
+  prompt: What is the approximate mean arterial pressure when the blood pressure is 120/60 mmHg?
+  options: [60 mmHg, 70 mmHg, 80 mmHg, 90 mmHg]
+  answerIndex: 2
+  explanation: The pulse pressure is 60. A third of it added to the diastolic pressure gives 80 mmHg.
+- id: orthostatic-reading
+  type: mcq
+  difficulty: 2
+  section: Lying and standing
+  prompt: A patient's lying blood pressure is 140/80 mmHg. Which standing value shows orthostatic hypotension?
+  options: [146/86 mmHg, 132/78 mmHg, 126/74 mmHg, 116/76 mmHg]
+  answerIndex: 3
+  explanation: The systolic pressure has fallen by 24 mmHg, which passes the threshold of 20.
+- id: hypercapnic-target
+  type: mcq
+  difficulty: 1
+  section: Breathing and oxygen saturation
+  prompt: What is the usual oxygen saturation target for a patient at risk of hypercapnic respiratory failure?
+  options: [80–84%, 88–92%, 94–98%, 99–100%]
+  answerIndex: 1
+  explanation: This range prevents dangerous hypoxaemia without the rise in carbon dioxide that excess oxygen can cause.
+- id: irregular-count
+  type: tf
+  difficulty: 1
+  section: Pulse
+  prompt: An irregular pulse should be counted for a full minute.
+  answerIndex: 0
+  explanation: Multiplying a short count magnifies the error when the beats are unevenly spaced.
+- id: oximeter-anaemia
+  type: tf
+  difficulty: 3
+  section: Breathing and oxygen saturation
+  prompt: A pulse oximeter can read normally in a severely anaemic patient.
+  answerIndex: 0
+  explanation: It shows what share of the haemoglobin is saturated, and not how much haemoglobin there is.
+- id: oximeter-ventilation
+  type: tf
+  difficulty: 2
+  section: Breathing and oxygen saturation
+  prompt: A pulse oximeter shows whether a patient is retaining carbon dioxide.
+  answerIndex: 1
+  explanation: It estimates oxygen saturation only. Carbon dioxide needs a blood gas or a separate monitor.
+- id: sepsis-temperature
+  type: tf
+  difficulty: 2
+  section: Temperature and consciousness
+  prompt: Sepsis can be excluded in a frail patient whose temperature is normal.
+  answerIndex: 1
+  explanation: Frail people may not mount a fever. New confusion or fast breathing may be the only sign.
+- id: korotkoff
+  type: card
+  difficulty: 1
+  section: Blood pressure
+  prompt: Which Korotkoff phases mark systolic and diastolic pressure in an adult?
+  explanation: Phase I, the first tapping sound, marks systolic pressure. Phase V, when the sounds disappear, marks diastolic.
+- id: early-warning-signs
+  type: card
+  difficulty: 2
+  section: Recognising deterioration
+  prompt: Which six observations make up the National Early Warning Score 2?
+  explanation: Breathing rate, oxygen saturation, systolic pressure, pulse, consciousness and temperature, with extra points for supplementary oxygen.
+- id: pulse-deficit
+  type: card
+  difficulty: 3
+  section: Pulse
+  prompt: What is a pulse deficit?
+  explanation: A heart rate at the apex that exceeds the radial rate, because some beats are too weak to reach the wrist, as in atrial fibrillation.
