@@ -1,0 +1,106 @@
+- id: identify-case-control
+  type: mcq
+  difficulty: 2
+  section: Observational studies
+  prompt: Researchers compare past antibiotic use in people with and without an Achilles rupture. What design is this?
+  options:
+  - Prospective cohort study
+  - Case-control study
+  - Crossover trial
+  - Case series
+  answerIndex: 1
+  explanation: Participants are chosen by outcome, and the exposure is then sought in their past.
+- id: highest-level
+  type: mcq
+  difficulty: 1
+  section: Levels of evidence
+  prompt: Which source ranks highest for a question about the effect of a treatment?
+  options:
+  - A large prospective cohort study
+  - An expert consensus statement
+  - One randomised trial
+  - A systematic review of trials
+  answerIndex: 3
+  explanation: It gathers and appraises all of the randomised evidence.
+- id: prognosis-design
+  type: mcq
+  difficulty: 2
+  section: Levels of evidence
+  prompt: Which design best answers a question about prognosis?
+  options:
+  - Inception cohort study
+  - Cross-sectional survey
+  - Ecological study
+  - Qualitative interview study
+  answerIndex: 0
+  explanation: It follows people forwards from a common early point in the condition.
+- id: assessor-blinding
+  type: mcq
+  difficulty: 3
+  section: Bias and its remedies
+  prompt: Which bias is reduced by blinding the outcome assessor?
+  options:
+  - Selection bias
+  - Attrition bias
+  - Detection bias
+  - Publication bias
+  answerIndex: 2
+  explanation: An assessor who does not know the allocation cannot judge one group more favourably.
+- id: randomisation-purpose
+  type: mcq
+  difficulty: 1
+  section: The randomised controlled trial
+  prompt: What is the main purpose of randomisation in a trial?
+  options:
+  - To make the sample representative
+  - To make the groups comparable
+  - To prevent dropouts
+  - To blind the treating therapists
+  answerIndex: 1
+  explanation: Chance allocation tends to balance known and unknown prognostic factors.
+- id: sample-size-bias
+  type: tf
+  difficulty: 2
+  section: Bias and its remedies
+  prompt: Increasing the sample size removes bias from a study.
+  answerIndex: 1
+  explanation: It reduces random error only. A large biased study gives a precise wrong answer.
+- id: intention-to-treat
+  type: tf
+  difficulty: 2
+  section: Bias and its remedies
+  prompt: An intention-to-treat analysis keeps participants in their original groups even if they stopped the treatment.
+  answerIndex: 0
+  explanation: This preserves the comparability that randomisation created.
+- id: snapshot-cause
+  type: tf
+  difficulty: 1
+  section: Observational studies
+  prompt: A cross-sectional study can usually show that an exposure came before a disease.
+  answerIndex: 1
+  explanation: Both are measured at the same time, so their order is generally unknown.
+- id: pedro-ten
+  type: tf
+  difficulty: 3
+  section: The PEDro scale
+  prompt: The PEDro scale has 11 items but is scored out of 10.
+  answerIndex: 0
+  explanation: The item on eligibility criteria concerns external validity and is not counted.
+- id: pico
+  type: card
+  difficulty: 1
+  section: What evidence-based practice means
+  prompt: What does PICO stand for?
+  explanation: Population, intervention, comparison and outcome.
+- id: three-components
+  type: card
+  difficulty: 1
+  section: What evidence-based practice means
+  prompt: What three things does evidence-based practice combine?
+  explanation: The best available research, clinical expertise, and the patient's values and circumstances.
+- id: grade-down
+  type: card
+  difficulty: 3
+  section: From evidence to recommendations
+  prompt: For which five reasons does GRADE lower the certainty of evidence?
+  explanation: Risk of bias, inconsistency, indirectness, imprecision and publication bias.
