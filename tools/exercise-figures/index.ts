@@ -1,0 +1,3 @@
+export { findDuplicatePoses } from './duplicate-poses';
+export { renderExercisePictures } from './picture-cache';
+export { findPoseErrors } from './pose-errors';
