@@ -40,7 +40,7 @@
   section: Lobes and segments
   prompt: A patient aspirates while lying supine. Which lung segment is most likely to be affected?
   options:
-    - Anterior segment of the right upper lobe
+    - Apical segment of the right upper lobe
     - Superior segment of the right lower lobe
     - Medial segment of the right middle lobe
     - Inferior segment of the left lingula
@@ -52,10 +52,10 @@
   section: Surface markings
   prompt: Which lobe lies under a stethoscope placed over the right fifth rib at the front of the chest?
   options:
-    - The upper lobe, apical segment
-    - The lower lobe, superior segment
-    - The middle lobe, medial segment
-    - The upper lobe, anterior segment
+    - The right upper lobe
+    - The right lower lobe
+    - The right middle lobe
+    - The lingula
   answerIndex: 2
   explanation: The middle lobe lies at the front between the horizontal fissure at the fourth rib and the oblique fissure at the sixth.
 - id: bronchiole-cartilage

@@ -40,10 +40,10 @@
   section: The arches
   prompt: Failure of which tendon is the usual cause of a flat foot acquired in adult life?
   options:
-    - Flexor digitorum longus
+    - Tibialis anterior
     - Tibialis posterior
     - Fibularis brevis
-    - Extensor hallucis longus
+    - Fibularis longus
   answerIndex: 1
   explanation: Tibialis posterior is the main dynamic support of the medial arch. When it fails, the spring ligament gradually stretches.
 - id: open-chain-supination

@@ -29,9 +29,9 @@
   prompt: Which fracture carries the highest risk of avascular necrosis?
   options:
     - Middle third of the clavicle
-    - Shaft of the fifth metacarpal
+    - Shaft of a metacarpal
     - Proximal pole of the scaphoid
-    - Distal metaphysis of the radius
+    - Distal end of the radius
   answerIndex: 2
   explanation: The scaphoid's main vessels enter distally and run backwards, so a proximal fragment is easily cut off from its supply.
 - id: childhood-infection

@@ -7,7 +7,7 @@
     - Flexor pollicis longus
     - Flexor carpi ulnaris
     - Palmaris longus
-    - Abductor pollicis longus
+    - Brachioradialis
   answerIndex: 0
   explanation: Flexor pollicis longus accompanies the eight finger flexor tendons and the median nerve beneath the flexor retinaculum.
 - id: ulnar-forearm-muscle
@@ -16,8 +16,8 @@
   section: Muscles of the forearm
   prompt: Which forearm muscle is supplied by the ulnar nerve?
   options:
-    - Extensor carpi ulnaris
-    - Flexor carpi radialis
+    - Palmaris longus
+    - Pronator teres
     - Pronator quadratus
     - Flexor carpi ulnaris
   answerIndex: 3

@@ -41,9 +41,9 @@
   prompt: Which artery normally arises directly from the aortic arch?
   options:
     - Right subclavian
-    - Right common carotid
+    - Right vertebral
     - Left common carotid
-    - Left internal carotid
+    - Left coronary
   answerIndex: 2
   explanation: The arch gives off the brachiocephalic trunk, left common carotid and left subclavian. The right-sided vessels come from the trunk.
 - id: oxygenated-vessel

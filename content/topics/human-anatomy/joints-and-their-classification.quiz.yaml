@@ -4,7 +4,7 @@
   section: The six synovial shapes
   prompt: Which of these is a saddle joint?
   options:
-    - Index metacarpophalangeal joint
+    - Radiocarpal joint
     - Thumb carpometacarpal joint
     - Proximal radioulnar joint
     - Thumb interphalangeal joint

@@ -18,7 +18,7 @@
   options:
     - Lateral circumflex femoral
     - Medial circumflex femoral
-    - Superficial circumflex iliac
+    - Superior gluteal
     - Deep external pudendal
   answerIndex: 1
   explanation: Its retinacular branches run up the femoral neck, where an intracapsular fracture can tear them.

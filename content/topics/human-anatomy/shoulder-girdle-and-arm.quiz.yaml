@@ -55,7 +55,7 @@
     - Rhomboids and levator scapulae
     - Pectoralis minor and rhomboids
     - Trapezius and serratus anterior
-    - Latissimus dorsi and teres major
+    - Teres major and rhomboids
   answerIndex: 2
   explanation: Upper and lower trapezius form a force couple with serratus anterior. The rhomboids, levator scapulae and pectoralis minor rotate the scapula downwards.
 - id: axial-link

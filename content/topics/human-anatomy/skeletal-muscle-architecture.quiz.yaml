@@ -18,8 +18,8 @@
   options:
     - The number of sarcomeres in parallel
     - The number of sarcomeres in series
-    - The length of its free distal tendon
-    - The distance between its attachments
+    - The length of its free tendon
+    - The length of its whole belly
   answerIndex: 0
   explanation: Forces add when sarcomeres lie side by side, which is what physiological cross-sectional area measures. Sarcomeres in series add speed and range.
 - id: bipennate-example

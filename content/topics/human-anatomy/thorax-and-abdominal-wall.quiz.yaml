@@ -42,8 +42,8 @@
   options:
     - The transverse diameter of the chest
     - The vertical diameter of the chest
-    - The anteroposterior diameter of the chest
-    - The width of the upper thoracic opening
+    - The sagittal diameter of the chest
+    - The width of the thoracic inlet
   answerIndex: 0
   explanation: The lower ribs swing up and out. Pump-handle movement deepens the chest, and the diaphragm lengthens it.
 - id: inguinal-ligament
