@@ -55,7 +55,7 @@
     - The direct pathway becomes more active
     - The subthalamic nucleus becomes less active
     - The internal pallidum becomes less active
-    - The motor thalamus becomes less active
+    - The motor thalamus is inhibited more strongly
   answerIndex: 3
   explanation: A weaker direct pathway and stronger indirect pathway both raise pallidal output, which inhibits the thalamus.
 - id: direct-role

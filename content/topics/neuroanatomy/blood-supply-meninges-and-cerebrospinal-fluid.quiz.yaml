@@ -7,7 +7,7 @@
     - Right middle cerebral
     - Left anterior cerebral
     - Right anterior cerebral
-    - Right posterior cerebral
+    - Left middle cerebral
   answerIndex: 2
   explanation: The anterior cerebral artery supplies the medial surface of the hemisphere, where the opposite leg is represented.
 - id: subdural-source

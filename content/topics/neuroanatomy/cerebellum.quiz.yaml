@@ -16,9 +16,9 @@
   section: Three functional divisions
   prompt: A patient cannot sit steadily but has accurate limb movements when lying down. Which structure is most likely damaged?
   options:
-    - Cerebellar vermis
+    - Vermis of the cerebellum
     - Dentate nucleus
-    - Lateral cerebellar hemisphere
+    - Lateral hemisphere
     - Subthalamic nucleus
   answerIndex: 0
   explanation: The vermis coordinates the trunk. The lateral hemispheres and dentate nuclei serve the limbs.

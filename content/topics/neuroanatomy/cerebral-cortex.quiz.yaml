@@ -40,10 +40,10 @@
   section: The white matter beneath
   prompt: A small infarct causes equal weakness of the face, arm and leg with no other signs. Where is it most likely to be?
   options:
-    - Precentral gyrus
+    - Upper part of the precentral gyrus
     - Corpus callosum
     - Supplementary motor area
-    - Internal capsule
+    - Posterior limb of the internal capsule
   answerIndex: 3
   explanation: Motor fibres for the whole opposite side are packed together there. In the cortex they are spread too widely for a small lesion to catch them all.
 - id: medial-surface

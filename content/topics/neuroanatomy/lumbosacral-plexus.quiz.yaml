@@ -16,7 +16,7 @@
   section: The lumbar plexus
   prompt: Which finding is expected in meralgia paraesthetica?
   options:
-    - A numb outer thigh
+    - A numb, burning outer thigh
     - An absent knee jerk
     - Weak hip adduction
     - A numb inner calf
@@ -29,9 +29,9 @@
   prompt: In a patient with foot drop, which finding favours an L5 root lesion over a common fibular nerve palsy?
   options:
     - Weak ankle eversion
-    - Weak great toe extension
+    - Weak toe extension
     - Numb dorsum of the foot
-    - Weak hip abduction
+    - Weak abduction of the hip
   answerIndex: 3
   explanation: Gluteus medius receives L5 through the superior gluteal nerve. The other findings occur with either lesion.
 - id: first-web-space

@@ -4,10 +4,10 @@
   section: The spinal nerve
   prompt: Where are the cell bodies of the sensory neurones that supply the skin of a limb?
   options:
-    - Dorsal horn of the cord
+    - Dorsal horn
     - Dorsal root ganglion
-    - Sympathetic ganglion
-    - Ventral horn of the cord
+    - Sympathetic chain
+    - Ventral horn
   answerIndex: 1
   explanation: First-order sensory neurones have their cell bodies outside the cord, in the ganglion on each dorsal root.
 - id: thalamic-exception
@@ -42,7 +42,7 @@
   options:
     - Cauda equina
     - Internal capsule
-    - Thoracic cord
+    - Thoracic spinal cord
     - Lumbosacral plexus
   answerIndex: 2
   explanation: Upper motor neurone signs on both sides with a sensory level indicate the cord, and the umbilicus corresponds to T10.

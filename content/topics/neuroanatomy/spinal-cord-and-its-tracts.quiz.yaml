@@ -42,7 +42,7 @@
   options:
     - Joint position sense
     - Voluntary movement
-    - Temperature sensation
+    - Temperature sense
     - Pinprick sensation
   answerIndex: 0
   explanation: The dorsal columns are supplied by the posterior spinal arteries and escape.
