@@ -28,10 +28,10 @@
   section: Effects on the organs
   prompt: Which of these is a parasympathetic effect?
   options:
-    - Emptying of the bladder
+    - Contraction of the bladder
     - Dilatation of the pupil
     - Sweating of the palms
-    - Constriction of skin vessels
+    - Raising of skin hairs
   answerIndex: 0
   explanation: Sacral parasympathetic fibres contract the detrusor. The other effects are sympathetic.
 - id: dysreflexia-action
@@ -42,7 +42,7 @@
   options:
     - Raise both legs
     - Turn the patient prone
-    - Sit the patient up
+    - Sit the patient fully upright
     - Apply an abdominal binder
   answerIndex: 2
   explanation: These signs suggest autonomic dysreflexia. Sitting lowers the blood pressure while help is called and the trigger is found.

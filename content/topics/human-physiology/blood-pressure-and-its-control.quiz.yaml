@@ -52,8 +52,8 @@
   section: Pressure during exercise
   prompt: What is the normal blood pressure response to progressively harder cycling?
   options:
-    - Systolic steady, diastolic rises
-    - Systolic rises, diastolic steady
+    - Systolic stays level, diastolic rises
+    - Systolic rises, diastolic changes little
     - Systolic falls, diastolic steady
     - Systolic and diastolic rise equally
   answerIndex: 1

@@ -41,7 +41,7 @@
   prompt: Which of these increases cardiac preload?
   options:
     - Standing still in the heat
-    - Immersion to the chest
+    - Immersion in water to the chest
     - Straining with a held breath
     - Losing fluid through sweat
   answerIndex: 1

@@ -16,7 +16,7 @@
   section: Carrying oxygen
   prompt: Which change shifts the oxygen dissociation curve to the right?
   options:
-    - A rise in temperature
+    - A rise in tissue temperature
     - A rise in blood pH
     - A fall in carbon dioxide
     - Exposure to carbon monoxide
@@ -31,7 +31,7 @@
     - An embolus in a lobar artery
     - Breathing air at high altitude
     - Breathing through a long tube
-    - A completely collapsed lobe
+    - Complete collapse of a lower lobe
   answerIndex: 3
   explanation: Blood still flows through the collapsed lobe but meets no air. An embolus and a long tube both add dead space.
 - id: ninety-percent
@@ -55,7 +55,7 @@
     - Oxygen, sensed in the carotid bodies
     - Oxygen, sensed in the medulla
     - Carbon dioxide, sensed in the medulla
-    - Carbon dioxide, sensed in the alveolar wall
+    - Carbon dioxide, sensed in the lungs
   answerIndex: 2
   explanation: Carbon dioxide diffuses into the brain and forms acid, which excites the central chemoreceptors.
 - id: anaemia-saturation

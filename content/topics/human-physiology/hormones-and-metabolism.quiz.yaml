@@ -41,7 +41,7 @@
   prompt: Which finding is typical of long-term corticosteroid excess?
   options:
     - Low blood glucose
-    - Proximal weakness
+    - Proximal muscle weakness
     - Increased bone density
     - Postural hypotension
   answerIndex: 1

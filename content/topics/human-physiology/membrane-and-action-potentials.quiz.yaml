@@ -28,7 +28,7 @@
   section: Refractory periods
   prompt: What causes the absolute refractory period of an axon?
   options:
-    - Inactivation of sodium channels
+    - Inactivation of the gated sodium channels
     - Closure of potassium leak channels
     - Exhaustion of the local ATP supply
     - Loss of the sodium gradient

@@ -52,7 +52,7 @@
   section: Grading force
   prompt: Why does an electrically stimulated contraction fatigue sooner than a voluntary one of the same force?
   options:
-    - The same units fire together throughout
+    - The same motor units fire together throughout
     - Only the slow type I fibres are recruited
     - The current destroys acetylcholinesterase
     - The fibres contract without using calcium

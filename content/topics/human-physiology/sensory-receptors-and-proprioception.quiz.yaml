@@ -31,7 +31,7 @@
     - Extrafusal fibres produce more force
     - Tendon organs become less sensitive
     - The antagonist muscle is inhibited
-    - Spindles become more sensitive
+    - Muscle spindles become more sensitive
   answerIndex: 3
   explanation: Gamma fibres make the ends of intrafusal fibres contract, which tightens their sensory middle.
 - id: foam-eyes-closed
