@@ -28,7 +28,7 @@
   section: Keeping blood glucose steady
   prompt: What does gluconeogenesis mean?
   options:
-    - Making glucose from other molecules
+    - Making glucose from other kinds of molecule
     - Breaking glycogen down into glucose
     - Joining glucose units into glycogen
     - Splitting glucose to form pyruvate

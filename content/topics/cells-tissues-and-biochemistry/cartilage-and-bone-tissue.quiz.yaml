@@ -6,7 +6,7 @@
   options:
     - Epiglottis
     - Tracheal cartilage
-    - Knee meniscus
+    - Meniscus of the knee
     - Growth plate
   answerIndex: 2
   explanation: The menisci are rich in type I collagen. The epiglottis is elastic cartilage, and the trachea and growth plate are hyaline.
@@ -54,7 +54,7 @@
   options:
     - Long bouts of swimming
     - Long bouts of easy cycling
-    - Short bouts of jumping
+    - Short bouts of hopping and jumping
     - Short bouts of stretching
   answerIndex: 2
   explanation: Bone responds best to large, rapid and unfamiliar strains, and needs only a few repetitions.

@@ -4,7 +4,7 @@
   section: Making, packing and recycling
   prompt: Which organelle sorts and packages proteins for secretion?
   options:
-    - Smooth endoplasmic reticulum
+    - Nucleolus
     - Golgi apparatus
     - Mitochondrion
     - Peroxisome

@@ -29,7 +29,7 @@
   prompt: What is the role of the Langerhans cells of the epidermis?
   options:
     - Producing skin pigment
-    - Presenting antigens
+    - Presenting foreign antigens
     - Sensing sustained touch
     - Secreting surface lipid
   answerIndex: 1

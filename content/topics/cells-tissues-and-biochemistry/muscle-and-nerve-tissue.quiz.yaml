@@ -6,7 +6,7 @@
   options:
     - Cross-striations
     - Intercalated discs
-    - Centrally placed nuclei
+    - Central nuclei
     - Actin filaments
   answerIndex: 1
   explanation: Intercalated discs join cardiac cells end to end. Skeletal muscle is also striated, and smooth muscle also has central nuclei.
