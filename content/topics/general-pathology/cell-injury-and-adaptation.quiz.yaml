@@ -28,10 +28,10 @@
   section: How cells are injured
   prompt: Which change in an ischaemic cell is still reversible?
   options:
-    - Fragmentation of the nucleus
+    - Break-up of the nucleus
     - Swelling of the cytoplasm
     - Rupture of the lysosomes
-    - Rupture of the cell membrane
+    - Rupture of the membrane
   answerIndex: 1
   explanation: Swelling reflects slowing of the sodium-potassium pump, and resolves if ATP production returns.
 - id: valve-calcium

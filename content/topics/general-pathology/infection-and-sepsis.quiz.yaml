@@ -16,7 +16,7 @@
   section: What sepsis is
   prompt: Which feature distinguishes sepsis from an uncomplicated infection?
   options:
-    - Organ dysfunction
+    - Dysfunction of one or more organs
     - A temperature above 38 °C
     - A positive blood culture
     - A raised white cell count
@@ -52,7 +52,7 @@
   section: Kinds of pathogen
   prompt: Why do antibiotics alone often fail to cure an infected joint replacement?
   options:
-    - Bacteria shelter in a biofilm
+    - Bacteria shelter inside a biofilm
     - The infection is usually viral
     - The metal inactivates the drugs
     - The cement releases endotoxin

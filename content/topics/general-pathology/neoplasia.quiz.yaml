@@ -42,7 +42,7 @@
   options:
     - Pain that disturbs sleep
     - Age over fifty years
-    - A past history of cancer
+    - A previous history of cancer
     - Pain lasting over a month
   answerIndex: 2
   explanation: A previous cancer is the most informative red flag. The others are common in people with ordinary back pain.

@@ -5,7 +5,7 @@
   prompt: By which mechanism does a low plasma albumin cause oedema?
   options:
     - Raised hydrostatic pressure
-    - Reduced oncotic pressure
+    - Reduced plasma oncotic pressure
     - Increased vessel permeability
     - Obstructed lymph drainage
   answerIndex: 1

@@ -7,7 +7,7 @@
     - Platelets and a mesh of fibrin
     - New capillaries and fibroblasts
     - Dead neutrophils and bacteria
-    - Dense, aligned type I collagen fibres
+    - Dense, aligned type I collagen
   answerIndex: 1
   explanation: In the proliferative phase, sprouting vessels and fibroblasts replace the clot with a loose new matrix.
 - id: scar-strength
@@ -28,9 +28,9 @@
   section: Typical times by tissue
   prompt: Which of these tissues has the least capacity to heal?
   options:
-    - Articular cartilage
+    - Hyaline articular cartilage
     - Skeletal muscle
-    - Metaphyseal spongy bone
+    - Spongy bone
     - Collateral ligament
   answerIndex: 0
   explanation: It has no blood vessels, so an injury confined to it produces no clot and no inflammatory response.
