@@ -3,7 +3,7 @@
   difficulty: 1
   section: Beta blockers
   prompt: A patient taking bisoprolol has had no exercise test. What is the best guide to exercise intensity?
-  options: [Age-predicted heart rate, Oxygen saturation, Diastolic pressure, Perceived exertion]
+  options: [Age-predicted heart rate, Oxygen saturation, Diastolic pressure, Rating of perceived exertion]
   answerIndex: 3
   explanation: The drug blunts the heart rate response, but the sense of effort still tracks relative intensity.
 - id: dry-cough
@@ -21,7 +21,7 @@
   prompt: A patient develops their usual angina on a treadmill. What should happen first?
   options:
     - Slow the belt and use the nitrate spray
-    - Stop, sit and use the nitrate spray
+    - Stop, sit down and then use the nitrate spray
     - Stop, stand still and take a beta blocker
     - Carry on and recheck in five minutes
   answerIndex: 1

@@ -6,7 +6,7 @@
   options:
     - Painless weakness of the hips and thighs
     - Painful weakness of the hands and feet
-    - Fatigable weakness of the eyelids and jaw
+    - Fatigable weakness of the eyelids
     - One-sided weakness with brisk reflexes
   answerIndex: 0
   explanation: Steroids waste the type II fibres of proximal muscles, so stairs and low chairs become difficult.
@@ -31,7 +31,7 @@
   difficulty: 3
   section: The cost of long-term use
   prompt: A 35-year-old who has had months of high-dose prednisolone develops deep groin pain on weight-bearing. Which diagnosis most needs excluding?
-  options: [Adductor tendinopathy, Steroid myopathy, Meralgia paraesthetica, Hip osteonecrosis]
+  options: [Adductor tendinopathy, Steroid myopathy, Meralgia paraesthetica, Femoral head osteonecrosis]
   answerIndex: 3
   explanation: High-dose steroids are a leading cause of osteonecrosis of the femoral head. Steroid myopathy is painless.
 - id: retinal-monitoring

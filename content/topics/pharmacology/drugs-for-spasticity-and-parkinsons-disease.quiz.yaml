@@ -21,7 +21,7 @@
   prompt: Why is carbidopa given with levodopa?
   options:
     - To block its conversion outside the brain
-    - To stimulate the dopamine receptors directly
+    - To stimulate dopamine receptors directly
     - To slow the loss of dopamine neurones
     - To speed its conversion inside the brain
   answerIndex: 0

@@ -21,7 +21,7 @@
   prompt: Why is glyceryl trinitrate given under the tongue instead of being swallowed?
   options:
     - To delay its excretion by the kidneys
-    - To avoid first-pass metabolism
+    - To avoid first-pass metabolism in the liver
     - To increase its binding to albumin
     - To keep it out of the brain
   answerIndex: 1
