@@ -27,7 +27,7 @@
   difficulty: 1
   section: The arches and the windlass
   prompt: Which movement tightens the plantar fascia in the windlass mechanism?
-  options: [Toe extension, Toe flexion, Ankle inversion, Knee extension]
+  options: [Extension of the toes, Flexion of the toes, Ankle inversion, Knee extension]
   answerIndex: 0
   explanation: The fascia attaches to the toes, so extending them winds it around the metatarsal heads and raises the arch.
 - id: plantarflex-and-evert

@@ -19,7 +19,7 @@
   difficulty: 2
   section: Resisting sideways forces
   prompt: Which structure is the main restraint to valgus stress at the flexed elbow?
-  options: [Radial collateral ligament, Ulnar collateral ligament, Interosseous membrane, Anular ligament]
+  options: [Radial collateral ligament, Ulnar collateral ligament, Interosseous membrane, Annular ligament]
   answerIndex: 1
   explanation: Valgus opens the medial side, where the anterior bundle of the ulnar collateral ligament resists it.
 - id: biceps-supination-angle

@@ -35,7 +35,7 @@
   difficulty: 1
   section: Patellofemoral compression
   prompt: Which activity produces the greatest patellofemoral compression?
-  options: [Level walking, Deep squatting, Climbing stairs, Relaxed standing]
+  options: [Level walking, Deep squatting, Stair ascent, Standing]
   answerIndex: 1
   explanation: Compression rises with both quadriceps force and knee flexion, and a deep squat has the most of each.
 - id: squat-arthrokinematics

@@ -15,7 +15,7 @@
   difficulty: 1
   section: Isotonic and isokinetic exercise
   prompt: What is held constant in isokinetic exercise?
-  options: [Angular velocity, External resistance, Muscle tension, Muscle length]
+  options: [Angular velocity, External load, Muscle tension, Muscle length]
   answerIndex: 0
   explanation: The machine fixes the speed and varies its resistance to match the patient's effort.
 - id: abdominal-role
@@ -33,7 +33,7 @@
   prompt: Why does triceps contract during forceful supination with the elbow bent?
   options:
     - To add its own supination torque
-    - To cancel the flexion from biceps
+    - To cancel the elbow flexion from biceps
     - To brake the rotation of the radius
     - To inhibit the two pronator muscles
   answerIndex: 1
@@ -47,7 +47,7 @@
     - Deltoid raising the arm out to the side
     - Hamstrings bending the knee in prone lying
     - Elbow flexors lifting the body in a pull-up
-    - Tibialis anterior lifting the foot during swing
+    - Dorsiflexors lifting the foot in swing
   answerIndex: 2
   explanation: The hands are fixed, so the proximal attachment moves towards the distal one.
 - id: isotonic-tension

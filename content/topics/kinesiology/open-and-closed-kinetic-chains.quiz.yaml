@@ -3,7 +3,7 @@
   difficulty: 1
   section: Comparing the two
   prompt: Which of these is a closed-chain exercise?
-  options: [Biceps curl, Straight-leg raise, Seated knee extension, Wall press-up]
+  options: [Biceps curl, Straight-leg raise, Seated knee extension, Press-up against a wall]
   answerIndex: 3
   explanation: The hands are fixed on the wall and the body moves over them. In the others the distal segment moves freely.
 - id: cruciate-strain-range
@@ -43,7 +43,7 @@
   difficulty: 3
   section: The cruciate ligaments
   prompt: Which exercise is usually delayed after a posterior cruciate ligament injury?
-  options: [Static quadriceps setting, Resisted leg curls, Straight-leg raises, Ankle pumps]
+  options: [Static quadriceps setting, Resisted leg curls in prone, Straight-leg raises, Ankle pumps]
   answerIndex: 1
   explanation: Isolated hamstring work pulls the tibia backwards, the very movement that the ligament resists.
 - id: swing-open-chain

@@ -40,7 +40,7 @@
   section: Deltoid and the rotator cuff
   prompt: What do infraspinatus, teres minor and subscapularis do together during abduction?
   options:
-    - Offset the upward pull of deltoid
+    - Counteract the upward pull of deltoid
     - Rotate the glenoid to face upwards
     - Lift the head towards the acromion
     - Hold the scapula on the ribs

@@ -5,7 +5,7 @@
   prompt: Which segment provides about half of the rotation of the neck?
   options: [C0–C1, C1–C2, C3–C4, C5–C6]
   answerIndex: 1
-  explanation: The atlas pivots around the dens on nearly horizontal facets, giving some 40° to 45° each way.
+  explanation: The atlas pivots around the dens on nearly horizontal facets, giving some 35° to 45° each way.
 - id: lumbar-restricted
   type: mcq
   difficulty: 1
@@ -20,10 +20,10 @@
   section: What bending does to the tissues
   prompt: Which combination narrows a right lumbar intervertebral foramen most?
   options:
-    - Extension and right side flexion
+    - Extension with right side flexion
     - Extension with left side flexion
     - Flexion with right side flexion
-    - Flexion and left side flexion
+    - Flexion with left side flexion
   answerIndex: 0
   explanation: Both extension and side flexion to the same side bring the pedicles and facets closer together.
 - id: trunk-rotators
@@ -46,7 +46,7 @@
   options:
     - The upper part extends and the lower part flexes
     - The upper part flexes and the lower part extends
-    - The upper part and the lower part both flex fully
+    - The upper part and the lower part both flex
     - The upper part and the lower part both extend
   answerIndex: 1
   explanation: Drawing the chin in nods the head on the upper neck while the lower neck moves back into extension.

@@ -41,7 +41,7 @@
   prompt: Why is grip weak in a radial nerve palsy?
   options:
     - The deep finger flexors are denervated
-    - The wrist flexes as the fingers close
+    - The wrist drops into flexion as the fingers close
     - The thumb can no longer be opposed
     - The interossei have been paralysed
   answerIndex: 1
