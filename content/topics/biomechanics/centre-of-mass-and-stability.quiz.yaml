@@ -37,7 +37,7 @@
   prompt: Which stance is mechanically the most stable?
   options:
     - Feet together with the knees bent
-    - Feet apart with the knees bent
+    - Feet apart with the hips and knees bent
     - Feet apart with the arms overhead
     - Feet together with the heels raised
   answerIndex: 1

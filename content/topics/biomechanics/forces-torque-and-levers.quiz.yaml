@@ -45,7 +45,7 @@
   prompt: How does the patella increase knee extension torque?
   options:
     - It shortens the moment arm of the lower leg
-    - It lengthens the quadriceps moment arm
+    - It lengthens the moment arm of the quadriceps
     - It makes the knee a second-class lever
     - It raises the force of each muscle fibre
   answerIndex: 1

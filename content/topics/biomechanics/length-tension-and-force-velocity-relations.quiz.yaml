@@ -24,7 +24,7 @@
   section: Muscles that cross two joints
   prompt: Why does a seated heel raise rely more on soleus than a standing one does?
   options:
-    - Knee flexion shortens gastrocnemius
+    - Knee flexion leaves gastrocnemius slack
     - Knee flexion puts soleus on a stretch
     - Hip flexion inhibits gastrocnemius
     - Sitting lengthens the soleus lever arm

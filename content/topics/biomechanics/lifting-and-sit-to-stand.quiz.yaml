@@ -7,7 +7,7 @@
     - The weight of the box being lifted
     - The weight of the head and trunk
     - The pressure within the abdomen
-    - The pull of the back extensors
+    - The pull of the back extensor muscles
   answerIndex: 3
   explanation: The extensors have a very short moment arm, so they must pull with several times the weight of the trunk and box.
 - id: niosh-constant

@@ -38,7 +38,7 @@
   options:
     - The other leg has taken most of the body weight
     - The hamstrings have taken over as knee extensors
-    - The ground force passes in front of the knee
+    - The ground reaction force passes in front of the knee
     - The dorsiflexors are pulling the tibia forwards
   answerIndex: 2
   explanation: As the body advances over a tibia restrained by soleus, the ground reaction force moves ahead of the knee axis and creates an extension torque.

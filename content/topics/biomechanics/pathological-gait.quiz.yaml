@@ -30,7 +30,7 @@
   options:
     - Weak ankle dorsiflexors
     - Shortened hamstrings
-    - Tight plantarflexors
+    - Tight ankle plantarflexors
     - Weak hip adductors
   answerIndex: 2
   explanation: The tibia cannot roll forwards over the foot, so the advancing body pushes the knee into extension.

@@ -29,7 +29,7 @@
   prompt: Why does bending the knees further reduce the peak force of a landing?
   options:
     - It reduces the momentum at contact
-    - It lengthens the time taken to stop
+    - It lengthens the time taken to stop moving
     - It increases the stiffness of the legs
     - It shortens the quadriceps lever arm
   answerIndex: 1

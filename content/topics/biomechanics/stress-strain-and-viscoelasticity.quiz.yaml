@@ -4,7 +4,7 @@
   section: Reading the curve
   prompt: What happens in the toe region of a ligament's stress-strain curve?
   options:
-    - Crimped collagen straightens
+    - Crimped collagen fibres straighten
     - Collagen fibres begin to rupture
     - The bony attachment gives way
     - The tissue lengthens permanently
