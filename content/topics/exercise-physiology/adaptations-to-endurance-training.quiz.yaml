@@ -30,7 +30,7 @@
   options:
     - It restores the elastic recoil of the lungs
     - It enlarges the surface for gas exchange
-    - It lowers the ventilation a task needs
+    - It lowers the ventilation needed for a given task
     - It reverses narrowing of the airways
   answerIndex: 2
   explanation: More oxidative muscles produce less acid and carbon dioxide at a given workload. Lung function itself changes little.

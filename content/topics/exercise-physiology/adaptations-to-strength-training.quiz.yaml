@@ -21,7 +21,7 @@
   prompt: How do satellite cells support muscle hypertrophy?
   options:
     - They store glycogen for the fibre
-    - They add nuclei to the fibre
+    - They add nuclei to the growing fibre
     - They form new motor end plates
     - They secrete testosterone
   answerIndex: 1

@@ -7,7 +7,7 @@
     - Systolic is steady and diastolic rises
     - Systolic falls and diastolic is steady
     - Systolic rises and diastolic is steady
-    - Systolic and diastolic both rise steeply
+    - Systolic and diastolic rise equally
   answerIndex: 2
   explanation: Greater cardiac output raises systolic pressure, while dilation in the working muscles keeps diastolic pressure from rising.
 - id: karvonen-calculation

@@ -3,7 +3,7 @@
   difficulty: 1
   section: The phosphagen system
   prompt: Which process resupplies most of the ATP for a single maximal jump?
-  options: [Phosphocreatine breakdown, Oxidation of muscle glycogen, Beta-oxidation of fatty acids, Glycolysis of blood glucose]
+  options: [Breakdown of stored phosphocreatine, Oxidation of muscle glycogen, Beta-oxidation of fatty acids, Glycolysis of blood glucose]
   answerIndex: 0
   explanation: It takes a single reaction, so it delivers ATP faster than any other route, though only for seconds.
 - id: glycolysis-enzyme
@@ -34,7 +34,7 @@
   type: mcq
   difficulty: 3
   section: A continuum of supply
-  prompt: In a maximal effort of which duration are the aerobic and anaerobic contributions closest to equal?
+  prompt: In a maximal effort of which duration are the total aerobic and anaerobic contributions closest to equal?
   options: [10 seconds, 25 seconds, 75 seconds, 10 minutes]
   answerIndex: 2
   explanation: Anaerobic supply dominates shorter efforts, but oxygen uptake rises fast enough to provide half of the total by a little over a minute.

@@ -27,7 +27,7 @@
   difficulty: 3
   section: Losing fitness
   prompt: What mainly causes the fall in maximal oxygen uptake in the first two weeks without training?
-  options: [Lower maximal heart rate, Lower blood volume, Smaller lung volumes, Fewer muscle fibres]
+  options: [Lower maximal heart rate, Lower circulating blood volume, Smaller lung volumes, Fewer muscle fibres]
   answerIndex: 1
   explanation: Plasma volume shrinks within days, which reduces cardiac filling and stroke volume.
 - id: dark-urine

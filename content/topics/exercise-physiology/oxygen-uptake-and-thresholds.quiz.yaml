@@ -30,7 +30,7 @@
   options:
     - Heart rate passes 85% of its predicted maximum
     - Blood lactate passes a level of 4 mmol/L
-    - Uptake levels off as workload still rises
+    - Oxygen uptake levels off as workload still rises
     - Breathing becomes too heavy for conversation
   answerIndex: 2
   explanation: A plateau shows that uptake can rise no further. The other findings all appear at submaximal workloads.

@@ -5,7 +5,7 @@
   prompt: What causes the abrupt rise in ventilation in the first seconds of exercise?
   options:
     - A fall in arterial oxygen tension
-    - Signals from the brain and limbs
+    - Signals from the brain and moving limbs
     - A rise in blood lactate concentration
     - An increase in core temperature
   answerIndex: 1
