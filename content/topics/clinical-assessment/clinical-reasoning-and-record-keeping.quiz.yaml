@@ -25,7 +25,7 @@
   prompt: How should a mistake in a paper clinical record be corrected?
   options:
     - Cover it with correction fluid and sign
-    - Strike it through once, sign and date
+    - Strike it through once, then sign and date it
     - Rewrite the page and destroy the old one
     - Ink it out fully and add the date
   answerIndex: 1

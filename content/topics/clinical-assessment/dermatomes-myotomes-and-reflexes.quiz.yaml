@@ -35,7 +35,7 @@
   difficulty: 2
   section: Upper or lower motor neurone
   prompt: Which finding cannot be explained by compression of a lumbar nerve root?
-  options: [A reduced knee jerk, Wasting of the quadriceps, Sustained ankle clonus, Numbness of the inner shin]
+  options: [A reduced knee jerk, Wasting of the quadriceps, Sustained clonus at the ankle, Numbness of the inner shin]
   answerIndex: 2
   explanation: Clonus is an upper motor neurone sign, so the lesion must be in the spinal cord or brain.
 - id: single-root-anaesthesia

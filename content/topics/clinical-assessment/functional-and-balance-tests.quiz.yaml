@@ -35,7 +35,7 @@
   difficulty: 3
   section: Walking and rising
   prompt: After a stroke, a patient walks 10 m in 16 seconds. Which level of walking does this speed suggest?
-  options: [Limited community, Unrestricted community, Household only, Normal for a healthy adult]
+  options: [Limited community, Full community, Household only, Normal for age]
   answerIndex: 0
   explanation: The speed is about 0.63 m/s, which lies in the band from 0.4 to 0.8 m/s.
 - id: rest-stops-clock

@@ -39,7 +39,7 @@
   difficulty: 3
   section: Active range, passive range and end-feel
   prompt: A shoulder abducts to 50° actively and to 170° passively. Which problem fits best?
-  options: [A frozen shoulder, A rotator cuff tear, Advanced osteoarthritis, A locked dislocation]
+  options: [A frozen shoulder, A large rotator cuff tear, Advanced osteoarthritis, A locked dislocation]
   answerIndex: 1
   explanation: The joint is free to move but the muscles cannot move it. The other conditions restrict passive range as well.
 - id: stationary-arm

@@ -5,7 +5,7 @@
   prompt: Which of these is an open question?
   options:
     - Does the pain wake you at night?
-    - How does the pain affect you?
+    - How does the pain affect your day?
     - It hurts on stairs, doesn't it?
     - Is the pain sharp or is it dull?
   answerIndex: 1

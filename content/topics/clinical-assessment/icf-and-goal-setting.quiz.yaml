@@ -45,7 +45,7 @@
   prompt: What does a score of 0 mean in Goal Attainment Scaling?
   options:
     - The patient made no change at all
-    - The goal was met as expected
+    - The goal was met at the expected level
     - The goal could not be tested
     - The goal was abandoned
   answerIndex: 1

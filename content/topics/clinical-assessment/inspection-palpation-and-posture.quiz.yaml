@@ -32,9 +32,9 @@
   section: Measuring leg length
   prompt: True leg lengths are equal, but the right leg appears shorter. Which problem would explain this?
   options:
-    - A malunited right femoral fracture
-    - A fixed abduction of the right hip
-    - A growth arrest in the right tibia
+    - A malunited right femur
+    - A fixed adduction of the left hip
+    - A right tibial growth arrest
     - A fixed adduction of the right hip
   answerIndex: 3
   explanation: To bring the legs parallel, the patient must hitch the pelvis on the adducted side, which draws that foot upwards.

@@ -19,7 +19,7 @@
   difficulty: 2
   section: Resisted isometric tests
   prompt: A resisted isometric test is markedly weak but painless. Which cause fits best?
-  options: [A mild muscle strain, An irritable tendinopathy, An acute bursitis, A motor nerve lesion]
+  options: [A mild muscle strain, An irritable tendinopathy, An acute bursitis, A lesion of the motor nerve]
   answerIndex: 3
   explanation: Painless weakness means that the muscle is not being activated or is no longer attached. The other conditions hurt.
 - id: abduction-substitute

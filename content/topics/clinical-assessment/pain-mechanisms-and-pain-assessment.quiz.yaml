@@ -41,7 +41,7 @@
   prompt: Which finding best indicates central sensitisation?
   options:
     - Heat sensitivity within a fresh burn
-    - Tenderness far beyond the injury
+    - Tenderness far beyond the injured area
     - Pain on stretching a torn ligament
     - Warmth and swelling around a joint
   answerIndex: 1

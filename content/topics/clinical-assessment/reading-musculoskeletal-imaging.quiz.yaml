@@ -33,7 +33,7 @@
   prompt: An 84-year-old has groin pain and cannot bear weight after a fall, but the hip radiographs are normal. What is the best next step?
   options:
     - Mobilise with a frame as pain allows
-    - Withhold walking and request MRI
+    - Withhold walking and request urgent MRI
     - Repeat the radiographs in six weeks
     - Request a bone density scan
   answerIndex: 1

@@ -6,7 +6,7 @@
   options:
     - Losing weight without trying to
     - Taking long-term corticosteroids
-    - Believing that bending is harmful
+    - Believing that bending damages the spine
     - Feeling numb when using toilet paper
   answerIndex: 2
   explanation: It is a belief that predicts avoidance and disability. The other findings point to possible serious pathology.
