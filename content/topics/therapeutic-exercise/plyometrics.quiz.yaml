@@ -39,7 +39,7 @@
   difficulty: 2
   section: Is the patient ready?
   prompt: Which finding should delay the start of plyometrics after a knee injury?
-  options: [Strength at 90% of the other leg, A moderate effusion after jogging, A squat maximum equal to body weight, A single-leg stance of 40 seconds]
+  options: [Strength at 90% of the other leg, A moderate knee effusion after jogging, A squat maximum equal to body weight, A single-leg stance of 40 seconds]
   answerIndex: 1
   explanation: An effusion shows that the joint is not tolerating its present load. A very heavy squat is not needed for introductory drills.
 - id: pause-benefit

@@ -35,7 +35,7 @@
   difficulty: 3
   section: What trials show
   prompt: A patient with chronic back pain braces constantly and is afraid to bend. Which approach fits best?
-  options: [Longer holds of the front plank, Drawing in before every movement, Graded and relaxed bending, A lumbar belt for daily tasks]
+  options: [Longer holds of the front plank, Drawing in before every movement, Graded practice of relaxed bending, A lumbar belt for daily tasks]
   answerIndex: 2
   explanation: This patient already has too much co-contraction. Further stiffening would reinforce both the guarding and the fear.
 - id: superiority
