@@ -19,7 +19,7 @@
   difficulty: 3
   section: Focused and radial devices
   prompt: How does a radial shockwave device generate its pulse?
-  options: [A spark discharges under water, Crystals expand in a curved dish, A projectile hits a tip, A lens focuses a membrane's pulse]
+  options: [A spark discharges under water, Crystals expand in a curved dish, A projectile strikes a metal applicator, A lens focuses a membrane's pulse]
   answerIndex: 2
   explanation: Radial devices are ballistic. Sparks, crystal arrays and membranes with lenses produce focused waves.
 - id: unsafe-target
@@ -83,4 +83,4 @@
   difficulty: 2
   section: Which conditions respond?
   prompt: Which form of rotator cuff disorder is most likely to respond to shockwave therapy?
-  explanation: Calcific tendinopathy, particularly with high-energy focused treatment.
+  explanation: Calcific tendinopathy, particularly with high-energy focused treatment, although reviews disagree on whether the benefit is worthwhile.

@@ -39,7 +39,7 @@
   difficulty: 2
   section: Contraindications and precautions
   prompt: Which finding rules out routine TENS for a painful shoulder?
-  options: [A metal plate on the humerus, An implanted defibrillator, A well-healed surgical scar, Medication for hypertension]
+  options: [A metal plate on the humerus, An implanted cardiac defibrillator, A well-healed surgical scar, Medication for hypertension]
   answerIndex: 1
   explanation: The device may mistake the current for an arrhythmia and deliver a shock. Passive metal implants are not a barrier.
 - id: lasting-relief
