@@ -39,7 +39,7 @@
   difficulty: 3
   section: Upper limb tests
   prompt: A median nerve test reproduces pain at the wrist. Which movement gives the best structural differentiation?
-  options: [Releasing wrist extension, Flexing the fingers, Side-bending the neck, Pronating the forearm]
+  options: [Releasing wrist extension, Flexing the fingers, Bending the neck to one side, Pronating the forearm]
   answerIndex: 2
   explanation: Moving the neck changes the load on the nerve without altering any local structure at the wrist.
 - id: tests-conduction
