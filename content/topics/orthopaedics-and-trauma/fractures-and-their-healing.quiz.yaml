@@ -35,7 +35,7 @@
   difficulty: 3
   section: Late complications
   prompt: A tibial fracture has failed to unite despite abundant callus at both bone ends. What is the main problem?
-  options: [Inadequate blood supply, Too much movement, Lack of dietary calcium, Stress shielding]
+  options: [Inadequate blood supply, Too much movement at the fracture, Lack of dietary calcium, Stress shielding]
   answerIndex: 1
   explanation: Plentiful callus shows that the biology is working. A hypertrophic non-union lacks the stability that would let the callus bridge the gap.
 - id: pulse-and-compartment

@@ -27,7 +27,7 @@
   difficulty: 2
   section: Precautions and dislocation
   prompt: Which activity breaks the traditional precautions after a posterior-approach hip replacement?
-  options: [Lying supine with the legs apart, Bridging on the bed, Abducting the hip in standing, Bending to tie a shoelace]
+  options: [Lying supine with the legs apart, Bridging on the bed, Abducting the hip in standing, Bending forwards to tie a shoelace]
   answerIndex: 3
   explanation: Reaching the foot flexes the hip beyond 90° and directs the head towards the repaired posterior capsule.
 - id: lateral-approach-effect

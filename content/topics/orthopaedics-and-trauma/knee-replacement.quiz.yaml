@@ -3,7 +3,7 @@
   difficulty: 2
   section: Before the operation
   prompt: What best predicts the range of flexion achieved after total knee replacement?
-  options: [Flexion before surgery, Length of the skin incision, Hours of passive motion, Age at the operation]
+  options: [Range of flexion before surgery, Length of the skin incision, Hours of passive motion, Age at the operation]
   answerIndex: 0
   explanation: The soft tissues that limited the knee beforehand are still present afterwards, so stiff knees tend to remain stiffer.
 - id: lag-interpretation
@@ -19,7 +19,7 @@
   difficulty: 3
   section: Complications
   prompt: Seven weeks after knee replacement, flexion has stayed at 70° for three weeks despite good adherence. What is the best next step?
-  options: [Continue and review at six months, Rest the knee in a splint, Force the knee through the pain, Request an early surgical review]
+  options: [Continue and review at six months, Rest the knee in a splint, Force the knee through the pain, Request an early review by the surgeon]
   answerIndex: 3
   explanation: Infection and mechanical causes need excluding, and manipulation under anaesthesia works best within about twelve weeks.
 - id: swing-flexion

@@ -11,7 +11,7 @@
   difficulty: 2
   section: Screening for serious disease
   prompt: Which single finding most raises the probability of spinal malignancy in a patient with back pain?
-  options: [A history of cancer, Pain that disturbs sleep, Age over 50 years, Local spinal tenderness]
+  options: [A previous history of cancer, Pain that disturbs sleep, Age over 50 years, Local spinal tenderness]
   answerIndex: 0
   explanation: Night pain, age and tenderness are common in benign back pain. Previous cancer is the one flag that shifts the probability substantially by itself.
 - id: centralising-response
@@ -33,7 +33,7 @@
   prompt: A patient scores 7 on the STarT Back Screening Tool, with 4 on its psychosocial subscale. Which care is matched to this result?
   options:
     - One appointment for advice and reassurance
-    - Psychologically informed physiotherapy
+    - Psychologically informed physiotherapy sessions
     - Imaging followed by a surgical opinion
     - Standard physiotherapy on its own
   answerIndex: 1

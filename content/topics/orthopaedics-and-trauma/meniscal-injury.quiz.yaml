@@ -11,7 +11,7 @@
   difficulty: 2
   section: Blood supply and healing
   prompt: Which meniscal tear has the best chance of healing after repair?
-  options: [A radial tear of the inner edge, A vertical tear at the outer rim, A degenerative horizontal split, A flap tear within the white zone]
+  options: [A radial tear of the inner edge, A vertical tear close to the outer rim, A degenerative horizontal split, A flap tear within the white zone]
   answerIndex: 1
   explanation: Only the periphery has blood vessels, and a vertical longitudinal tear leaves the circumferential fibres intact.
 - id: degenerative-first-line
@@ -19,7 +19,7 @@
   difficulty: 2
   section: Exercise or surgery?
   prompt: A 56-year-old has gradual medial knee pain, full extension and a horizontal meniscal tear on imaging. What is the first-line treatment?
-  options: [Progressive exercise, Arthroscopic meniscectomy, Meniscal repair, Six weeks on crutches]
+  options: [Progressive exercise therapy, Arthroscopic meniscectomy, Meniscal repair, Six weeks on crutches]
   answerIndex: 0
   explanation: For degenerative tears, exercise gives results similar to arthroscopy without removing tissue.
 - id: protected-repair
@@ -35,7 +35,7 @@
   difficulty: 1
   section: Structure and function
   prompt: Why is the medial meniscus torn more often than the lateral?
-  options: [It has no blood supply, It is more firmly tethered, It is made of hyaline cartilage, It is attached to popliteus]
+  options: [It has no blood supply, It is more firmly tethered to the capsule, It is made of hyaline cartilage, It is attached to popliteus]
   answerIndex: 1
   explanation: Attachments to the capsule and deep medial collateral ligament stop it moving away from the twisting condyle.
 - id: incidental-tears

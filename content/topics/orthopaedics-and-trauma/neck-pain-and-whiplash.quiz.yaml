@@ -27,7 +27,7 @@
   difficulty: 2
   section: Recovery after whiplash
   prompt: Which factor most consistently predicts poor recovery after whiplash?
-  options: [High initial pain intensity, Severe damage to the vehicle, An impact from behind, Loss of lordosis on radiographs]
+  options: [High initial pain and disability scores, Severe damage to the vehicle, An impact from behind, Loss of lordosis on radiographs]
   answerIndex: 0
   explanation: Early pain and disability predict outcome much better than collision details or routine imaging.
 - id: clumsy-hands

@@ -3,7 +3,7 @@
   difficulty: 1
   section: Making the diagnosis
   prompt: Which finding is most useful in diagnosing patellofemoral pain?
-  options: [Crepitus during knee extension, A large joint effusion, Anterior pain on squatting, A Q angle of more than 15°]
+  options: [Crepitus during knee extension, A large joint effusion, Anterior knee pain provoked by squatting, A Q angle of more than 15°]
   answerIndex: 2
   explanation: Squatting reproduces the pain in about 80% of patients. Crepitus and a large Q angle are common without pain, and an effusion suggests another diagnosis.
 - id: low-stress-exercise
@@ -23,7 +23,7 @@
   difficulty: 1
   section: Exercise and load management
   prompt: Which treatment has the best evidence for patellofemoral pain?
-  options: [Arthroscopic lateral release, Therapeutic ultrasound, Patellar mobilisation alone, Hip and knee strengthening]
+  options: [Arthroscopic lateral release, Therapeutic ultrasound, Patellar mobilisation alone, Combined hip and knee strengthening]
   answerIndex: 3
   explanation: Combined strengthening improves pain and function. Passive treatments alone and arthroscopy are not recommended.
 - id: running-change

@@ -3,7 +3,7 @@
   difficulty: 1
   section: Recognising plantar heel pain
   prompt: Which symptom is most typical of plantar fasciopathy?
-  options: [Burning in the sole throughout the night, Heel pain on the first morning steps, Numbness between two of the toes, Calf cramp after a set distance]
+  options: [Burning in the sole throughout the night, Heel pain on the first few steps of the morning, Numbness between two of the toes, Calf cramp after a set distance]
   answerIndex: 1
   explanation: The fascia hurts when it is first loaded after rest and eases with a little walking.
 - id: acquired-flat-foot
@@ -19,7 +19,7 @@
   difficulty: 2
   section: Recognising plantar heel pain
   prompt: A recruit's heel pain worsens throughout a march and is reproduced by squeezing the heel from both sides. What is the likeliest cause?
-  options: [Calcaneal stress fracture, Plantar fasciopathy, Tarsal tunnel syndrome, Heel fat pad syndrome]
+  options: [Stress fracture of the calcaneus, Plantar fasciopathy, Tarsal tunnel syndrome, Heel fat pad syndrome]
   answerIndex: 0
   explanation: Side-to-side compression stresses the bone without loading the fascia or the fat pad beneath it.
 - id: plantar-bruising

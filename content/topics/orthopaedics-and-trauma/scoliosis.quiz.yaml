@@ -34,7 +34,7 @@
   options:
     - It disappears when the patient sits
     - One shoulder is higher in standing
-    - A rib hump shows on bending over
+    - A rib hump appears on bending forwards
     - It corrects with a shoe raise
   answerIndex: 2
   explanation: A rib hump in forward bending reveals fixed vertebral rotation, which a functional curve lacks.

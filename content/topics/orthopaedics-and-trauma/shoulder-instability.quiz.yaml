@@ -3,7 +3,7 @@
   difficulty: 1
   section: Traumatic anterior dislocation
   prompt: Which forced position typically dislocates the shoulder anteriorly?
-  options: [Flexion with medial rotation, Abduction with lateral rotation, Adduction with axial compression, Adduction with medial rotation]
+  options: [Flexion with medial rotation, Abduction combined with lateral rotation, Adduction with axial compression, Adduction with medial rotation]
   answerIndex: 1
   explanation: Abduction with lateral rotation levers the head against the anteroinferior capsule and labrum.
 - id: hill-sachs-site

@@ -3,7 +3,7 @@
   difficulty: 2
   section: Carpal and ligament injuries
   prompt: A 21-year-old has snuffbox tenderness after a fall on the hand. The first radiographs are normal. What should happen next?
-  options: [Begin grip and wrist strengthening, Discharge with advice on sprains, Mobilise the carpal joints, Splint and arrange more imaging]
+  options: [Begin grip and wrist strengthening, Discharge with advice on sprains, Mobilise the carpal joints, Splint the wrist and arrange more imaging]
   answerIndex: 3
   explanation: Early films can miss a scaphoid fracture, and an untreated one risks non-union and avascular necrosis.
 - id: spared-skin
