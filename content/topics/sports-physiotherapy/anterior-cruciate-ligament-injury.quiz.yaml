@@ -16,7 +16,7 @@
   section: Rehabilitation after reconstruction
   prompt: Which range-of-motion goal has priority in the first two weeks after ACL reconstruction?
   options:
-  - Full knee extension
+  - Full extension of the knee
   - Flexion beyond 130°
   - Full tibial rotation
   - Heel-to-buttock flexion

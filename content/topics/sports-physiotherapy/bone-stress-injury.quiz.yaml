@@ -55,7 +55,7 @@
   - Carry on while pain stays below 5
   - Run faster over a shorter distance
   - Take an analgesic before each run
-  - Let it settle, then drop a level
+  - Let it settle and resume one level lower
   answerIndex: 3
   explanation: Pain at the site means that the bone is being overloaded. The allowance used for tendons does not apply.
 - id: men-reds

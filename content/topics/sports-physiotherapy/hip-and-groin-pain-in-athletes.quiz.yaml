@@ -31,7 +31,7 @@
   - An abnormally deep acetabulum
   - A shallow, steep acetabulum
   - A retroverted hip socket
-  - An aspherical femoral head
+  - An aspherical head–neck junction
   answerIndex: 3
   explanation: Extra bone at the head–neck junction makes the head aspherical. Over-coverage by the socket is pincer morphology.
 - id: avulsion-muscle
@@ -54,7 +54,7 @@
   options:
   - Start adductor strengthening
   - Halve her weekly distance
-  - Unload and image urgently
+  - Stop weight bearing and image urgently
   - Mobilise the hip with a belt
   answerIndex: 2
   explanation: A femoral neck stress fracture must be excluded, because displacement threatens the blood supply of the femoral head.

@@ -53,7 +53,7 @@
   prompt: A netball player's ankle still gives way 14 months after a sprain, but ligament tests are normal. What is the first-line treatment?
   options:
   - Surgical repair of the ligaments
-  - Balance and strength training
+  - Progressive balance and strength training
   - Six weeks in a walking boot
   - A course of pulsed ultrasound
   answerIndex: 1

@@ -52,7 +52,7 @@
   section: Two kinds of hamstring injury
   prompt: Which feature of a hamstring injury predicts a longer recovery?
   options:
-  - Tenderness close to the ischium
+  - Tenderness close to the ischial tuberosity
   - Painless walking on the first day
   - A short area of mid-belly tenderness
   - A purely myofascial lesion on MRI

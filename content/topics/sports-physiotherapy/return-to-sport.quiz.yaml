@@ -42,7 +42,7 @@
   options:
   - Straight runs at a set pace
   - Planned turns around cones
-  - Small games with opponents
+  - Small-sided games against opponents
   - Passing from a standing position
   answerIndex: 2
   explanation: Opponents force unplanned, high-speed decisions, which is closest to the demands of a match.

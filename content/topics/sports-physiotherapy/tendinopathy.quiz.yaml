@@ -5,7 +5,7 @@
   prompt: Where is the pain of patellar tendinopathy usually felt?
   options:
   - Along the medial joint line
-  - At the lower patellar pole
+  - At the inferior pole of the patella
   - Over the lateral femoral condyle
   - Deep in the popliteal fossa
   answerIndex: 1
@@ -53,7 +53,7 @@
   prompt: A runner has Achilles pain of 3 out of 10 during heel raises, back to baseline next morning. What should she do?
   options:
   - Rest fully for two weeks
-  - Continue the programme
+  - Continue the loading programme
   - Change to stretching only
   - Ask for a steroid injection
   answerIndex: 1
