@@ -13,7 +13,7 @@
   prompt: Which task tests for dysdiadochokinesia?
   options:
     - Standing still with both eyes closed
-    - Turning the palm up and down fast
+    - Turning the palm up and down as fast as possible
     - Naming an object placed in the hand
     - Holding both arms out horizontally
   answerIndex: 1
@@ -39,7 +39,7 @@
   difficulty: 2
   section: Retraining coordination and balance
   prompt: How are Frenkel's exercises progressed?
-  options: [By adding heavier ankle weights, By increasing complexity, By working to exhaustion, By holding longer stretches]
+  options: [By adding heavier ankle weights, By making the movements more complex, By working to exhaustion, By holding longer stretches]
   answerIndex: 1
   explanation: They train precision under visual control, so the movements become more intricate and the positions less supported.
 - id: cerebellar-side

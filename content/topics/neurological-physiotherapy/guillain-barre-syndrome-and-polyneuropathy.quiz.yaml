@@ -31,7 +31,7 @@
   difficulty: 2
   section: Inherited and toxic neuropathies
   prompt: A teenager has high arches, thin calves and bilateral foot drop, as does one parent. What is the likely diagnosis?
-  options: [Duchenne muscular dystrophy, Miller Fisher syndrome, Charcot-Marie-Tooth disease, Diabetic sensory polyneuropathy]
+  options: [Duchenne dystrophy, Miller Fisher syndrome, Charcot-Marie-Tooth disease, Diabetic neuropathy]
   answerIndex: 2
   explanation: Slow distal wasting with pes cavus and dominant inheritance is the classic picture of this hereditary neuropathy.
 - id: hot-neuropathic-foot

@@ -4,8 +4,8 @@
   section: Performance and learning
   prompt: Which observation best shows that a patient has learned a transfer?
   options:
-    - It is done well a week later without cues
-    - It improves steadily over ten trials in a row
+    - It is done well a week later without prompts
+    - It improves over ten trials in a row
     - It is smooth when guided by the therapist
     - It can be described in the correct order
   answerIndex: 0

@@ -35,7 +35,7 @@
   difficulty: 3
   section: Exercise and its limits
   prompt: A person with motor neurone disease trips because of grade 2 dorsiflexors. What is the best intervention?
-  options: [Heavy eccentric ankle training, Daily band exercise to exhaustion, A light ankle-foot orthosis, Walking with ankle weights]
+  options: [Heavy eccentric ankle training, Daily band exercise to exhaustion, Fitting a light ankle-foot orthosis, Walking with ankle weights]
   answerIndex: 2
   explanation: A severely denervated muscle has no reserve to train. An orthosis improves safety and saves energy.
 - id: brisk-wasted-limb

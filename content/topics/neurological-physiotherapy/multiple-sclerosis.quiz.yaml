@@ -27,7 +27,7 @@
   difficulty: 1
   section: Plaques and their effects
   prompt: Which cells make the myelin that is destroyed in multiple sclerosis?
-  options: [Oligodendrocytes, Schwann cells, Fibrous astrocytes, Ependymal cells]
+  options: [Oligodendrocytes, Schwann cells, Astrocytes, Ependymal cells]
   answerIndex: 0
   explanation: Oligodendrocytes myelinate central axons. Schwann cells myelinate peripheral nerves, which are spared.
 - id: heat-sensitive-programme

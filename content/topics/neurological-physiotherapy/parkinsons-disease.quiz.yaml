@@ -20,7 +20,7 @@
   section: Cues and movement strategies
   prompt: A patient with Parkinson's disease freezes in a doorway. Which advice is best?
   options:
-    - Stop, shift weight and take one big step
+    - Stop, shift weight sideways and take one big step
     - Lean further forwards until the feet follow
     - Take quick, small steps to build up speed
     - Ask a companion to pull on both hands

@@ -27,7 +27,7 @@
   difficulty: 1
   section: Bell's palsy
   prompt: Alongside early corticosteroids, what is the first priority in a complete Bell's palsy?
-  options: [Electrical stimulation, Protection of the eye, Forceful facial exercise, Chewing gum every hour]
+  options: [Electrical stimulation, Protection of the exposed eye, Forceful facial exercise, Chewing gum every hour]
   answerIndex: 1
   explanation: An eye that cannot close dries out and may develop a corneal ulcer.
 - id: ulnar-splint

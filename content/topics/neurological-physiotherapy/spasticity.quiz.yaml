@@ -7,7 +7,7 @@
     - It is equal in both directions
     - It persists under anaesthesia
     - It comes with reduced tendon jerks
-    - It grows with speed of stretch
+    - It increases with the speed of stretch
   answerIndex: 3
   explanation: Spasticity is a velocity-dependent stretch reflex. Rigidity is present at any speed and in both directions.
 - id: ashworth-grade

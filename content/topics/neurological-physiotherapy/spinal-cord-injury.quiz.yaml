@@ -35,7 +35,7 @@
   difficulty: 3
   section: Incomplete syndromes
   prompt: What is lost in the left leg after hemisection of the right side of the thoracic cord?
-  options: [Position and vibration sense, Pain and temperature sense, Voluntary muscle power, Knee and ankle tendon reflexes]
+  options: [Position and vibration sense, Pain and temperature sensation, Voluntary muscle power, Tendon reflexes]
   answerIndex: 1
   explanation: Spinothalamic fibres cross soon after entering the cord. The motor and dorsal column pathways cross in the medulla, so their loss is on the right.
 - id: tenodesis-stretch

@@ -34,7 +34,7 @@
   options:
     - Pull the trunk firmly back to the midline
     - Give the stronger hand a rail to push against
-    - Have them align with a visible vertical
+    - Have them align themselves with a visible vertical
     - Practise sitting with the eyes kept closed
   answerIndex: 2
   explanation: In pusher syndrome the felt upright is tilted but vision remains useful. Active correction to a visual reference avoids the resistance that pulling provokes.

@@ -33,7 +33,7 @@
   prompt: Which plan best suits a confused, agitated patient at Rancho Los Amigos level IV?
   options:
     - A circuit class in the main gym
-    - Familiar tasks in a quiet room
+    - Brief and familiar tasks in a quiet room
     - A written programme to follow alone
     - New dual tasks with varied staff
   answerIndex: 1

@@ -38,7 +38,7 @@
   options:
     - An infarct in the internal capsule
     - A plaque in the cervical spinal cord
-    - A severed common fibular nerve
+    - A completely severed common fibular nerve
     - A contusion of the motor cortex
   answerIndex: 2
   explanation: Standard stimulators act through the peripheral nerve. Once its axons have degenerated, short pulses cannot contract the muscle.

@@ -15,7 +15,7 @@
     - Nystagmus that always beats to the left
     - Nausea that worsens on head movement
     - A normal head impulse test on both sides
-    - No vertical eye shift on alternate covering
+    - No skew on alternate covering
   answerIndex: 2
   explanation: Vestibular neuritis would impair the vestibulo-ocular reflex. An intact reflex in this setting points to a central lesion.
 - id: horizontal-canal-treatment
