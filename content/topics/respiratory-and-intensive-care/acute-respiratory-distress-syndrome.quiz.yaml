@@ -19,7 +19,7 @@
   difficulty: 1
   section: Causes and course
   prompt: What causes the pulmonary oedema of acute respiratory distress syndrome?
-  options: [Raised left atrial pressure, Low plasma albumin levels, Blocked lymphatic drainage, Leaky alveolar capillaries]
+  options: [Raised left atrial pressure, Low plasma albumin levels, Blocked lymphatic drainage, Increased capillary permeability]
   answerIndex: 3
   explanation: Inflammation makes the alveolar-capillary barrier permeable to protein-rich fluid.
 - id: driving-pressure

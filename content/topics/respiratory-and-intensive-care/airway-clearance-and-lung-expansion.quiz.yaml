@@ -6,7 +6,7 @@
   options:
     - Repeated coughs with chest percussion
     - Deep breaths with a three-second hold
-    - Huffs combined with breathing control
+    - One or two huffs combined with breathing control
     - Blowing out against a fixed resistance
   answerIndex: 2
   explanation: One or two huffs move the secretions, and breathing control then lets the airways settle.

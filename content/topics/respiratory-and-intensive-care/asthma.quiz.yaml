@@ -34,7 +34,7 @@
   options:
     - The bronchodilator has worked
     - The kidneys are compensating
-    - Ventilation is starting to fail
+    - The patient is tiring and ventilation is failing
     - Anxiety was the cause of the attack
   answerIndex: 2
   explanation: A distressed patient should be overbreathing. A return to the normal range signals severe obstruction and tiring muscles.

@@ -3,7 +3,7 @@
   difficulty: 1
   section: Bronchiectasis
   prompt: Which investigation confirms bronchiectasis?
-  options: [Thin-section CT, Sputum culture, Forced spirometry, Chest radiograph]
+  options: [Thin-section chest CT, Sputum culture, Forced spirometry, Chest radiograph]
   answerIndex: 0
   explanation: The diagnosis is anatomical, and CT shows bronchi that are wider than their accompanying arteries.
 - id: after-clearance
@@ -11,7 +11,7 @@
   difficulty: 2
   section: Getting the order right
   prompt: Which inhaled treatment should be taken after airway clearance?
-  options: [Hypertonic saline, Short-acting bronchodilator, Nebulised antibiotic, Isotonic saline]
+  options: [Hypertonic saline, Bronchodilator, Nebulised antibiotic, Isotonic saline]
   answerIndex: 2
   explanation: The antibiotic deposits better in cleared airways and is not then removed by huffing and coughing.
 - id: carrier-risk

@@ -38,7 +38,7 @@
   options:
     - It drains secretions from both lower lobes
     - It relaxes smooth muscle in the small airways
-    - It domes the diaphragm and fixes the arms
+    - It domes the diaphragm and fixes the shoulder girdle
     - It restores the elastic recoil of the alveoli
   answerIndex: 2
   explanation: Abdominal pressure lengthens the flattened diaphragm, and a fixed shoulder girdle lets accessory muscles act on the ribs.

@@ -12,10 +12,10 @@
   section: Screening for safety
   prompt: Which finding is the strongest reason to postpone getting an intensive care patient out of bed?
   options:
-    - A well-secured oral endotracheal tube
+    - A secure endotracheal tube
     - A rapidly rising noradrenaline dose
-    - An inspired oxygen concentration of 40%
-    - An arterial line in the left radial artery
+    - Inspired oxygen of 40%
+    - A radial arterial line
   answerIndex: 1
   explanation: An escalating vasopressor requirement shows that the circulation is unstable. The other findings are compatible with mobilisation.
 - id: weakness-pattern

@@ -19,7 +19,7 @@
   difficulty: 3
   section: Pressures and alarms
   prompt: During volume-controlled ventilation, peak pressure rises while plateau pressure is unchanged. What is the likely cause?
-  options: [Sputum in the tube, Pulmonary oedema, A large pneumothorax, A leaking tube cuff]
+  options: [Sputum narrowing the tube, Pulmonary oedema, A large pneumothorax, A leaking tube cuff]
   answerIndex: 0
   explanation: A wider gap between peak and plateau means greater airway resistance. Stiffer lungs would raise both pressures.
 - id: mode-needing-drive

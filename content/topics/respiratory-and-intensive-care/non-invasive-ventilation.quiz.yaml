@@ -31,7 +31,7 @@
   difficulty: 2
   section: Who benefits
   prompt: Which problem is best suited to continuous positive airway pressure alone?
-  options: [Apnoea after an opioid overdose, Cardiogenic pulmonary oedema, Hypercapnia from a weak diaphragm, An undrained pneumothorax]
+  options: [Apnoea after an opioid overdose, Acute cardiogenic pulmonary oedema, Hypercapnia from a weak diaphragm, An undrained pneumothorax]
   answerIndex: 1
   explanation: It recruits flooded alveoli and unloads the left ventricle. It cannot replace absent drive or weak inspiratory muscles.
 - id: mask-contraindication

@@ -39,7 +39,7 @@
   difficulty: 3
   section: Harms of too much oxygen
   prompt: A patient with COPD becomes drowsy with a saturation of 99% on a face mask. While help is coming, what should be done with the oxygen?
-  options: [Remove it completely, Reduce it to reach 88–92%, Leave the setting unchanged, Increase it to 15 L/min]
+  options: [Remove it completely, Reduce it to a saturation of 88–92%, Leave the setting unchanged, Increase it to 15 L/min]
   answerIndex: 1
   explanation: Stepping down limits further hypercapnia. Sudden withdrawal risks severe rebound hypoxaemia.
 - id: simple-mask-flow

@@ -41,7 +41,7 @@
   prompt: Which radiographic sign favours lobar collapse over consolidation?
   options:
     - Air-filled bronchi within the opacity
-    - A raised diaphragm on that side
+    - A raised hemidiaphragm on the affected side
     - Fissures in their normal positions
     - A mediastinum that remains central
   answerIndex: 1

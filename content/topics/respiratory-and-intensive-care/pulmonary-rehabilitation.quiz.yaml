@@ -37,7 +37,7 @@
   prompt: Breathlessness stops a patient with severe, stable COPD after three minutes of cycling. What is the best adjustment?
   options:
     - Replace cycling with education
-    - Use short intervals with rests
+    - Alternate short bouts of cycling with rests
     - Aim for a higher heart rate
     - Switch to breathing exercises alone
   answerIndex: 1

@@ -37,8 +37,8 @@
   prompt: Which auscultation finding is the best indication for airway clearance?
   options:
     - Fine crackles that persist after a cough
-    - Coarse crackles that shift after a cough
-    - A creaking sound in both phases of breathing
+    - Coarse crackles that change after a cough
+    - A creaking sound with each breath
     - A harsh inspiratory sound over the neck
   answerIndex: 1
   explanation: Sounds that move with coughing come from mobile secretions. The others suggest fibrosis or oedema, pleurisy and upper airway obstruction.

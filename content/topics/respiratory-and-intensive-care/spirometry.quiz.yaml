@@ -27,7 +27,7 @@
   difficulty: 3
   section: Flow-volume loops
   prompt: Both limbs of a flow-volume loop are flattened in a patient who was intubated for weeks. What is the likely cause?
-  options: [Diaphragm weakness, Small airway disease, Tracheal stenosis, Pulmonary fibrosis]
+  options: [Diaphragm weakness, Small airway disease, Fixed tracheal stenosis, Pulmonary fibrosis]
   answerIndex: 2
   explanation: A fixed narrowing of the upper airway caps flow in both inspiration and expiration.
 - id: residual-capacity-parts
