@@ -19,7 +19,7 @@
   difficulty: 3
   section: Complications to recognise
   prompt: Hours after heart surgery, brisk drainage suddenly stops, blood pressure falls and the neck veins distend. What is most likely?
-  options: [Basal atelectasis, Simple dehydration, Vasovagal syncope, Cardiac tamponade]
+  options: [Basal atelectasis, Simple dehydration, Vasovagal syncope, Acute cardiac tamponade]
   answerIndex: 3
   explanation: A blocked drain lets blood collect around the heart and prevent filling. Dehydration or fainting would leave the neck veins flat.
 - id: loaded-arm-advice

@@ -38,7 +38,7 @@
   options:
     - The coronary plaques have largely dissolved
     - The heart extracts far more oxygen from blood
-    - Pulse and pressure are lower at each speed
+    - Heart rate and blood pressure are lower at each speed
     - The cardiac pain fibres have stopped responding
   answerIndex: 2
   explanation: A lower rate-pressure product means less myocardial oxygen demand for the same external work.

@@ -35,7 +35,7 @@
   difficulty: 3
   section: Assigning a risk category
   prompt: Which single finding places a cardiac rehabilitation patient in the high-risk group?
-  options: [A peak capacity of 8 METs, An ejection fraction of 30%, A peak systolic of 180 mmHg, An uncomplicated coronary stent]
+  options: [A peak capacity of 8 METs, A resting ejection fraction of 30%, A peak systolic of 180 mmHg, An uncomplicated coronary stent]
   answerIndex: 1
   explanation: Markedly impaired left ventricular function is a high-risk feature whatever the other results show.
 - id: bruce-stage-length

@@ -23,7 +23,7 @@
     - Lengthen the aerobic part of the class
     - Replace cycling with floor exercises
     - Train as usual and reweigh next week
-    - Withhold exercise and seek review
+    - Withhold exercise and seek a medical review
   answerIndex: 3
   explanation: Rapid weight gain with orthopnoea indicates fluid retention, which needs medical treatment before training resumes.
 - id: ejection-fraction-calculation

@@ -3,7 +3,7 @@
   difficulty: 2
   section: The ankle-brachial index
   prompt: The highest ankle systolic pressure is 98 mmHg and the highest brachial pressure is 140 mmHg. What does the index show?
-  options: [Normal arterial supply, Arterial disease, Incompressible arteries, Venous insufficiency]
+  options: [Normal arterial supply, Peripheral arterial disease, Incompressible arteries, Venous insufficiency]
   answerIndex: 1
   explanation: The index is 98 ÷ 140 = 0.70, and a value of 0.90 or less indicates peripheral arterial disease.
 - id: claudication-programme

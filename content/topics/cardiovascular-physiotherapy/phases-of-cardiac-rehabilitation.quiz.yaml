@@ -31,7 +31,7 @@
     - A stable ejection fraction of 35%
     - A resting pulse of 56 on a beta-blocker
     - A resting pressure of 148/88 mmHg
-    - New chest pain at rest last night
+    - A new episode of chest pain at rest last night
   answerIndex: 3
   explanation: Pain at rest suggests unstable angina and needs urgent assessment. The other findings are compatible with training.
 - id: inpatient-rate-limit
