@@ -35,7 +35,7 @@
   difficulty: 2
   section: Choosing treatment
   prompt: Which treatment has the best evidence for improving hand use in unilateral cerebral palsy?
-  options: [Daily passive wrist stretching, Intensive bimanual training, Handling to normalise muscle tone, A resting splint worn at night]
+  options: [Daily passive wrist stretching, Intensive training in two-handed tasks, Handling to normalise muscle tone, A resting splint worn at night]
   answerIndex: 1
   explanation: Active, intensive practice of meaningful tasks changes function, whereas passive methods do not.
 - id: progressive-lesion

@@ -6,7 +6,7 @@
   options:
     - Stretch the hip into internal rotation
     - Strengthen the quadriceps for six weeks
-    - Stop weight bearing and refer today
+    - Stop weight bearing and refer on the same day
     - Advise rest from sport and review later
   answerIndex: 2
   explanation: This is a slipped upper femoral epiphysis until proved otherwise, and further loading may worsen the slip.

@@ -27,7 +27,7 @@
   difficulty: 2
   section: Health conditions that affect treatment
   prompt: Which heart defect is most characteristic of Down syndrome?
-  options: [Atrioventricular septal defect, Transposition of the great arteries, Coarctation of the aorta, Hypoplastic left heart syndrome]
+  options: [Atrioventricular septal defect, Pulmonary valve stenosis, Coarctation of the aorta, Hypoplastic left heart]
   answerIndex: 0
   explanation: Failure of the central part of the heart to divide is strongly associated with trisomy 21.
 - id: earlier-walking

@@ -21,7 +21,7 @@
   prompt: Which observation in a child born at term is most worrying?
   options:
     - Not yet walking alone at 13 months
-    - Using only the left hand at 7 months
+    - Reaching with only the left hand at 7 months
     - Walking with a wide base at 14 months
     - Having symmetrical bow legs at 12 months
   answerIndex: 1

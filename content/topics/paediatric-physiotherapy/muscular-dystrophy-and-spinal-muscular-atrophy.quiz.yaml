@@ -11,7 +11,7 @@
   difficulty: 2
   section: Exercise and contracture
   prompt: Which activity is most suitable for a seven-year-old with Duchenne muscular dystrophy?
-  options: [Gentle swimming, Downhill walking, Weighted squats, Trampoline jumping]
+  options: [Gentle swimming with rests, Downhill walking, Weighted squats, Trampoline jumping]
   answerIndex: 0
   explanation: Swimming is submaximal and involves little eccentric load. The other activities stress fragile fibres as they lengthen.
 - id: atrophy-type

@@ -37,7 +37,7 @@
   prompt: Which posture should positioning encourage in a preterm baby?
   options:
     - Limbs extended beside the trunk
-    - Limbs flexed towards the midline
+    - Limbs flexed and supported near the midline
     - Hips widely abducted on the mattress
     - Neck extended with shoulders back
   answerIndex: 1

@@ -19,7 +19,7 @@
   difficulty: 2
   section: The tethered cord
   prompt: During a growth spurt, an alert child with spina bifida develops back pain, new calf spasticity and more wetting. What is most likely?
-  options: [Tethered cord, Hip dislocation, Tibial fracture, Outgrown orthoses]
+  options: [Tethered spinal cord, Hip dislocation, Tibial fracture, Outgrown orthoses]
   answerIndex: 0
   explanation: Growth stretches a cord that is anchored by scar, producing new neurological signs.
 - id: motor-level

@@ -31,7 +31,7 @@
   difficulty: 2
   section: The Ponseti method
   prompt: What is the main cause of relapse after successful Ponseti casting?
-  options: [Walking at an early age, Having an Achilles tenotomy, Not wearing the brace, Going barefoot indoors]
+  options: [Walking at an early age, Having an Achilles tenotomy, Not wearing the abduction brace, Going barefoot indoors]
   answerIndex: 2
   explanation: The deforming tendency persists for years, and the abduction brace is what holds the correction.
 - id: priority-shoulder-range
