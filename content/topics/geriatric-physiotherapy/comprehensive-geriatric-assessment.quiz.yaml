@@ -53,7 +53,7 @@
   prompt: Which outcome is best supported by trials of comprehensive geriatric assessment in hospital?
   options:
   - Reversal of established dementia
-  - More patients living at home
+  - More patients alive and living at home
   - Longer maximum lifespan
   - Fewer new diagnoses of cancer
   answerIndex: 1

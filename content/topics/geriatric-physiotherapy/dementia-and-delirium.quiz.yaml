@@ -41,7 +41,7 @@
   prompt: Two days after hip surgery, a previously alert woman is sleepy and cannot follow a conversation. What should you do?
   options:
   - Record that she declined treatment
-  - Screen for delirium and report it
+  - Screen for delirium and report it at once
   - Refer her to a memory clinic
   - Let her rest until next week
   answerIndex: 1

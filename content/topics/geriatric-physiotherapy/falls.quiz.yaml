@@ -17,7 +17,7 @@
   prompt: Which programme is most likely to reduce falls in older people living at home?
   options:
   - Standing balance training
-  - Seated range-of-motion classes
+  - Seated exercise classes
   - Daily brisk walking alone
   - Hamstring stretching
   answerIndex: 0

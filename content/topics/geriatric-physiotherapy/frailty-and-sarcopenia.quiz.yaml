@@ -40,7 +40,7 @@
   section: Exercise as treatment
   prompt: What is the first-line treatment for sarcopenia?
   options:
-  - Resistance training
+  - Progressive resistance training
   - Vitamin D injections
   - Daily slow walking
   - Testosterone therapy

@@ -43,7 +43,7 @@
   - Massaging reddened skin
   - Sitting on a ring cushion
   - Keeping the bed head at 60°
-  - Side lying at a 30° tilt
+  - Supported side lying at a 30° tilt
   answerIndex: 3
   explanation: The tilt loads the buttock muscles and spares both the sacrum and the trochanter. The other measures add pressure or shear.
 - id: hidden-base

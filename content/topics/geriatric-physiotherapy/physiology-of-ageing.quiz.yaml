@@ -42,7 +42,7 @@
   options:
   - Freezing in doorways
   - Dragging of one foot
-  - Longer double support
+  - Longer time in double support
   - Staggering on each turn
   answerIndex: 2
   explanation: Older people take shorter steps and spend longer on both feet. The other findings indicate disease.

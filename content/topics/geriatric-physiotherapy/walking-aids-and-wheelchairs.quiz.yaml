@@ -53,7 +53,7 @@
   prompt: How is a wheelchair adapted for a person with bilateral transfemoral amputations?
   options:
   - The front castors are made smaller
-  - The rear axle is moved back
+  - The rear axle is moved further back
   - The rear axle is moved forwards
   - The seat is made wider
   answerIndex: 1
