@@ -30,7 +30,7 @@
   options:
   - Adhesive capsulitis
   - Radiation plexopathy
-  - Postoperative wound seroma
+  - Wound seroma
   - Axillary web syndrome
   answerIndex: 3
   explanation: Cording typically appears within two to eight weeks and tightens with abduction and elbow extension.

@@ -16,7 +16,7 @@
   section: Burn depth
   prompt: A burn is blistered, moist and very painful, and blanches briskly. How deep is it?
   options:
-  - Confined to the epidermis alone
+  - Epidermal only
   - Deep partial thickness
   - Superficial partial thickness
   - Full thickness

@@ -30,7 +30,7 @@
   options:
   - Heavy leg presses
   - Jogging on a treadmill
-  - Deep massage of the calf muscles
+  - Deep calf massage
   - Gentle supervised walking
   answerIndex: 3
   explanation: At this count, resistance, impact and firm pressure risk bleeding, but gentle mobility remains valuable.

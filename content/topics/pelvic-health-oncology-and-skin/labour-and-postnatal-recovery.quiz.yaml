@@ -53,7 +53,7 @@
   prompt: At 14 weeks after giving birth, a woman feels vaginal heaviness whenever she jogs. What is the best advice?
   options:
   - Carry on, as 12 weeks have passed
-  - Cut impact and have a pelvic check
+  - Reduce impact and have the pelvic floor assessed
   - Avoid all exercise for the next year
   - Stop breastfeeding and try again
   answerIndex: 1

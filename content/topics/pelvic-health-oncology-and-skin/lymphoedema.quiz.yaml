@@ -5,7 +5,7 @@
   prompt: What is a positive Stemmer's sign?
   options:
   - Calf pain on passive ankle dorsiflexion
-  - Skin at the toe base cannot be lifted
+  - Skin at the base of the second toe cannot be lifted
   - A pit remains after thumb pressure
   - Swelling clears after a night in bed
   answerIndex: 1

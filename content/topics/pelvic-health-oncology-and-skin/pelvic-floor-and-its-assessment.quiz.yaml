@@ -54,7 +54,7 @@
   options:
   - The grade of muscle strength
   - The number of fast squeezes
-  - The hold time in seconds
+  - The length of each hold in seconds
   - The number of holds
   answerIndex: 2
   explanation: The order is power, endurance, repetitions and fast contractions, so the second figure is endurance.

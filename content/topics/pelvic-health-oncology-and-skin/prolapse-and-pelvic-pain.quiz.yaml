@@ -54,7 +54,7 @@
   options:
   - Maximal squeezes with vaginal cones
   - Strong stimulation at 50 Hz
-  - Relaxation and graded trainers
+  - Relaxation and graded vaginal trainers
   - Fitting of a ring pessary
   answerIndex: 2
   explanation: The muscles are guarding, so treatment reduces tension and fear through exposure that she controls.

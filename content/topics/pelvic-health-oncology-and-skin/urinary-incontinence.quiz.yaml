@@ -16,9 +16,9 @@
   section: How the bladder stores and empties
   prompt: Which nerves make the detrusor contract?
   options:
-  - Hypogastric sympathetic nerves
+  - Hypogastric nerves
   - Pelvic splanchnic nerves
-  - Pudendal somatic nerves
+  - Pudendal nerves
   - Ilioinguinal nerves
   answerIndex: 1
   explanation: They carry parasympathetic fibres from S2 to S4, which act on muscarinic receptors.
