@@ -54,10 +54,10 @@
   options:
   - Apply gentle manual traction
   - Review after a week of rest
-  - Arrange emergency imaging
+  - Support the neck and call an ambulance
   - Begin active neck rotation
   answerIndex: 2
-  explanation: A rigid, osteoporotic spine can sustain an unstable fracture from trivial force.
+  explanation: A rigid, osteoporotic spine can sustain an unstable fracture from trivial force, so he needs emergency imaging with the neck supported in its usual posture.
 - id: hla-diagnostic
   type: tf
   difficulty: 2

@@ -30,7 +30,7 @@
   options:
   - Waking unrefreshed each day
   - Widespread tenderness
-  - Raised creatine kinase
+  - A raised creatine kinase level
   - Poor concentration
   answerIndex: 2
   explanation: Fibromyalgia does not damage muscle. A raised creatine kinase suggests myositis or another myopathy.
@@ -55,7 +55,7 @@
   - Rest until the pain has fully gone
   - Work on until pain forces a stop
   - Save all tasks for the best days
-  - Do a modest, set amount each day
+  - Do a modest and steady amount every day
   answerIndex: 3
   explanation: A steady quota below her flare threshold breaks the boom and bust cycle and can then be increased.
 - id: markers-raised

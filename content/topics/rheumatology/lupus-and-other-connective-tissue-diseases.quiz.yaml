@@ -31,7 +31,7 @@
   - Mobilise the upper cervical spine
   - Teach jaw relaxation
   - Review in two weeks
-  - Get medical care the same day
+  - Arrange medical assessment the same day
   answerIndex: 3
   explanation: These are symptoms of giant cell arteritis, which can cause sudden, permanent blindness.
 - id: sclerosis-stretch
@@ -54,7 +54,7 @@
   options:
   - Adductor tendinopathy
   - Early primary hip osteoarthritis
-  - Femoral head osteonecrosis
+  - Osteonecrosis of the femoral head
   - Meralgia paraesthetica
   answerIndex: 2
   explanation: Corticosteroids are a major cause of avascular necrosis, which shows on MRI before radiographs change.

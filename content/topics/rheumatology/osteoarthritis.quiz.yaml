@@ -42,7 +42,7 @@
   options:
   - MRI and a surgical opinion
   - Rest and a knee brace
-  - Exercise and education
+  - Therapeutic exercise and education
   - Ultrasound and massage
   answerIndex: 2
   explanation: This is a clinical diagnosis of osteoarthritis, and core treatment can start without imaging.

@@ -28,7 +28,7 @@
   section: Exercise for bone and balance
   prompt: Which programme is most likely to improve hip bone density?
   options:
-  - Weight training and jumps
+  - Resistance training and jumping
   - Lane swimming and stretching
   - Static cycling at low load
   - Slow walking in a warm pool
@@ -53,7 +53,7 @@
   prompt: What does the FRAX tool estimate?
   options:
   - Risk of a fall within one year
-  - Ten-year risk of fracture
+  - Ten-year probability of a fracture
   - Annual rate of bone loss
   - Lifetime peak bone mass
   answerIndex: 1
