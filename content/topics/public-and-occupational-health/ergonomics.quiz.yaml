@@ -28,7 +28,7 @@
   section: The hierarchy of controls
   prompt: Which measure ranks highest in the hierarchy of controls for a heavy lifting task?
   options:
-  - Removing the need to lift
+  - Removing the need to lift the load
   - Rotating staff between tasks
   - Teaching lifting technique
   - Issuing back belts

@@ -6,7 +6,7 @@
   options:
   - Vaccinating against influenza
   - Gait training after a stroke
-  - Screening newborn hips
+  - Screening newborns for hip dysplasia
   - Building cycle lanes
   answerIndex: 2
   explanation: Screening detects a condition at an early, silent stage so that it can be treated promptly.

@@ -5,7 +5,7 @@
   prompt: How should hands be cleaned after treating a patient with Clostridioides difficile diarrhoea?
   options:
   - With alcohol rub alone
-  - With soap and water
+  - With soap and running water
   - With a dry towel
   - By changing gloves only
   answerIndex: 1

@@ -41,7 +41,7 @@
   prompt: Which presentation to a first-contact physiotherapist needs emergency referral?
   options:
   - Knee pain on stairs for six months
-  - Sciatica with new urinary retention
+  - Sciatica with new difficulty in passing urine
   - Heel pain on the first steps of each day
   - Neck stiffness after decorating
   answerIndex: 1

@@ -7,7 +7,7 @@
   - Social and community networks
   - Individual lifestyle factors
   - Age, sex and inherited constitution
-  - Broad socioeconomic conditions
+  - Socioeconomic and cultural conditions
   answerIndex: 3
   explanation: The economy, culture and environment shape all of the layers within them.
 - id: inverse-care
@@ -29,7 +29,7 @@
   prompt: Which arrangement is an example of vertical equity?
   options:
   - The same visit length for everyone
-  - Longer visits for greater need
+  - Longer visits for those in greater need
   - Booking in order of arrival
   - A flat fee for all patients
   answerIndex: 1
@@ -42,7 +42,7 @@
   options:
   - Damp in the home
   - Daily cigarette smoking
-  - National education policy
+  - National policy on access to education
   - Stress from caring for a relative
   answerIndex: 2
   explanation: Structural determinants create social position. Housing, behaviour and stress are intermediary routes.
@@ -54,7 +54,7 @@
   options:
   - Treating each painful episode
   - Giving injured staff a leaflet
-  - Regulating workplace loads
+  - Regulating the loads lifted at work
   - Referring for surgery
   answerIndex: 2
   explanation: Regulation changes the conditions that produce the problem for everyone exposed.

@@ -41,7 +41,7 @@
   prompt: Which recommendation is most useful to the employer of a worker with back pain?
   options:
   - Light duties until further notice
-  - Lift up to 8 kg for two weeks
+  - Lift up to 8 kg for the next two weeks
   - No work until free of all pain
   - Take care when lifting
   answerIndex: 1
