@@ -19,7 +19,7 @@
   - Encouragement from a clinician
   - Watching others succeed
   - Reading about the benefits
-  - Succeeding at the task
+  - Having succeeded at the task oneself
   answerIndex: 3
   explanation: Personal mastery is the most convincing evidence that one can do something.
 - id: check-understanding
@@ -28,7 +28,7 @@
   section: Explaining without harming
   prompt: What is the best way to check that a patient has understood a home exercise?
   options:
-  - Ask them to demonstrate it
+  - Ask them to demonstrate the exercise
   - Ask whether they understand
   - Give them a leaflet
   - Repeat the instructions slowly

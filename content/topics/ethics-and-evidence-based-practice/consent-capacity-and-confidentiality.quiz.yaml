@@ -17,7 +17,7 @@
   prompt: Which ability is part of the test of decision-making capacity?
   options:
   - Knowing the date and the place
-  - Weighing the information
+  - Weighing the relevant information
   - Agreeing with advice
   - Reading a consent form
   answerIndex: 1
@@ -28,7 +28,7 @@
   section: Refusal
   prompt: A patient with capacity still refuses to walk after the risks have been explained. What should you do?
   options:
-  - Record it and offer again later
+  - Record the refusal and offer again later
   - Ask his daughter to consent instead
   - Stand him up with a colleague
   - Discharge him from physiotherapy
@@ -43,7 +43,7 @@
   - An employer asks for a diagnosis
   - A coach wants a scan result
   - A spouse telephones for news
-  - A child appears to be abused
+  - A child appears to be suffering abuse
   answerIndex: 3
   explanation: Protecting someone from serious harm can outweigh confidentiality. The other requests need the patient's permission.
 - id: material-risk

@@ -54,7 +54,7 @@
   options:
   - The groups are of exactly equal size
   - Participants are paid equally
-  - Experts are unsure which is better
+  - Experts are unsure which treatment is better
   - Assessors are unaware of the allocation
   answerIndex: 2
   explanation: Real uncertainty about which treatment is better makes it fair to allocate them by chance.

@@ -19,7 +19,7 @@
   - A large prospective cohort study
   - An expert consensus statement
   - One randomised trial
-  - A systematic review of trials
+  - A systematic review of randomised trials
   answerIndex: 3
   explanation: It gathers and appraises all of the randomised evidence.
 - id: prognosis-design
@@ -53,7 +53,7 @@
   prompt: What is the main purpose of randomisation in a trial?
   options:
   - To make the sample representative
-  - To make the groups comparable
+  - To make the groups comparable at baseline
   - To prevent dropouts
   - To blind the treating therapists
   answerIndex: 1
