@@ -51,7 +51,7 @@
   kind: ortho
   steps:
     - Seat the patient with the knee bent to 90° over the edge of the couch.
-    - Steady the upper leg without squeezing the tibia and fibula together.
+    - Steady the leg just below the knee without squeezing the tibia and fibula together.
     - Hold the ankle in neutral or dorsiflexion and turn the foot gently outwards.
   positiveCriteria: Pain over the anterior or posterior tibiofibular ligaments, which may spread up between the bones.
   interpretation: Pain at these sites supports syndesmosis injury, particularly with ligament tenderness and inability to hop. Medial pain suggests deltoid ligament damage, and the two together raise concern that the mortise is unstable.

@@ -38,7 +38,7 @@
     - Support the supine patient's leg with the knee slightly bent.
     - Move the ankle gently a few times until it relaxes.
     - Dorsiflex it briskly, keep light pressure on the sole and count any beats.
-  positiveCriteria: Rhythmic plantar flexion continues for more than about three beats, or is clearly asymmetrical.
+  positiveCriteria: Rhythmic plantar flexion continues for more than about three beats, or is clearly asymmetrical. Sources differ, and clonus is usually called sustained only from five to ten beats.
   interpretation: Sustained clonus is abnormal and usually indicates an upper motor neurone lesion above the S1 segment. A few symmetrical beats can be normal. In known neurological disease, a sudden increase should prompt a search for infection, pain or another trigger.
   cautions: Avoid with a recent ankle fracture or Achilles injury. Clonus with agitation and fever may be serotonin toxicity, which is an emergency.
   pathologyIds: [spinal-cord-injury, cervical-myelopathy, stroke, multiple-sclerosis, cerebral-palsy]
@@ -189,7 +189,7 @@
     - With their feet comfortably apart, explain that they may step back to keep their balance.
     - Give one gentle practice pull, then a brisk pull on both shoulders strong enough to force a step.
   positiveCriteria: The patient takes three or more steps to recover, or would fall unless caught.
-  interpretation: An abnormal response shows impaired postural reactions and marks Hoehn and Yahr stage 3 in Parkinson's disease. Marked instability early in the illness suggests an atypical parkinsonism. A normal result does not rule out a risk of falls.
+  interpretation: An abnormal response shows impaired postural reactions. In Parkinson's disease, needing to be caught indicates Hoehn and Yahr stage 3 or beyond, whereas unaided recovery after extra steps is stage 2.5 on the modified scale. Marked instability early in the illness suggests an atypical parkinsonism. A normal result does not rule out a risk of falls.
   cautions: Test only if you can safely catch the patient, with a second person if necessary. Record the time since their last dose of medication.
   pathologyIds: [parkinsons-disease]
 

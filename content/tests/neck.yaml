@@ -53,7 +53,7 @@
     - With the patient supine, take the neck passively into full flexion and support the head against your abdomen.
     - Maintain the flexion and turn the head slowly until firm resistance or pain.
     - Estimate or measure the angle, then repeat to the other side.
-  positiveCriteria: Rotation of about 32° or less, or at least 10° less than the other side. Normal is roughly 44° each way.
+  positiveCriteria: Rotation of about 32° or less, or at least 10° less than the other side. Normal is roughly 44° each way, and some studies use a cut-off of 30°.
   interpretation: Restriction towards the headache side supports a cervicogenic headache involving the atlantoaxial segment. Smaller restrictions occur in migraine, and headache arising from C2–C3 may leave the test normal.
   cautions: Screen for arterial disease and upper cervical instability first. Range falls with age and during a headache.
   pathologyIds: [cervicogenic-headache]

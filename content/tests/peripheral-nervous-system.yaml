@@ -161,8 +161,8 @@
   steps:
     - Demonstrate the 10 g filament on the forearm, then ask the patient to close the eyes.
     - Press it at right angles to the skin until it buckles, for one to two seconds.
-    - Test the pulp of the great toe and the first, third and fifth metatarsal heads at irregular intervals.
-  positiveCriteria: The patient repeatedly fails to feel the filament at one or more sites, although protocols differ.
+    - Test the pulp of the great toe and the first, third and fifth metatarsal heads at irregular intervals, with two real touches and one sham at each site.
+  positiveCriteria: The patient answers wrongly in two of three trials at any one site. Protocols differ in the number of sites.
   interpretation: Failure indicates loss of protective sensation and a raised risk of ulceration, calling for foot protection and podiatry review. Earlier neuropathy can be present even when every site is felt.
   cautions: Avoid callus, scars and ulcers. Filaments soften with repeated use and need resting and replacing.
   pathologyIds: [peripheral-neuropathy]
