@@ -179,7 +179,7 @@
     - Ventricular tachycardia produces broad complexes and is usually regular.
     - Complete heart block gives a slow, regular ventricular rate with P waves that bear no relation to it.
   management: Postpone the walk, keep him resting and tell the nurse and doctor at once, so that a 12-lead recording and electrolytes can be checked. Faintness, chest pain or falling pressure makes it an emergency. Gentle breathing exercises may continue. Resume walking when the rate is controlled, guided by symptoms and perceived exertion.
-  pathologyIds: [stable-angina]
+  pathologyIds: []
   testIds: []
   topicIds: [reading-the-electrocardiogram, care-after-cardiac-surgery]
 

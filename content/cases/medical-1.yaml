@@ -101,7 +101,7 @@
     - Massage and ultrasound are contraindicated over an undiagnosed mass, and a haematoma would be shrinking.
     - Strengthening would delay diagnosis and load a bone that may be liable to fracture.
     - A routine referral could take months, during which a tumour may spread.
-  management: Speak to his doctor today, stating your concern, and explain to him and his parents that the swelling needs a prompt picture. Provide crutches. A suspicious film needs direct referral to a bone sarcoma centre, and a normal one with continuing night pain still calls for MRI.
+  management: Speak to his doctor today, stating your concern, and explain to him and his parents that the swelling needs prompt imaging. Provide crutches. A suspicious film needs direct referral to a bone sarcoma centre, and a normal one with continuing night pain still calls for MRI.
   pathologyIds: [bone-tumour]
   testIds: []
   topicIds: [neoplasia, red-and-yellow-flags, reading-musculoskeletal-imaging]

@@ -66,7 +66,7 @@
     - Deep infection causes increasing pain, wound leakage or fever, without sudden deformity.
     - Abductor avulsion produces lateral pain and a lurching gait but does not shorten the leg.
   management: Call an ambulance and do not try to stand her or straighten the leg. Support it as it lies, give nothing to eat, and check foot pulses, sensation and dorsiflexion, since the sciatic nerve is at risk. Radiographs will also exclude a fracture. After reduction, review her seating and retrain bending and transfers within the surgeon's precautions.
-  pathologyIds: [hip-osteoarthritis]
+  pathologyIds: []
   testIds: []
   topicIds: [hip-fracture-and-hip-replacement]
 

@@ -252,7 +252,7 @@
     - Multiple system atrophy features early autonomic failure, such as postural hypotension and bladder dysfunction.
     - Dementia with Lewy bodies presents with fluctuating cognition and visual hallucinations.
   management: Report the eye signs and falls to his neurologist. Train transfers with his carer, remove low obstacles and raise plates and reading matter towards eye level. Try a weighted wheeled walker under supervision. Refer early for swallowing assessment, and plan for a wheelchair, because progression is faster than in Parkinson's disease.
-  pathologyIds: [parkinsons-disease]
+  pathologyIds: []
   testIds: [pull, finger-tapping]
   topicIds: [parkinsons-disease, basal-ganglia, falls]
 

@@ -124,7 +124,7 @@
   testIds: []
   topicIds: [mens-pelvic-health, urinary-incontinence]
 
-- id: turning-in-bed-at-28-weeks
+- id: heavy-leg-in-pregnancy
   title: A leg that feels too heavy to lift
   area: pelvic
   patient: A 31-year-old teacher, 26 weeks into her second pregnancy, with pain over the pubis and right buttock.
@@ -210,6 +210,6 @@
     - Irritable bowel syndrome rarely begins after 50 and does not cause weight loss.
     - A prolapse causes vaginal heaviness or a bulge and would not explain her loss of appetite.
   management: Explain calmly that these symptoms together need a medical explanation first. With her consent, contact her doctor today to request examination, a CA125 blood test and pelvic ultrasound, with referral on the suspected cancer pathway as indicated. Confirm that she has been seen before offering any bladder treatment.
-  pathologyIds: [overactive-bladder]
+  pathologyIds: []
   testIds: []
   topicIds: [red-and-yellow-flags, neoplasia, urinary-incontinence]
