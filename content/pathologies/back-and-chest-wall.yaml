@@ -142,7 +142,7 @@
     - Female sex and family history
     - A larger curve with much growth remaining predicts progression
   differentials: [Leg length discrepancy, Neuromuscular scoliosis, Scheuermann's disease, Syringomyelia, Bone tumour]
-  treatment: Management depends on the Cobb angle and skeletal maturity. Curves below about 20–25° are monitored, and scoliosis-specific exercise may help, though its evidence is of low certainty. Bracing for around 18 hours or more a day reduces progression of curves of about 25–40° in a growing child. Fusion is discussed beyond 45–50°. Encourage sport throughout and ask about body image.
+  treatment: Management depends on the Cobb angle and skeletal maturity. Curves below about 20–25° are monitored, and scoliosis-specific exercise may help, though its evidence is of low certainty. Bracing for around 18 hours or more a day reduces progression of curves from about 25° to 40–45° in a growing child. Fusion is discussed beyond 45–50°. Encourage sport throughout and ask about body image.
   scaleIds: [nprs]
   topicIds: [scoliosis, inspection-palpation-and-posture]
 
@@ -167,6 +167,6 @@
     - Strain of the costosternal junctions by coughing or unaccustomed arm work
   riskFactors: [Recent respiratory infection, Rowing or heavy pressing exercise, Female sex]
   differentials: [Acute coronary syndrome, Pulmonary embolism, Pneumothorax, Axial spondyloarthritis, Rib fracture]
-  treatment: New chest pain needs medical assessment first, as an emergency if there are any cardiac features or breathlessness, because tenderness does not exclude a heart attack. Once cleared, offer reassurance, heat, simple analgesia and temporary reduction of provoking loads. Most cases settle over weeks or months. Thoracic and rib mobility work and pectoral stretching may help lingering pain, on limited evidence.
+  treatment: New chest pain needs medical assessment the same day, as an emergency if there are any cardiac features or breathlessness, because tenderness does not exclude a heart attack. Once cleared, offer reassurance, heat, simple analgesia and temporary reduction of provoking loads. Most cases settle over weeks or months. Thoracic and rib mobility work and pectoral stretching may help lingering pain, on limited evidence.
   scaleIds: [nprs]
   topicIds: [thorax-and-abdominal-wall, red-and-yellow-flags]

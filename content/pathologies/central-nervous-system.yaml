@@ -68,7 +68,7 @@
     - Rapid acceleration of the brain, which sets off a temporary metabolic disturbance
   riskFactors: [Collision sport, Previous concussion, A history of migraine or anxiety for slower recovery]
   differentials: [Traumatic brain injury, Whiplash-associated disorder, Benign paroxysmal positional vertigo, Migraine]
-  treatment: Remove the person from play with no return that day, and arrange medical assessment. Repeated vomiting, seizure, worsening headache, drowsiness or neck pain needs emergency care. After 24–48 hours of relative rest, build light aerobic activity and return to study, then sport in stages, with medical clearance before contact. Symptoms that last beyond about ten days may benefit from cervical and vestibular rehabilitation.
+  treatment: Remove the person from play with no return that day, and arrange medical assessment within 24 hours. Loss of consciousness, drowsiness, growing confusion, seizure, vomiting, worsening headache, double vision, limb weakness or tingling, or neck pain needs emergency care. After 24–48 hours of relative rest, build light aerobic activity and return to study, then sport in stages, with medical clearance before contact. Symptoms that last beyond about ten days may benefit from cervical and vestibular rehabilitation.
   scaleIds: [gcs, fga]
   topicIds: [concussion-and-pitch-side-care, vestibular-rehabilitation]
 
@@ -93,7 +93,7 @@
     - Tumour, infection, inflammation or infarction of the cord
   riskFactors: [High-energy activities in young men, Falls in older adults with a narrow cervical canal, An ankylosed spine]
   differentials: [Cauda equina syndrome, Metastatic spinal cord compression, Guillain-Barré syndrome, Transverse myelitis]
-  treatment: Restrict spinal movement, support breathing and blood pressure, and transfer for early decompression and stabilisation. From the outset provide assisted coughing, pressure relief, thrombosis prevention and bladder and bowel care. Specialist rehabilitation sets goals by neurological level and completeness, covering transfers, wheelchair skills, fitness and walking where possible. Preserve the tenodesis grip in C6 lesions, and teach recognition of autonomic dysreflexia at T6 or above.
+  treatment: Restrict spinal movement, support breathing and blood pressure, and transfer for early decompression and stabilisation. From the outset provide pressure relief, thrombosis prevention and bladder and bowel care, and assist coughing with the injured spine held stable. Specialist rehabilitation sets goals by neurological level and completeness, covering transfers, wheelchair skills, fitness and walking where possible. Preserve the tenodesis grip in C6 lesions, and teach recognition of autonomic dysreflexia at T6 or above.
   scaleIds: [ashworth, berg, nprs]
   topicIds: [spinal-cord-injury, spinal-cord-and-its-tracts, walking-aids-and-wheelchairs]
 
@@ -117,7 +117,7 @@
     - Degeneration of the substantia nigra pars compacta, with alpha-synuclein in Lewy bodies
   riskFactors: [Increasing age, Male sex, Family history, Pesticide exposure]
   differentials: [Essential tremor, Drug-induced parkinsonism, Progressive supranuclear palsy, Multiple system atrophy, Dementia]
-  treatment: Refer untreated to a specialist. Levodopa is the most effective drug, although fluctuations and dyskinesia emerge with time. Begin vigorous aerobic, resistance and large-amplitude exercise at diagnosis. Later add external cues for freezing, movement strategies for transfers and challenging balance work, training when medication is working and assessing when it is not. Infusion therapies or deep brain stimulation suit selected people with advanced fluctuations.
+  treatment: Refer promptly, and untreated, to a specialist. Levodopa is the most effective drug, although fluctuations and dyskinesia emerge with time. Begin vigorous aerobic, resistance and large-amplitude exercise at diagnosis. Later add external cues for freezing, movement strategies for transfers and challenging balance work, training when medication is working and assessing when it is not. Infusion therapies or deep brain stimulation suit selected people with advanced fluctuations.
   scaleIds: [hoehn-yahr, berg, fga, fes-i]
   topicIds: [parkinsons-disease, basal-ganglia, drugs-for-spasticity-and-parkinsons-disease]
 

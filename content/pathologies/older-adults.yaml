@@ -43,7 +43,7 @@
     - A sideways fall on osteoporotic bone, or occasionally a metastasis
   riskFactors: [Osteoporosis, Age over 75, Previous falls, Dementia, Sedative medication]
   differentials: [Pubic ramus fracture, Hip osteoarthritis, Bone tumour, Septic arthritis]
-  treatment: Send to hospital, where MRI or CT follows a normal radiograph if suspicion remains. Surgery takes place on the day of admission or the next. Displaced intracapsular fractures are replaced because their blood supply is disrupted; extracapsular fractures are fixed with a sliding screw or nail. Mobilise by the day after surgery and at least daily, then continue progressive strength and balance training for months, with delirium, nutrition and bone care.
+  treatment: Send to hospital, where MRI or CT follows a normal radiograph if suspicion remains. Surgery takes place on the day of admission or the next. In older people the femoral head is replaced after a displaced intracapsular fracture, because its blood supply is disrupted; extracapsular fractures are fixed with a sliding screw or nail. Mobilise by the day after surgery and at least daily, then continue progressive strength and balance training for months, with delirium, nutrition and bone care.
   scaleIds: [sppb, katz-adl, four-at, fes-i, painad]
   topicIds: [hip-fracture-and-hip-replacement, falls, fractures-and-their-healing]
 

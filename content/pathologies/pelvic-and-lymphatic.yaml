@@ -146,7 +146,7 @@
   summary: Chronic swelling from failed lymph drainage, with gradual fibrosis, fat deposition and a risk of cellulitis.
   area: medical
   regions: [whole-body]
-  referral: routine
+  referral: urgent
   presentation: A year after my breast cancer treatment, my arm feels heavy and my rings and sleeve are tight. It used to go down overnight, but now it stays swollen.
   signs:
     - Increased limb volume that pits early and becomes firm later

@@ -18,7 +18,7 @@
     - Venous stasis, vessel wall injury and increased coagulability (Virchow's triad)
   riskFactors: [Recent surgery or immobilisation, Active cancer, Previous thrombosis, Pregnancy or oestrogen treatment, Long journeys]
   differentials: [Calf strain, Cellulitis, Ruptured Baker's cyst, Lymphoedema, Acute compartment syndrome]
-  treatment: Stop treatment, avoid massage and arrange same-day assessment. The Wells score directs D-dimer testing or ultrasound; Homans' sign is too unreliable to use. Anticoagulation continues for at least three months. Once it is at a therapeutic level, walking is safe and encouraged, and compression may ease swelling. Breathlessness, chest pain or collapse suggests pulmonary embolism and needs an ambulance.
+  treatment: Stop treatment, avoid massage and arrange medical assessment within hours. The Wells score directs D-dimer testing or ultrasound; Homans' sign is too unreliable to use. Anticoagulation continues for at least three months. Once it is at a therapeutic level, walking is safe and encouraged, and compression may ease swelling. Breathlessness, chest pain or collapse suggests pulmonary embolism and needs an ambulance.
   scaleIds: []
   topicIds: [oedema-thrombosis-and-embolism, peripheral-arterial-and-venous-disease, red-and-yellow-flags]
 
@@ -66,7 +66,7 @@
     - Rupture or erosion of an atheromatous plaque with overlying thrombus
   riskFactors: [Known coronary disease, Smoking, Diabetes, Hypertension, Raised cholesterol]
   differentials: [Stable angina, Pulmonary embolism, Aortic dissection, Pericarditis, Costochondritis]
-  treatment: Call an ambulance, rest the patient sitting and bring a defibrillator. Give 300 mg of aspirin to chew if there is no allergy and local protocol allows, and oxygen only for hypoxaemia. ST-elevation infarction needs immediate reperfusion, usually by angioplasty. Afterwards, antiplatelet drugs, a statin and other prevention are combined with cardiac rehabilitation, which reduces further infarction and readmission.
+  treatment: Call an ambulance, rest the patient sitting and bring a defibrillator. Give 300 mg of aspirin to chew if local protocol allows and there is no allergy, active bleeding or suspected aortic dissection, and oxygen only for hypoxaemia. ST-elevation infarction needs immediate reperfusion, usually by angioplasty. Afterwards, antiplatelet drugs, a statin and other prevention are combined with cardiac rehabilitation, which reduces further infarction and readmission.
   scaleIds: [nyha, phq-9]
   topicIds: [coronary-artery-disease, phases-of-cardiac-rehabilitation, reading-the-electrocardiogram]
 

@@ -28,7 +28,7 @@
   summary: A partial or full-thickness defect in a cuff tendon, usually supraspinatus, from degeneration or injury.
   area: musculoskeletal
   regions: [shoulder]
-  presentation: I slipped and grabbed the banister, and something ripped in my shoulder. Now I have to lift that arm with the other one, and it aches all night.
+  presentation: My shoulder has grown weaker over the past year, though I never injured it. I need my other hand to help lift the kettle, and it aches all night.
   signs:
     - Active elevation much less than passive elevation, often with a shrug
     - Weak abduction or rotation, with lag signs in larger tears
