@@ -42,16 +42,18 @@ export const difficultySchema = z.literal([1, 2, 3]);
 export type Difficulty = z.infer<typeof difficultySchema>;
 
 /** The content types that a `plinth:<type>/<id>` link, a favourite or a search result can name. */
-export const itemTypeSchema = z.enum([
-  'topic',
-  'test',
-  'scale',
-  'pathology',
-  'anatomy',
-  'exercise',
-  'glossary',
-]);
-export type ItemType = z.infer<typeof itemTypeSchema>;
+export const ITEM_TYPE_LABELS = {
+  topic: 'Summary',
+  test: 'Test',
+  scale: 'Scale',
+  pathology: 'Pathology',
+  anatomy: 'Anatomy',
+  exercise: 'Exercise',
+  glossary: 'Glossary',
+} as const;
+export type ItemType = keyof typeof ITEM_TYPE_LABELS;
+export const itemTypeSchema = z.enum(Object.keys(ITEM_TYPE_LABELS) as ItemType[]);
+
 export interface ItemReference {
   type: ItemType;
   id: string;

@@ -49,8 +49,7 @@ export interface Section {
   title: string;
   level: 2 | 3;
   blockIndex: number;
-  /** Exclusive. A level-2 section includes its level-3 sections. */
-  endBlockIndex: number;
+  /** Up to the next heading of either level. */
   examPointCount: number;
 }
 
@@ -77,17 +76,12 @@ export function listExamPoints(blocks: Block[]): ExamPoint[] {
 
 export function listSections(blocks: Block[]): Section[] {
   const sections: Section[] = [];
-  let openSections: Section[] = [];
   blocks.forEach((block, blockIndex) => {
+    const currentSection = sections.at(-1);
+    if (block.kind === 'exam' && currentSection) currentSection.examPointCount += 1;
     if (block.kind === 'heading') {
       const { headingId, text: title, level } = block;
-      const section = { headingId, title, level, blockIndex, endBlockIndex: 0, examPointCount: 0 };
-      openSections = [...openSections.filter((parent) => parent.level < level), section];
-      sections.push(section);
-    }
-    for (const section of openSections) {
-      section.endBlockIndex = blockIndex + 1;
-      if (block.kind === 'exam') section.examPointCount += 1;
+      sections.push({ headingId, title, level, blockIndex, examPointCount: 0 });
     }
   });
   return sections;

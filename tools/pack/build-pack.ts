@@ -1,0 +1,36 @@
+import path from 'node:path';
+import type { Catalogue } from '@plinth/domain/pack/catalogue';
+import type { Manifest } from '@plinth/domain/pack/manifest';
+import { CATALOGUE_PATH } from '@plinth/domain/pack/paths';
+import { checkReferences } from '../content/check-references';
+import { loadContent } from '../content/load-content';
+import { formatContentError } from '../content/source-reader';
+import { CACHE_DIRECTORY } from '../directories';
+import { buildCurriculum } from './build-curriculum';
+import { buildFigures } from './build-figures';
+import { createJsonFile } from './output-file';
+import { writePack } from './write-pack';
+
+/** Builds the content pack. Throws an error that names file and field when content is invalid. */
+export async function buildPack(
+  sourceDirectory: string,
+  outputDirectory: string,
+): Promise<Manifest> {
+  const { content, errors: schemaErrors } = loadContent(sourceDirectory);
+  const errors = [...schemaErrors, ...checkReferences(content)];
+  if (errors.length > 0) {
+    throw new Error(`Invalid content:\n${errors.map(formatContentError).join('\n')}`);
+  }
+
+  const figures = await buildFigures(content, path.join(CACHE_DIRECTORY, 'figures'));
+  const curriculum = buildCurriculum(content, (source) => {
+    const figure = figures.get(source);
+    return figure ? { path: figure.path, aspectRatio: figure.aspectRatio } : null;
+  });
+  const catalogue: Catalogue = { subjects: curriculum.subjects, topics: curriculum.topics };
+
+  return writePack(
+    [createJsonFile(CATALOGUE_PATH, catalogue, 'free'), ...curriculum.files, ...figures.values()],
+    outputDirectory,
+  );
+}
