@@ -1,0 +1,27 @@
+export interface Mail {
+  send(message: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+export interface VerifiedPurchase {
+  /** Constant across renewals of one subscription. */
+  transactionId: string;
+  expiresAt: Date;
+}
+
+export interface Receipts {
+  /** Returns null when the store does not confirm `receipt`. */
+  verify(receipt: string): Promise<VerifiedPurchase | null>;
+}
+
+/** What an entry point passes to `buildServer`. */
+export interface ServerServices {
+  databaseUrl: string;
+  /** Output of the pack builder: `pack/` is served, `server/` is read by the server only. */
+  contentDirectory: string;
+  mail: Mail;
+  /** When absent, every receipt is refused. */
+  receipts?: Receipts;
+  logLevel: string;
+  /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted. */
+  trustedProxies?: string;
+}
