@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { phoneFiles } from '@/lib/services/phone-files';
+import { phoneSecrets } from '@/lib/services/phone-secrets';
+import type { Services } from '@/lib/services/types';
+import { Root } from '@/Root';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
+const services: Services = { apiUrl, secrets: phoneSecrets, files: phoneFiles };
+
+registerRootComponent(() => <Root services={services} />);

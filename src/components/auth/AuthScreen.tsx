@@ -1,0 +1,48 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScreenFrame, ScreenScroll } from '@/components/shell/Screen';
+import { BrandMark, Card, Heading, Text } from '@/components/ui';
+
+export const EMAIL_FIELD_PROPS = {
+  label: 'Email',
+  keyboardType: 'email-address',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+export const NEW_PASSWORD_FIELD_PROPS = {
+  hint: 'At least 8 characters',
+  secureTextEntry: true,
+  autoComplete: 'new-password',
+  autoCapitalize: 'none',
+} as const;
+
+interface AuthScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  /** Secondary actions below the form. */
+  links: ReactNode;
+}
+
+export function AuthScreen({ title, subtitle, links, children }: AuthScreenProps) {
+  return (
+    <ScreenFrame>
+      <ScreenScroll contentContainerClassName="w-full max-w-md grow justify-center gap-5 self-center px-gutter py-6">
+        <View className="items-center gap-2 px-2">
+          <BrandMark size={64} />
+          <Heading level={1} variant="display" className="pt-2 text-center">
+            {title}
+          </Heading>
+          <Text color="muted" className="text-center">
+            {subtitle}
+          </Text>
+        </View>
+        <Card>
+          <View className="gap-4 p-1">{children}</View>
+        </Card>
+        <View className="gap-1">{links}</View>
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+}

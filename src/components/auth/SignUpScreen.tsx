@@ -1,0 +1,62 @@
+import { signUpSchema } from '@plinth/domain/account/credentials';
+import { router } from 'expo-router';
+import { Button, FormField, Notice } from '@/components/ui';
+import { useSession } from '@/lib/account/context';
+import { useValidatedForm } from '@/lib/hooks/use-validated-form';
+import { AuthScreen, EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './AuthScreen';
+
+export function SignUpScreen() {
+  const session = useSession();
+  const form = useValidatedForm(
+    signUpSchema,
+    { displayName: '', email: '', password: '' },
+    async (values) => session.signIn(await session.publicApi.post('/auth/sign-up', values)),
+  );
+
+  return (
+    <AuthScreen
+      title="Create your account"
+      subtitle="Every subject has free topics to start with."
+      links={
+        <Button
+          variant="plain"
+          label="I already have an account"
+          onPress={() => router.replace('/sign-in')}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="displayName"
+        label="Display name"
+        hint="Other users see it in the ranking"
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        {...EMAIL_FIELD_PROPS}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        label="Password"
+        {...NEW_PASSWORD_FIELD_PROPS}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+      <Notice tone="danger" message={form.submitError} />
+      <Button
+        testID="submit"
+        label="Create account"
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Profile } from '@plinth/domain/account/profile';
+import { createApiClient } from '../api/client';
+import { createQueryClient } from '../api/query-client';
+import { createContentStore } from '../content/content-store';
+import type { Services } from '../services/types';
+import { openFavouritesStore } from '../stores/favourites-store';
+import { openHighlightsStore } from '../stores/highlights-store';
+import { getAccountPrefix, openPersistedStore } from '../stores/persisted-store';
+import { openPreferencesStore } from '../stores/preferences-store';
+import { openReadingStore } from '../stores/reading-store';
+
+interface AccountOptions {
+  services: Services;
+  token: string;
+  /** The profile at sign-in. A stored profile replaces it. */
+  initialProfile: Profile;
+  onUnauthorized(): void;
+}
+
+/** Opens everything that belongs to one signed-in account, from the device alone. */
+export async function openAccount({
+  services,
+  token,
+  initialProfile,
+  onUnauthorized,
+}: AccountOptions) {
+  const { id } = initialProfile;
+  const prefix = getAccountPrefix(id);
+  const api = createApiClient(services.apiUrl, { token, onUnauthorized });
+  const queryClient = createQueryClient();
+
+  const [profile, preferences, reading, favourites, highlights] = await Promise.all([
+    openPersistedStore({ name: `${prefix}/profile`, version: 1 }, initialProfile),
+    openPreferencesStore(prefix),
+    openReadingStore(prefix),
+    openFavouritesStore(prefix),
+    openHighlightsStore(prefix),
+  ]);
+
+  const content = createContentStore({
+    api,
+    files: services.files,
+    directory: `${prefix}/content`,
+    isPro: () => profile.getState().isPro,
+    onFilesChanged(paths) {
+      for (const path of paths) void queryClient.invalidateQueries({ queryKey: ['pack', path] });
+    },
+  });
+
+  return {
+    id,
+    services,
+    api,
+    queryClient,
+    content,
+    profile,
+    preferences,
+    reading,
+    favourites,
+    highlights,
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;

@@ -1,0 +1,151 @@
+import type { Position } from '@plinth/domain/reader/anchor';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import {
+  getMaxScrollOffset,
+  getOffsetAtPosition,
+  getPositionAtOffset,
+  type ListGeometry,
+} from './list-geometry';
+
+const TOLERANCE_PX = 2;
+const MAX_RESTORE_ATTEMPTS = 5;
+/** FlashList re-applies `initialScrollIndex` for 100 ms after its first layout. */
+const INITIAL_SCROLL_MS = 150;
+const SCROLL_IDLE_MS = 150;
+
+type List = ListGeometry & Pick<FlashListRef<unknown>, 'scrollToIndex'>;
+
+interface ScrollListener {
+  /** The user scrolled to `position`. Never called for a restore. */
+  onPositionChange(position: Position, distanceToEnd: number): void;
+  onScrollIdle(): void;
+}
+
+const isNear = (a: number, b: number) => Math.abs(a - b) <= TOLERANCE_PX;
+
+/** Holds a FlashList at a `Position` through re-layouts, and reports the user's own scrolling. */
+export class ScrollController {
+  private list: List | null = null;
+  private scrollOffset = 0;
+  private layoutKey?: string;
+  private idleTimer?: ReturnType<typeof setTimeout>;
+  /** Non-null while the list is being moved to `position`. */
+  private restore: { requestedOffsets: number[]; reachedOffset?: number } | null = {
+    requestedOffsets: [],
+  };
+
+  constructor(
+    private position: Position,
+    private readonly blockCount: number,
+    private readonly listener: ScrollListener,
+  ) {}
+
+  attachList = (list: List | null): void => {
+    this.list = list;
+  };
+
+  /** Returns the distance from the top of the block `blockIndex` to the current position. */
+  getViewOffset(blockIndex: number): number {
+    return this.getTargetOffset() - (this.list?.getLayout(blockIndex)?.y ?? 0);
+  }
+
+  scrollToPosition(position: Position): void {
+    this.position = position;
+    void this.restorePosition();
+  }
+
+  handleLoad = (): void => {
+    const initialRestore = this.restore;
+    setTimeout(() => {
+      if (!initialRestore || this.restore !== initialRestore) return;
+      if (this.isAtTarget()) this.restore = null;
+      else void this.restorePosition();
+    }, INITIAL_SCROLL_MS);
+  };
+
+  /** Call after each layout of the list. `textSize` is the effective font size. */
+  handleLayout(textSize: number): void {
+    const previousKey = this.layoutKey;
+    this.layoutKey = `${textSize}:${this.list?.getWindowSize().width}`;
+    if (previousKey && previousKey !== this.layoutKey) void this.restorePosition();
+
+    if (!this.restore) return;
+    this.restore.requestedOffsets.push(this.getTargetOffset());
+    if (this.isAtTarget()) this.restore.reachedOffset = this.getTargetOffset();
+  }
+
+  handleDragStart = (): void => {
+    this.restore = null;
+  };
+
+  handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    this.scrollOffset = nativeEvent.contentOffset.y;
+    if (this.isAtTarget()) {
+      if (this.restore) this.restore.reachedOffset = this.getTargetOffset();
+      return;
+    }
+    if (nativeEvent.layoutMeasurement.height === 0 || this.isRestoreScroll()) return;
+
+    this.restore = null;
+    this.reportPosition();
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => {
+      // Blocks that had estimated heights during the scroll are measured by now.
+      this.reportPosition();
+      this.listener.onScrollIdle();
+    }, SCROLL_IDLE_MS);
+  };
+
+  private getTargetOffset(): number {
+    return this.list ? getOffsetAtPosition(this.list, this.position) : 0;
+  }
+
+  private isAtTarget(): boolean {
+    return isNear(this.scrollOffset, this.getTargetOffset());
+  }
+
+  /**
+   * Screen readers, keyboards and wheels scroll without a drag event. During a restore, an event is
+   * the user's only when the list had reached the current target and no restore asked for it.
+   */
+  private isRestoreScroll(): boolean {
+    if (!this.restore) return false;
+    const { reachedOffset, requestedOffsets } = this.restore;
+    return (
+      reachedOffset !== this.getTargetOffset() ||
+      requestedOffsets.some((offset) => isNear(offset, this.scrollOffset))
+    );
+  }
+
+  private reportPosition(): void {
+    // A list on a hidden screen has no height, and its layouts are meaningless.
+    if (!this.list?.getWindowSize().height) return;
+    this.position = getPositionAtOffset(this.list, this.scrollOffset, this.blockCount);
+    this.listener.onPositionChange(
+      this.position,
+      getMaxScrollOffset(this.list) - this.scrollOffset,
+    );
+  }
+
+  private async restorePosition(): Promise<void> {
+    const restore = { requestedOffsets: [] };
+    this.restore = restore;
+    clearTimeout(this.idleTimer);
+
+    for (let attempt = 0; attempt < MAX_RESTORE_ATTEMPTS && this.list; attempt += 1) {
+      const { blockIndex, blockFraction } = this.position;
+      // FlashList scrolls to y - (viewport - height) × viewPosition + viewOffset. These arguments
+      // reduce that to y + height × blockFraction, with the height it measures on the way.
+      await this.list.scrollToIndex({
+        index: blockIndex,
+        viewPosition: blockFraction,
+        viewOffset: this.list.getWindowSize().height * blockFraction,
+        animated: false,
+      });
+      if (this.restore !== restore) return;
+      if (this.isAtTarget()) break;
+    }
+    this.restore = null;
+  }
+}
