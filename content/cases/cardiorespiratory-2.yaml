@@ -202,7 +202,7 @@
   topicIds: [peripheral-arterial-and-venous-disease, aerobic-conditioning]
 
 - id: reassuringly-high-ankle-pressure
-  title: An unexpectedly high ankle pressure
+  title: A Doppler check before compression
   area: cardiorespiratory
   patient: A 74-year-old woman with long-standing diabetes and kidney disease, assessed before compression for swollen legs.
   history: She walks only indoors and reports no calf pain. Her feet are cool, with shiny, hairless skin, and you cannot feel the pulses. The left foot turns pale when raised and dusky red when lowered. With a Doppler probe, the highest left ankle pressure is 218 mmHg and the highest arm pressure is 140 mmHg. The ankle signal is monophasic.

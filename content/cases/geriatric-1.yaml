@@ -1,5 +1,5 @@
 - id: falls-on-the-way-to-the-bathroom
-  title: Two falls just after getting up
+  title: Two falls in three weeks
   area: geriatric
   patient: An 81-year-old retired tailor who has fallen twice in three weeks, each time within a few steps of his bed or chair.
   history: His vision greys and his legs feel weak just beforehand, but the room does not spin and he has no palpitations. Rolling over in bed causes no symptoms. He takes ramipril and furosemide, and began tamsulosin for his prostate a month ago. Once he has been up for a few minutes, he walks steadily.
@@ -35,7 +35,7 @@
   topicIds: [dementia-and-delirium, hip-fracture-and-hip-replacement]
 
 - id: bruised-hip-for-discharge
-  title: Only bruised, and ready for discharge?
+  title: A referral from the emergency department
   area: geriatric
   patient: An 84-year-old woman with osteoporosis, referred in the emergency department for a frame so that she can go home.
   history: She fell sideways yesterday, and hip radiographs were reported as normal. She normally walks to the shops unaided. Despite analgesia, she has groin pain and cannot take weight on the right leg or lift it from the trolley. The leg is not shortened or rotated, but gently rolling it hurts. Tapping the patella sounds duller at the pubis on that side.
@@ -174,7 +174,7 @@
     - Category 1 is non-blanching redness of intact skin, and specifically excludes purple or maroon discolouration.
     - Category 2 involves partial loss of skin, seen as a shallow pink wound or a clear blister.
     - An unstageable injury is an open, full-thickness wound whose base is hidden by slough or eschar.
-  management: Tell the nurse in charge now and record it. Float both heels with offloading boots or a pillow along the calves, and do not massage the area. Check the foot's circulation and refer to the diabetic foot team. Keep mobilising him in footwear that spares the heel, and avoid exercises that drag it on the sheet.
+  management: Tell the nurse in charge now and record it. Float both heels with offloading boots or a pillow along the calves, and do not massage the area. Check the foot's circulation and refer to the diabetic foot team today. Keep mobilising him in footwear that spares the heel, and avoid exercises that drag it on the sheet.
   pathologyIds: [frailty, peripheral-neuropathy]
   testIds: [monofilament]
   topicIds: [immobility-and-pressure-injury, epithelia-and-skin]

@@ -170,7 +170,7 @@
   correctIndex: 4
   reasoning: Sudden, non-mechanical back or flank pain with collapse and low blood pressure in an older male smoker is a ruptured aortic aneurysm until shown otherwise. Bleeding behind the peritoneum may be contained for a short time, which is why he can still walk in. A pulsatile mass often cannot be felt.
   rebuttals:
-    - A ureteric stone is the classic misdiagnosis, but it does not cause shock.
+    - A ureteric stone is the classic misdiagnosis, but without infection it does not cause shock.
     - An osteoporotic fracture hurts with movement and leaves the circulation normal.
     - A disc herniation varies with posture and does not cause pallor with hypotension.
     - A kidney infection develops over hours or days, usually with fever and urinary symptoms.

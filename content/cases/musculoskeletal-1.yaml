@@ -315,7 +315,7 @@
   question: Which treatment has the best evidence for stopping this curve from progressing?
   options: [A rigid brace worn for most of the day, Observation with a radiograph in a year, Swimming and general trunk strengthening, Spinal manipulation with a shoe raise]
   correctIndex: 0
-  reasoning: A 30° curve in a child with most of her growth spurt ahead is at high risk of progressing. Bracing is recommended for curves of about 25–40° in an immature skeleton. It reduces the number that reach the surgical range of about 50°, and the benefit rises with the hours of wear.
+  reasoning: A 30° curve in a child who is growing fast and is far from skeletal maturity is at high risk of progressing. Bracing is recommended for curves of about 25–40° in an immature skeleton. It reduces the number that reach the surgical range of about 50°, and the benefit rises with the hours of wear.
   rebuttals:
     - Observation suits smaller curves, and a year without review is too long during rapid growth.
     - Swimming and general strengthening are good for health but have not been shown to control a curve.

@@ -261,7 +261,7 @@
   history: Turning keys, opening jars and sewing bring it on, and morning stiffness lasts ten minutes. The base of each thumb looks square. Axial pressure with rotation produces pain and grating. When she pinches, the metacarpal falls in towards the palm and the metacarpophalangeal joint hyperextends. Sensation is normal and the other knuckles are not swollen.
   question: Which exercise approach is most appropriate?
   options:
-    - Training a rounded pinch and the first dorsal interosseous
+    - Training a rounded pinch and its stabilising muscles
     - Strengthening a hard key pinch with firm putty
     - Stretching the metacarpophalangeal joint into extension
     - Strengthening adductor pollicis against a band

@@ -17,7 +17,7 @@
   topicIds: [walking-aids-and-wheelchairs, osteoarthritis, forces-torque-and-levers]
 
 - id: cannot-lie-on-that-side
-  title: Stretching has made the hip worse
+  title: A sore hip since a walking holiday
   area: musculoskeletal
   patient: A 56-year-old teacher with five months of pain over the outside of the left hip.
   history: It began on a hill-walking holiday. She cannot lie on that side, and stairs hurt. She sits with her legs crossed and pulls the knee across her body several times a day to stretch it. The greater trochanter is tender, and standing on the left leg brings on the pain in 15 seconds. Hip rotation is full and she puts on socks easily.
@@ -161,7 +161,7 @@
   topicIds: [knee-replacement, neuromuscular-and-functional-electrical-stimulation, goniometry]
 
 - id: shin-against-dashboard
-  title: A misleading drawer test
+  title: A passenger's knee after a collision
   area: musculoskeletal
   patient: A 30-year-old passenger whose bent right knee struck the dashboard in a collision three weeks ago.
   history: Radiographs were normal. There is a healing graze over the tibial tuberosity, a small effusion and an ache behind the knee on slopes. At 90° of flexion the normal step of the tibia in front of the femoral condyle is reduced. The tibia draws forward further than on the left, but stops firmly. External rotation is symmetrical at 30°.
@@ -173,7 +173,7 @@
     - An anterior cruciate tear gives a soft end-point, and the tibia starts from a normal position.
     - A medial collateral tear follows a valgus force and opens the inner side of the joint.
     - A popliteofibular tear is part of a posterolateral corner injury, which increases external rotation at 30°.
-  management: Refer to a knee clinic to grade the tear and exclude combined injury. Isolated tears usually do well without surgery, in a brace that supports the tibia forwards. Emphasise quadriceps strength, practise early flexion lying prone, and postpone resisted hamstring work for about three months.
+  management: Refer to a knee clinic to grade the tear and exclude combined injury. Isolated tears usually do well without surgery, in a brace that supports the tibia forwards. Emphasise quadriceps strength, regain flexion passively while lying prone, and postpone resisted hamstring work for about three months.
   pathologyIds: [pcl-injury]
   testIds: [posterior-sag, posterior-drawer, lachman, dial]
   topicIds: [knee-and-leg, knee-and-patellofemoral-motion]

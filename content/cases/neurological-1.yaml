@@ -77,7 +77,7 @@
   patient: A 69-year-old retired cook, twelve days after a stroke that left her right arm flaccid.
   history: When she sits, a gap of one finger's breadth opens between the acromion and the humeral head, and it closes when you support the elbow. There is only a flicker of shoulder activity. She has no pain, and passive external rotation is full. Her skin is healthy, and she has no implanted device or history of seizures.
   question: Which treatment has the best evidence for reducing the gap at this stage?
-  options: [Overhead pulley exercise driven by the left arm, Electrical stimulation of deltoid and supraspinatus, Sensory-level TENS over the upper trapezius, A sling holding the arm across the chest all day]
+  options: [Overhead pulley exercise driven by the left arm, Electrical stimulation of deltoid and supraspinatus, Sensory-level TENS applied over the upper trapezius daily, A sling holding the arm across the chest all day]
   correctIndex: 1
   reasoning: Without tone in supraspinatus and deltoid, the weight of the arm draws the humeral head downwards. Stimulation strong enough to contract these muscles reduces subluxation when begun early after stroke. Its effects on later pain and arm function are less certain, so it accompanies careful handling and active practice.
   rebuttals:

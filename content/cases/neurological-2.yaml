@@ -151,7 +151,7 @@
   question: What recovery should he be told to expect?
   options: [Slow regrowth over about a year, Little change without a nerve graft, Full recovery within about three months, Partial recovery needing tendon transfer]
   correctIndex: 2
-  reasoning: Pressure has damaged the myelin of the radial nerve over a short stretch, which is neurapraxia. By three weeks, severed axons would have degenerated, reducing the responses below the lesion and producing fibrillation. Their absence shows that the axons are intact, so power should return as the segment remyelinates.
+  reasoning: Pressure has damaged the myelin of the radial nerve over a short stretch, which is neurapraxia. By three weeks, severed axons would have degenerated, reducing the responses below the lesion and producing fibrillation. Neither change has appeared, so the axons are intact and power should return as the segment remyelinates.
   rebuttals:
     - Slow regrowth at about 1 mm a day describes axonotmesis, in which the distal responses are reduced or lost.
     - A nerve graft is needed for neurotmesis, which a night of compression does not cause.
@@ -229,7 +229,7 @@
     - Following a target with the head still trains smooth pursuit and does not stimulate the vestibular reflex.
     - Lying down quickly to each side is an exercise for positional vertigo, which he does not have.
     - Standing on foam with the eyes closed helps balance but gives no visual error to correct.
-  management: Prescribe horizontal and vertical head turns, as fast as the letter stays clear, three to five times daily for a total of 12–20 minutes. Add walking with head turns and balance work. Mild, brief dizziness is expected. Ask his doctor about stopping the prochlorperazine, which can slow compensation.
+  management: Prescribe horizontal and vertical head turns, as fast as the letter stays clear, in short bouts three to five times daily, building from about 12 minutes a day towards 20. Add walking with head turns and balance work. Mild, brief dizziness is expected. Ask his doctor about stopping the prochlorperazine, which can slow compensation.
   pathologyIds: [vestibular-neuritis]
   testIds: [head-impulse, dynamic-visual-acuity, dix-hallpike]
   topicIds: [vestibular-rehabilitation]

@@ -95,7 +95,7 @@
   patient: A 9-year-old girl with Down syndrome whose father asks you to approve her joining a trampoline club.
   history: She has always had low tone, flexible flat feet and elbows that hyperextend, and she first walked at 26 months. Her father mentions that for six weeks she has held her head tilted and dislikes looking up. She has also begun to trip, to drop her spoon and to ask to be carried on walks that she used to manage.
   question: Which feature makes it unsafe to approve the activity?
-  options: [Her lifelong low muscle tone, Her hyperextending elbows and flat feet, Her recent head tilt and loss of motor skills, Her late start to independent walking]
+  options: [Her lifelong low muscle tone, Her hyperextending elbows and flexible flat feet, Her recent head tilt and loss of motor skills, Her late start to independent walking]
   correctIndex: 2
   reasoning: Ligament laxity in Down syndrome can make the atlantoaxial joint unstable. Only a small minority develop symptoms, but an abnormal head posture, restricted neck movement and declining walking or hand function are warning signs of cord compression. Screening radiographs predict this poorly, so recognising new symptoms is the main safeguard.
   rebuttals:
@@ -136,7 +136,7 @@
   reasoning: Casting corrects the shape, but the tendency to relapse lasts through the years of rapid foot growth. Stopping the brace early is the strongest predictor of recurrence, and most feet relapse if it is abandoned at his age. A foot that looks normal shows that the brace is working.
   rebuttals:
     - Walking does not hold the foot in the abduction and dorsiflexion needed to prevent relapse.
-    - Stretches and shoes cannot match ten to twelve hours of positioning every night.
+    - Stretches and shoes cannot match 12–14 hours of positioning during nights and naps.
     - A boot without the bar cannot keep the foot turned outwards.
   management: Explain the risk and make the brace a fixed part of the bedtime routine. Check that the heel is down, the bar is shoulder width and the affected foot is set at 60–70° of abduction. Review regularly for lost dorsiflexion or a foot that turns in during walking, which needs early recasting.
   pathologyIds: [clubfoot]
@@ -156,7 +156,7 @@
     - Waiting until one year could forfeit the best period for nerve grafting or transfer.
     - Splinting across the chest encourages the internal rotation contracture to which she is already prone.
     - Restraining the left arm cannot bring out movement in muscles that have no nerve supply.
-  management: Refer now with serial Active Movement Scale scores. Continue passive movement, particularly shoulder external rotation with the scapula steadied, and forearm supination. Encourage touch and play in side lying. Report any loss of passive external rotation, which may mean that the humeral head is slipping backwards.
+  management: Refer now with serial Active Movement Scale scores. She is already overdue, as guidelines advise referral by one month unless recovery is complete. Continue passive movement, particularly shoulder external rotation with the scapula steadied, and forearm supination. Encourage touch and play in side lying. Report any loss of passive external rotation, which may mean that the humeral head is slipping backwards.
   pathologyIds: [brachial-plexus-birth-injury]
   testIds: [tendon-reflexes]
   topicIds: [torticollis-clubfoot-and-brachial-plexus-birth-injury, brachial-plexus]

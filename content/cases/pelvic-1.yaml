@@ -58,7 +58,7 @@
   patient: A 51-year-old cashier whose stress leakage has worsened despite a year of daily pelvic floor exercises.
   history: She learnt them from a leaflet and has never been examined. With her consent, you watch and palpate as she performs her usual squeeze. She takes a breath and holds it, her upper abdomen braces, and the perineum bulges towards you. Your examining finger is pushed outwards, with no sense of closure around it. Perineal sensation is normal.
   question: What does the examination show?
-  options: [She is bearing down when she means to lift, She has a grade 3 contraction with a lift, She has an overactive pelvic floor, She has a complete pudendal nerve lesion]
+  options: [She is bearing down when she means to lift, She has a grade 3 contraction with a lift, She has an overactive and shortened pelvic floor, She has a complete pudendal nerve lesion]
   correctIndex: 0
   reasoning: A correct contraction closes the openings and draws the perineum inwards and upwards. Descent with breath holding is straining, which stretches the supports that she is trying to strengthen. A substantial minority of women cannot contract correctly from written or brief verbal instruction, which is why technique should be checked before training.
   rebuttals:

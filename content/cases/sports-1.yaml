@@ -71,7 +71,7 @@
   topicIds: [tendinopathy, ankle-and-foot]
 
 - id: hop-tests-at-seven-months
-  title: Good hop scores and a cup match ahead
+  title: Seven months on, with a cup match ahead
   area: sports
   patient: A 20-year-old footballer, seven months after anterior cruciate ligament reconstruction.
   history: She runs and changes direction in drills without pain and wants to play in three weeks. The knee has full movement, no effusion and a firm Lachman test. Single hop distance is 141 cm against 150 cm on the other leg. Peak quadriceps torque is 135 N·m against 180 N·m, and hamstring torque is 95 N·m against 100 N·m.
@@ -119,7 +119,7 @@
     - A grade I sprain is tender and painful on stress but shows no extra opening.
     - A grade III tear opens widely at 30° and has no firm end-point.
     - Cruciate involvement is suggested by an effusion, opening in full extension or abnormal Lachman and drawer tests.
-  management: Treat without surgery, using a hinged brace for three to six weeks with early movement and weight bearing as tolerated. Begin cycling and strengthening, then straight running, and leave cutting and side-foot passing until last. Many players return in about four to eight weeks, once valgus stress is painless.
+  management: Treat without surgery, with early movement and weight bearing as tolerated. A hinged brace is often worn for three to six weeks, although milder tears may not need one. Begin cycling and strengthening, then straight running, and leave cutting and side-foot passing until last. Many players return in about four to eight weeks, once valgus stress is painless.
   pathologyIds: [mcl-injury]
   testIds: [knee-valgus-stress, lachman, posterior-drawer]
   topicIds: [knee-and-leg, tissue-repair-and-healing-times]
@@ -143,7 +143,7 @@
   topicIds: [knee-and-leg, knee-and-patellofemoral-motion]
 
 - id: jumper-ready-for-more
-  title: A high jumper ready for the next stage
+  title: A high jumper's three-week review
   area: sports
   patient: A 22-year-old high jumper with five months of pain at the lower pole of the left patella.
   history: Three weeks ago he stopped jumping and began isometric knee extension holds. Pain on a single-leg decline squat has fallen from 6 to 2 out of 10, and the tendon is no worse on the mornings after exercise. The left thigh is visibly smaller, and his single-leg press is 70% of the right. The season starts in five months.
@@ -274,14 +274,14 @@
   patient: A 20-year-old university rugby player whose head hit the ground in a tackle.
   history: She got up slowly, staggered for several steps and lined up on the wrong side. Five minutes later, on the touchline, she knows the score and the venue and denies any headache. She has no neck pain or tenderness, and her pupils and limb power are normal. It is a semi-final, and the coach has no substitutes left.
   question: What is the correct decision?
-  options: [Let her return as her answers are correct, Let her return after a normal balance test, Reassess her for a return after half-time, Remove her for the rest of the day]
+  options: [Let her return as her answers are correct, Let her return after a normal balance test, Reassess her for a return after half-time, Remove her with no return to play today]
   correctIndex: 3
   reasoning: Unsteadiness and confusion after a head impact are visible signs of concussion, and either is enough to end her match. Symptoms can clear briefly and then evolve over hours, and players often under-report them. Continuing to play risks a further injury and is associated with a longer recovery.
   rebuttals:
     - Correct answers to orientation questions do not cancel the signs that were seen on the pitch.
     - A normal balance test cannot exclude concussion, because no sideline test is sensitive enough.
     - Reassessment is needed to detect deterioration, but it cannot lead to a return on the same day.
-  management: Keep her with a responsible adult, with no alcohol or driving, and arrange medical assessment. Repeated vomiting, worsening headache, drowsiness or a seizure needs an ambulance. After 24–48 hours of relative rest, increase activity in stages, with full study before contact and the governing body's minimum stand-down observed.
+  management: Keep her with a responsible adult, with no alcohol or driving, and arrange medical assessment. Call an ambulance for repeated vomiting, worsening headache, growing confusion or drowsiness, a seizure, double vision, neck pain, or weak or tingling limbs. After 24–48 hours of relative rest, increase activity in stages, with full study before contact and the governing body's minimum stand-down observed.
   pathologyIds: [concussion]
   testIds: [tandem-gait, finger-to-nose]
   topicIds: [concussion-and-pitch-side-care]
