@@ -56,7 +56,7 @@
 - id: clinical-frailty-scale
   term: Clinical Frailty Scale
   otherNames: [Rockwood score, Rockwood frailty scale]
-  definition: A single judgement of an older person's fitness, from 1 (very fit) to 9 (terminally ill), with 5 or more conventionally counted as frail. Score the state two weeks before any acute illness. It is not validated for younger people with stable disability.
+  definition: A single judgement of an older person's fitness, from 1 (very fit) to 9 (terminally ill), with 5 or more conventionally counted as frail, although 4 is now labelled very mild frailty. Score the state two weeks before any acute illness. It is not validated for younger people with stable disability.
 
 - id: clonus
   term: Clonus

@@ -1,7 +1,7 @@
 - id: national-early-warning-score
   term: National Early Warning Score
   otherNames: [NEWS2, Early warning score]
-  definition: A UK system for spotting deterioration in adults. Respiratory rate, oxygen saturation, systolic pressure, pulse, consciousness and temperature each score up to 3, plus 2 for supplemental oxygen. A total of 5 prompts urgent review and 7 an emergency response; any single 3 also needs review.
+  definition: A UK system for spotting deterioration in adults. Respiratory rate, oxygen saturation, systolic pressure, pulse, consciousness and temperature each score up to 3, plus 2 for supplemental oxygen. A total of 5 or 6, or any single 3, prompts urgent review, and 7 or more an emergency response.
 
 - id: neck-disability-index
   term: Neck Disability Index
@@ -341,7 +341,7 @@
 - id: respiratory-failure
   term: Respiratory failure
   otherNames: [Type 1 respiratory failure, Type 2 respiratory failure]
-  definition: Gas exchange so poor that arterial oxygen tension falls below 8 kPa (60 mmHg) on air. In type 1, carbon dioxide is normal or low; in type 2 it is raised, showing that ventilation is inadequate.
+  definition: Gas exchange so poor that arterial oxygen tension falls below 8 kPa (60 mmHg) on air. In type 1, carbon dioxide is normal or low; in type 2 it exceeds about 6 kPa, showing inadequate ventilation even if added oxygen has corrected the hypoxaemia.
 
 - id: rheobase
   term: Rheobase

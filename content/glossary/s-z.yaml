@@ -1,7 +1,7 @@
 - id: saddle-anaesthesia
   term: Saddle anaesthesia
   otherNames: [Saddle anesthesia, Saddle numbness]
-  definition: Lost or altered feeling around the perineum, genitals and anus, the skin supplied by the lower sacral roots. When new and accompanied by back or leg pain, it suggests cauda equina syndrome and needs emergency assessment.
+  definition: Lost or altered feeling around the perineum, genitals and anus, the skin supplied by the lower sacral roots. When new, it suggests cauda equina syndrome and needs emergency assessment, even if back or leg pain is slight or absent.
 
 - id: sarcomere
   term: Sarcomere
@@ -151,7 +151,7 @@
 - id: t-score
   term: T-score
   otherNames: [Bone density T-score, DXA score, DEXA score]
-  definition: Bone mineral density expressed in standard deviations from the mean for healthy young adults. A value of −2.5 or lower defines osteoporosis, and one between −1 and −2.5 is called osteopenia or low bone mass.
+  definition: Bone mineral density expressed in standard deviations from the mean for healthy young adults. After the menopause and in men aged 50 or over, −2.5 or lower defines osteoporosis, and a value between −1 and −2.5 is called osteopenia or low bone mass.
 
 - id: tardieu-scale
   term: Tardieu Scale

@@ -115,6 +115,7 @@ bands:
 meaningfulChange: In older adults, the change that exceeds measurement error depends on the starting score. It is 5 points from 0–24, 7 from 25–34, 5 from 35–44 and 4 from 45–56.
 notes:
   - Two schemes are combined here, the traditional ranges (0–20, 21–40, 41–56) and the fall-risk marker of a total below 45. Never report 41–44 as low risk.
+  - The traditional word acceptable can mislead. Many forms describe the same three ranges as wheelchair use, walking with assistance and walking independently.
   - On its own it predicts falls poorly. Ask about previous falls and assess walking too.
   - It has no walking or reactive balance items, so more able patients reach the ceiling.
 topicIds: [functional-and-balance-tests, falls, stroke]

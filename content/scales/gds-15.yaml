@@ -49,5 +49,6 @@ bands:
 notes:
   - A no earns the point on items 1, 5, 7, 11 and 13, and a yes on all the others.
   - Another published grading calls 5–8 mild, 9–11 moderate and 12–15 severe, so treat a total of 5 as borderline.
-  - It does not ask about suicide, and it becomes unreliable as dementia advances.
+  - It has no item on suicide. Ask directly if the patient feels hopeless or worthless, or is not glad to be alive, whatever the total.
+  - It becomes unreliable as dementia advances.
 topicIds: [comprehensive-geriatric-assessment, dementia-and-delirium]

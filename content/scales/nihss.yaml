@@ -72,7 +72,7 @@ items:
     options:
       - { label: "No loss from the stroke", points: 0 }
       - { label: "Duller on the affected side, but touch is felt", points: 1 }
-      - { label: "Unaware of touch on that side, loss on both sides, or in coma", points: 2 }
+      - { label: "Unaware of touch on that side, loss on both sides from the stroke, or in coma", points: 2 }
   - text: "Language (9): describe a picture, name objects and read sentences"
     options:
       - { label: "Speaks and understands normally", points: 0 }
