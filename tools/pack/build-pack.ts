@@ -8,6 +8,7 @@ import { formatContentError } from '../content/source-reader';
 import { CACHE_DIRECTORY } from '../directories';
 import { buildCurriculum } from './build-curriculum';
 import { buildFigures } from './build-figures';
+import { buildLibrary } from './library/build-library';
 import { createJsonFile } from './output-file';
 import { writePack } from './write-pack';
 
@@ -27,10 +28,21 @@ export async function buildPack(
     const figure = figures.get(source);
     return figure ? { path: figure.path, aspectRatio: figure.aspectRatio } : null;
   });
-  const catalogue: Catalogue = { subjects: curriculum.subjects, topics: curriculum.topics };
+  const library = await buildLibrary(content, path.join(CACHE_DIRECTORY, 'exercises'));
+  const catalogue: Catalogue = {
+    subjects: curriculum.subjects,
+    topics: curriculum.topics,
+    library: library.summaries,
+    symptoms: library.symptoms,
+  };
 
   return writePack(
-    [createJsonFile(CATALOGUE_PATH, catalogue, 'free'), ...curriculum.files, ...figures.values()],
+    [
+      createJsonFile(CATALOGUE_PATH, catalogue, 'free'),
+      ...curriculum.files,
+      ...figures.values(),
+      ...library.files,
+    ],
     outputDirectory,
   );
 }

@@ -28,7 +28,10 @@ const scaleItemSchema = z.strictObject({
   /** Items with the same subscale name get a subtotal beside the total. */
   subscale: textSchema.optional(),
   options: z.array(scaleOptionSchema).min(2),
-});
+}).refine(
+  ({ input, options }) => input !== 'slider' || options.every(({ points }, index) => points === index),
+  { path: ['options'], message: 'The points of each slider option must equal its index' },
+);
 
 export const scaleSchema = z.strictObject({
   id: slugSchema,

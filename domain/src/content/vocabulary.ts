@@ -58,3 +58,8 @@ export interface ItemReference {
   type: ItemType;
   id: string;
 }
+
+/** Unique across types, which an id alone is not. */
+export function getItemKey({ type, id }: ItemReference): string {
+  return `${type}/${id}`;
+}

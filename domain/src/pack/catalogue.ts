@@ -1,4 +1,5 @@
 import type { Subject, TopicFrontMatter } from '../content/curriculum';
+import type { LibrarySummary, SymptomEntry } from './library';
 
 export interface TopicSummary extends TopicFrontMatter {
   id: string;
@@ -12,4 +13,7 @@ export interface Catalogue {
   subjects: Subject[];
   /** In teaching order, subject by subject. */
   topics: TopicSummary[];
+  /** Every Library entry, sorted by title. */
+  library: LibrarySummary[];
+  symptoms: SymptomEntry[];
 }
