@@ -20,7 +20,7 @@
   regions: [knee, hip]
   technique: Lie on your back with one knee bent and the working leg straight. Pull the toes up, lock the knee by tightening the thigh, and lift the leg to the height of the other knee. Lower it over three seconds. If the knee sags as the heel leaves the mat, go back to inner-range work.
   reps: 10
-  indication: Quadriceps weakness after knee injury or surgery, when loaded knee movement is not yet comfortable.
+  indication: Quadriceps weakness after knee injury or surgery, when loaded movement is not yet comfortable; wait for clearance after repair of the kneecap or its tendons.
   pose:
     base: crook
     start: hipFlex.R ~0, kneeFlex.R 0, dorsiflex.R 0, heel.R on floor
@@ -68,7 +68,7 @@
   regions: [knee, hip]
   technique: Lie on the bed with both legs straight. Slide one heel towards the buttock until the knee feels a firm but tolerable stretch, pause, and slide it back to fully straight. Keep the kneecap pointing at the ceiling, because a stiff knee tends to escape the bend by rolling outwards.
   reps: 10
-  indication: Regaining knee and hip flexion after surgery or a period of bed rest.
+  indication: Regaining knee and hip flexion after bed rest or surgery, within any range limit that the surgeon has set.
   pose:
     base: supine
     support: bed
@@ -214,7 +214,7 @@
   regions: [knee, hip]
   technique: Lie face down with a cuff weight fastened above the ankle. Bend the knee to a right angle, then take three seconds to lower the foot. Keep the front of the hip in contact with the plinth throughout; a buttock that rises shows that the load is too heavy or that rectus femoris is tight.
   reps: 12
-  indication: Early hamstring strengthening after a strain or knee surgery.
+  indication: Hamstring strengthening after a strain or knee surgery; delay it as the protocol directs after posterior cruciate or posterolateral corner injury, meniscal repair or a hamstring graft.
   pose:
     base: prone
     support: plinth

@@ -127,7 +127,7 @@
   technique: Sit with the feet flat and the knees apart. Squeeze around the back passage as if stopping wind, carry the squeeze forwards as if stopping urine, and lift away from the seat. Hold while breathing, then relax fully for just as long. Clenching the buttocks, holding the breath and bearing down are the usual errors.
   holdSec: 8
   reps: 10
-  indication: Stress or mixed urinary incontinence, mild prolapse, and recovery after childbirth or prostate surgery.
+  indication: Stress or mixed urinary incontinence, mild prolapse, and recovery after childbirth or prostate surgery once any catheter is out.
   pose:
     base: sittingStool
     start: hipAbd 12
@@ -221,7 +221,7 @@
   regions: [shoulder]
   technique: Lie with the knees bent and hold a stick across the thighs, hands shoulder-width apart. Let the good arm guide the stick up and over the head until the stiff shoulder reaches a tolerable stretch, then bring it back. Keep the ribs down, as arching the back imitates range that the shoulder does not have.
   reps: 10
-  indication: Active-assisted elevation in frozen shoulder or after shoulder surgery or fracture.
+  indication: Active-assisted elevation in frozen shoulder, or after shoulder surgery or fracture once that range is permitted.
   pose:
     base: crook
     props: stick hand

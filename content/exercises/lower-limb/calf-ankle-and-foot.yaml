@@ -71,7 +71,7 @@
   regions: [ankle-foot]
   technique: Stand with the forefeet on the edge of a step, holding a rail, and rise using both legs. Lift the good foot away and lower the other heel slowly until it is below the step. Use both legs to go up again. Moderate tendon discomfort is acceptable, but letting the heel fall quickly is not.
   reps: 15
-  indication: Mid-portion Achilles tendinopathy; for insertional pain, lower only to floor level.
+  indication: Mid-portion Achilles tendinopathy; for insertional pain, lower only to floor level. The original dose is three sets each with the knee straight and bent, twice daily for 12 weeks, though less may do as well.
   pose:
     base: standing
     support: step
@@ -445,9 +445,9 @@
   category: strength
   difficulty: 2
   regions: [ankle-foot]
-  technique: Stand on one leg beside a support, with a tightly rolled towel under the toes so that they are bent upwards. Rise for three seconds, hold for two, and lower for three, on alternate days. If the ball of the foot climbs onto the towel, the toes flatten and the fascia loses its tension.
+  technique: Stand on one leg beside a support, with a tightly rolled towel under the toes so that they are bent upwards. Rise for three seconds, hold for two, and lower for three. Use both legs at first if necessary, and later the edge of a step. If the ball of the foot climbs onto the towel, the toes flatten and the fascia loses its tension.
   reps: 12
-  indication: Progressive loading for persistent plantar heel pain.
+  indication: Persistent plantar heel pain, starting with three sets on alternate days and adding load over about 12 weeks.
   pose:
     base: standing
     props: roll height 3.5 front 14.5 right 11

@@ -51,9 +51,10 @@
 
 - id: heel-prop-knee-extension
   name: Heel prop for knee extension
-  category: mobility
+  category: stretch
   difficulty: 1
   regions: [knee]
+  isStretch: true
   technique: Lie with a firm roll under the heel, high enough for the calf and knee to be clear of the bed. Let the thigh go slack so that gravity slowly straightens the joint. Stay there for several minutes. The leg will try to roll outwards to escape the pull, so keep the kneecap facing up.
   holdSec: 300
   reps: 1
@@ -66,6 +67,23 @@
     end: kneeFlex.R 0, hipFlex.R ~8
     tint: knee.R
     effort: knee.R down
+
+- id: kneecap-self-mobilisation
+  name: Kneecap self-mobilisation
+  otherNames: [Patellar glides]
+  category: mobility
+  difficulty: 1
+  regions: [knee]
+  technique: Sit with the leg straight and supported, and let the thigh go completely slack. Take the edges of the kneecap between your fingers and ease it towards the foot, towards the hip and to each side, pausing at each limit. Slide the bone itself without pressing it into the joint. Moving only the skin achieves nothing.
+  holdSec: 5
+  reps: 10
+  indication: A stiff kneecap after knee surgery or immobilisation, once the wound is closed; omit the outward glide after patellar dislocation or stabilisation.
+  pose:
+    base: longSitting
+    start: leanForward 4, lumbarFlex 14, thoracicFlex 12, neckFlex 15, hipAbd.L 18, shoulderFlex ~60, elbowFlex ~25, fingers.R on outerKnee.R up 4, fingers.L on innerKnee.R up 4
+    tint: knee.R
+    effort: knee.R front
+    view: -60 25
 
 - id: static-hamstring-heel-dig
   name: Static hamstring heel dig
@@ -91,7 +109,7 @@
   technique: Sit with the legs out in front and a strap under the sole, holding both ends. Bend the knee as far as its own muscles can, then pull with the arms to gain a few more degrees. Wait there before sliding back. Short tugs make the thigh tighten against you, so pull steadily.
   holdSec: 10
   reps: 10
-  indication: Knee flexion that has stopped improving with active movement alone after surgery.
+  indication: Knee flexion that has stopped improving with active movement alone after surgery, once no repair limits the range.
   pose:
     base: longSitting
     props: strap hand.L foot.R hand.R
@@ -158,7 +176,7 @@
   regions: [knee]
   technique: Sit on the edge of a plinth and hook the good foot behind the ankle of the weak leg. Lift with both legs together until the knee is almost straight, giving only as much help as is needed. Keep the support there on the way down, or the weak leg may drop painfully.
   reps: 10
-  indication: Quadriceps too weak or sore to straighten the knee against gravity.
+  indication: Quadriceps too weak or sore to straighten the knee against gravity, provided that the extensor mechanism is intact.
   pose:
     base: sittingPlinth
     start: kneeFlex.R 72, hipAdd.R 3, kneeFlex.L ~90, hipAdd.L ~6, hipER.L ~15, ankle.L on heel.R
@@ -169,9 +187,10 @@
 
 - id: prone-knee-hang
   name: Prone knee hang
-  category: mobility
+  category: stretch
   difficulty: 1
   regions: [knee]
+  isStretch: true
   technique: Lie face down with the kneecaps just beyond the end of a firm bed or plinth. Relax the backs of the thighs and let the weight of the lower leg draw the knee straight. Give it a few minutes. If the hip lifts on that side, the hamstrings are guarding and the stretch is being lost.
   holdSec: 180
   reps: 2
@@ -273,7 +292,7 @@
   regions: [knee]
   technique: Stand behind a chair with your hands resting on it. Bring one heel up behind you towards the buttock, hold it for a second, and lower it gradually. The two thighs should remain side by side. When the working knee creeps forwards, the hip is bending and the hamstrings have an easier job.
   reps: 12
-  indication: Weak active knee flexion and a stiff-legged swing in walking after knee surgery.
+  indication: Weak active knee flexion and a stiff-legged swing after knee surgery; not in the early months of a posterior cruciate or posterolateral corner injury.
   pose:
     base: standing
     props: chair front

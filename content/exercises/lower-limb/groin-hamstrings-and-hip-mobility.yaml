@@ -280,7 +280,7 @@
   regions: [hip, knee]
   technique: Lie on your back and clasp the injured thigh so that it points straight up. Slowly straighten the knee, stopping just before pain, and let it bend again. Leave the ankle relaxed. The thigh must stay vertical; allowing it to drift away makes the knee straighter without lengthening the muscle.
   reps: 12
-  indication: Early active lengthening, from the first week after an acute hamstring strain.
+  indication: Early active lengthening, from about five days after an acute hamstring strain, in three sets twice a day.
   pose:
     base: supine
     start: hipFlex.R 95, kneeFlex.R 105, shoulderFlex ~35, elbowFlex ~30, hand.R on outerThigh.R down 6, hand.L on innerThigh.R down 6
@@ -297,7 +297,7 @@
   proprioceptive: true
   technique: Stand on the injured leg with its knee slightly bent. Tip forwards from the hip as if diving, stretching both arms ahead while the other leg lifts behind with its knee bent. Return slowly. Keep the pelvis facing the floor, because letting it open sideways shortens the hamstrings that you want to load.
   reps: 6
-  indication: Lengthening under light load, with trunk control, in hamstring strain rehabilitation.
+  indication: Lengthening under light load with trunk control after a hamstring strain, in three sets on alternate days.
   pose:
     base: standing
     start: leg.L free, hipFlex.L 15, kneeFlex.L 60, kneeFlex.R 12, elbowFlex 80
@@ -311,9 +311,9 @@
   category: strength
   difficulty: 3
   regions: [hip]
-  technique: Hold a rail and stand with your weight on the heel of the injured leg and the other foot on a cloth. Glide the cloth backwards, keeping the front knee nearly straight, and stop before pain. Haul yourself back with the arm. Pulling up with the injured leg is the mistake to avoid.
+  technique: Hold a rail and stand with your weight on the heel of the injured leg and the other foot on a cloth. Glide the cloth backwards, keeping the front knee nearly straight, and stop before pain. Use both arms on the rail to haul yourself back. Pulling up with the injured leg is the mistake to avoid.
   reps: 4
-  indication: High eccentric load at long hamstring length, about every third day in later strain rehabilitation.
+  indication: High eccentric load at long muscle length after a hamstring strain, in three sets every third day.
   pose:
     base: standing
     props: rail left

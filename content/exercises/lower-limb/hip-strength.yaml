@@ -365,22 +365,6 @@
     arrow: hand.R
     view: -65
 
-- id: kneeling-hip-thrust-with-band
-  name: Kneeling hip thrust against a band
-  category: strength
-  difficulty: 1
-  regions: [hip]
-  technique: Kneel on a mat with a strong band across the front of the hips, anchored behind you. Sit back towards the heels, then press the hips forwards into the band until you are upright. Finish with the buttocks tight. Stop at vertical, because leaning back beyond it loads the spine and knees.
-  reps: 12
-  indication: Resisted hip extension while the foot or ankle cannot yet take full weight.
-  pose:
-    base: highKneeling
-    props: band hip.R behind 75
-    start: armsCrossed, kneeFlex 135, leanForward 30, hipFlex ~75
-    end: kneeFlex 90, leanForward 0, hipFlex ~0
-    tint: gluteals
-    arrow: pelvis
-
 - id: standing-band-hip-turnout
   name: Standing clam with a loop
   category: strength

@@ -44,7 +44,7 @@
   technique: Sit towards the front of a chair and place one ankle on the other knee, letting the raised knee drop outwards. Lengthen the spine and tip forwards from the hips until the buttock pulls. Do not force the knee down with your hand, and avoid slumping, which bends the back in place of the hip.
   holdSec: 30
   reps: 3
-  indication: Difficulty reaching the foot for socks and shoes in people who cannot get down to the floor.
+  indication: Difficulty reaching the foot for socks and shoes in people who cannot get down to the floor; avoid under hip replacement precautions.
   pose:
     base: sitting
     start: hipFlex.R ~110, hipAbd.R ~35, hipER.R ~72, kneeFlex.R ~105, outerAnkle.R on thigh.L front 10, hand.R on innerKnee.R, hand.L on innerAnkle.R

@@ -93,7 +93,7 @@
   technique: Sit with the leg straight and sling a long towel around the ball of the foot. Pull on both ends evenly to bring the foot towards you, letting the leg stay passive. Sit upright as you hold. A towel placed under the arch has little leverage and barely moves the ankle.
   holdSec: 30
   reps: 3
-  indication: Calf tightness before weight bearing is allowed, or before the first steps of the day in plantar heel pain.
+  indication: Calf tightness before weight bearing is allowed, or before the first steps of the day in plantar heel pain; not while an Achilles tendon rupture is healing.
   pose:
     base: longSitting
     props: towel hand.L forefoot.R hand.R

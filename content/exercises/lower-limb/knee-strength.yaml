@@ -13,6 +13,22 @@
     tint: quadriceps
     arrow: sacrum
 
+- id: supine-band-leg-press
+  name: Lying leg press with a band
+  category: strength
+  difficulty: 1
+  regions: [knee, hip]
+  technique: Lie on your back with one knee drawn up, a strong band under the arch of that foot and an end in each hand. Anchor the elbows and push the heel away until the leg is straight, then let it fold slowly. Keep the kneecap in line with the toes. A band placed near the toes can slip off towards your face.
+  reps: 12
+  indication: Combined hip and knee extension strength for people who cannot yet squat or stand safely.
+  pose:
+    base: crook
+    props: band hand.L foot.R hand.R
+    start: leg.R free, hipFlex.R 90, kneeFlex.R 100, dorsiflex.R 5, shoulderFlex 0, shoulderAbd 8, elbowFlex 75, pronation 0
+    end: hipFlex.R 28, kneeFlex.R 3
+    tint: quadriceps.R gluteals.R
+    arrow: heel.R
+
 - id: body-weight-squat
   name: Body-weight squat
   category: strength
@@ -305,21 +321,6 @@
     tint: quadriceps
     arrow: upperBack
 
-- id: gym-ball-wall-squat
-  name: Squat with a gym ball against the wall
-  category: strength
-  difficulty: 1
-  regions: [knee, hip]
-  technique: Trap a gym ball between the small of your back and a wall, and walk the feet a little forwards. Roll down into a comfortable squat and straight back up, in a continuous rhythm. Let the tailbone drop beneath the ball. Pushing the hips forwards away from the wall loads the kneecaps more.
-  reps: 12
-  indication: Repeated squatting with trunk support for people who lack the confidence to squat freely.
-  pose:
-    base: standing
-    start: handsOnHips, hipFlex 16, kneeFlex 4, leanForward 0, lowBack on wallBall
-    end: hipFlex ~72, kneeFlex 75
-    tint: quadriceps
-    arrow: chest
-
 - id: backward-walk-against-band
   name: Backward walk against a band
   category: strength
@@ -351,23 +352,6 @@
     end: hipFlex.R 48, kneeFlex.R 8, shoulderAbd.L 30, shoulderFlex.L 55, shoulderExt.R 30
     tint: quadriceps.R hipFlexors.R
     arrow: toes.R
-
-- id: half-kneeling-lift-off-hold
-  name: Half-kneeling lift-off hold
-  otherNames: [Isometric lunge]
-  category: strength
-  difficulty: 2
-  regions: [knee, hip]
-  technique: Kneel on one knee with the back toes tucked under and the front shin upright. Press through both feet to lift the knee a few centimetres from the mat, and stay there, breathing evenly. As the thighs tire you will want to creep upwards; end the hold instead.
-  holdSec: 20
-  reps: 4
-  indication: Tolerance of load in deep knee flexion for quadriceps or patellar tendinopathy.
-  pose:
-    base: halfKneeling
-    start: armsCrossed, dorsiflex.R ~15, toeExt.R ~75, kneeFlex.R ~105, knee.R on floor, forefoot.R on floor
-    end: forefoot.R on floor, pelvis moves up 11
-    tint: quadriceps
-    arrow: sacrum
 
 - id: four-point-knee-extension
   name: Knee extension from a four-point hover

@@ -153,7 +153,7 @@
   difficulty: 3
   regions: [ankle-foot, knee]
   proprioceptive: true
-  technique: Stand on the injured leg beside a low hurdle. Hop sideways over it, land on the same foot with the toes forwards, and settle completely before hopping back. Use a taped line at first. If the shoulders carry on travelling after the foot has stopped, bend more at the hip and knee.
+  technique: Stand on the injured leg beside a low, collapsible hurdle. Hop sideways over it, land on the same foot with the toes forwards, and settle completely before hopping back. Use a taped line at first. If the shoulders carry on travelling after the foot has stopped, bend more at the hip and knee.
   holdSec: 2
   reps: 8
   indication: Side-to-side landing control in chronic ankle instability or after knee ligament injury.

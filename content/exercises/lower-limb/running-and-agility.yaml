@@ -188,22 +188,6 @@
     arrow: hip.R
     view: front 10
 
-- id: carioca-drill
-  name: Carioca drill
-  category: sport
-  difficulty: 2
-  regions: [hip, ankle-foot]
-  technique: Run sideways on the balls of the feet with the arms out, passing the trailing leg in front of the other and then behind it. Let the hips swivel freely while the shoulders face ahead. Learn it slowly before adding pace. Watching your feet or turning the chest soon tangles the steps.
-  reps: 6
-  indication: Quick footwork and hip rotation in the agility stage of rehabilitation.
-  pose:
-    base: standing
-    start: shoulderAbd 70, elbowFlex 25, forefoot on floor, hipAbd 15, kneeFlex 22, hipFlex ~18, plantarflex 8
-    end: leg.L free, hipFlex.L 75, hipAdd.L 34, kneeFlex.L 80, hipER.L 15, hipAdd.R ~5, turnRight 20, trunkRotLeft 22
-    tint: hipAbductors.R adductors.L
-    arrow: knee.L
-    view: front
-
 - id: side-step-cut
   name: Planned side-step cut
   category: sport

@@ -175,7 +175,7 @@
   category: breathing
   difficulty: 2
   regions: [thorax]
-  technique: Lie face down with firm pillows under the hips so that the chest slopes downwards. Take deep breaths into the back of the ribs, rest, and sit up to huff. Pillows placed under the chest lose the slope. Do not tip head-down after meals, or with reflux, heart failure, uncontrolled blood pressure or blood in the sputum.
+  technique: Lie face down with firm pillows under the hips so that the chest slopes downwards. Take deep breaths into the back of the ribs, rest, and sit up to huff. Pillows placed under the chest lose the slope. Do not tip head-down after meals, or with reflux, heart failure, uncontrolled blood pressure, raised pressure in the head or eyes, or blood in the sputum.
   holdSec: 300
   indication: Copious secretions in the posterior basal segments when a head-down position has been judged safe.
   pose:
@@ -226,7 +226,7 @@
   category: breathing
   difficulty: 2
   regions: [thorax, lumbar]
-  technique: Sit securely with your hands over the upper abdomen, below the breastbone. Lift the head and take the largest breath you can, then cough while pushing inwards and upwards and folding forwards. Have someone in front of you while learning. The push must coincide with the cough; avoid it after meals and in pregnancy.
+  technique: Sit securely with your hands over the upper abdomen, below the breastbone. Lift the head and take the largest breath you can, then cough while pushing inwards and upwards and folding forwards. Have someone in front of you while learning. The push must coincide with the cough; avoid it after meals, in pregnancy and with a recent abdominal or rib injury.
   reps: 3
   indication: A weak cough from abdominal paralysis in spinal cord injury with a stable spine and usable arms.
   pose:
@@ -235,3 +235,21 @@
     end: leanForward 28, lumbarFlex 14, thoracicFlex 20, neckExt 5, chestIn 2, bellyIn 3, jawOpen 3
     tint: diaphragm
     arrow: upperBack
+
+- id: unassisted-breath-stacking
+  name: Breath stacking
+  category: breathing
+  difficulty: 2
+  regions: [thorax]
+  technique: Sit well supported. Breathe in and close the throat to keep the air there, then add two or three more sips of air on top until the chest feels full. Hold briefly, then cough or breathe out, and rest. Letting air escape between the sips is the usual fault. Stop if you feel dizzy or have chest pain.
+  holdSec: 3
+  reps: 3
+  indication: Small breaths and a weak cough in neuromuscular disease with good throat control; not with a recent pneumothorax, bullous lung disease or blood in the sputum.
+  pose:
+    base: sitting
+    start: thoracicFlex 14, chestIn 1, jawOpen 1
+    end: thoracicExt 8, chestOut 3, bellyOut 2, neckExt 8, jawOpen 0
+    tint: ribs
+    effort: chest out
+    view: -70
+    zoom: trunk

@@ -73,7 +73,7 @@
   regions: [lumbar, thorax]
   technique: Stand with soft knees. Drop the chin, let the arms dangle and curl downwards a section at a time, breathing out, until the hands pass the knees. Rebuild the spine from the bottom up, head last. The habit to lose is holding the breath and bending with the back locked straight.
   reps: 6
-  indication: Guarded or feared forward bending in persistent low back pain.
+  indication: Guarded or feared forward bending in persistent low back pain; use a hip hinge instead in osteoporosis.
   pose:
     base: standing
     end: leanForward 35, lumbarFlex 42, thoracicFlex 32, neckFlex 25, kneeFlex 14, shoulderFlex 102

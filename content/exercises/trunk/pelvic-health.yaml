@@ -270,7 +270,7 @@
   technique: Do a few quick pelvic floor squeezes, then jog lightly on the spot with quiet landings and the ribs above the pelvis. Build towards one minute. Let the muscles respond by themselves, because clenching throughout tires them. Stop and go back a stage if you leak, feel dragging or have pelvic pain.
   holdSec: 30
   reps: 3
-  indication: Graded impact before a return to running, usually from about three months after birth.
+  indication: Graded impact before a return to running, usually no sooner than three months after birth and once brisk walking causes no symptoms.
   pose:
     base: standing
     start: elbowFlex 85, kneeFlex 10, hipFlex 8

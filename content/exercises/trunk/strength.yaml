@@ -38,7 +38,7 @@
   regions: [lumbar, thorax]
   technique: Lie with the knees bent and one hand supporting the head. Reach the other hand across towards the outside of the opposite knee, peeling that shoulder blade off the mat, and lower with control. The turn comes from the ribs. Stretching the arm out while the chest stays flat achieves nothing.
   reps: 10
-  indication: Oblique weakness that affects rolling, getting out of bed or rotational sport.
+  indication: Oblique weakness that affects rolling, getting out of bed or rotational sport; unsuitable in osteoporosis.
   pose:
     base: crook
     start: handsBehindHead.L
@@ -48,7 +48,7 @@
     view: -62 24
 
 - id: reverse-curl
-  name: Reverse curl
+  name: Reverse abdominal curl
   category: strength
   difficulty: 2
   regions: [lumbar, pelvis]
@@ -116,7 +116,7 @@
   regions: [lumbar]
   technique: Sit on the mat with the knees bent, feet flat and arms reaching forwards. Tuck the tailbone under and roll backwards off the sitting bones until you are about halfway down, then curl forwards and sit tall. Keep the spine rounded. Leaning back with a straight trunk makes the feet fly up.
   reps: 8
-  indication: Eccentric abdominal control for lying down smoothly from sitting.
+  indication: Eccentric abdominal control for lying down smoothly from sitting; unsuitable in osteoporosis.
   pose:
     base: longSitting
     start: leanBack 8, hipFlex ~118, kneeFlex 90, foot on floor, shoulderFlex 88, elbowFlex 0, pronation 0

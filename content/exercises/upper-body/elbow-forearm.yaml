@@ -5,7 +5,7 @@
   regions: [elbow]
   technique: Slip the arm out of its sling and let it hang by your side with the palm forwards. Bend the elbow to bring the fingers towards the shoulder, then lower until it is as straight as it will go. Spend a moment at each end. Swinging the upper arm backwards makes the elbow look straighter than it is.
   reps: 10
-  indication: Early motion after an undisplaced radial head fracture, and preventing stiffness during sling use.
+  indication: Early motion after an undisplaced radial head fracture, and preventing stiffness during sling use; check the protocol first after any biceps tendon surgery.
   pose:
     base: standing
     start: elbowFlex.R 5, supination.R 80
@@ -20,7 +20,7 @@
   regions: [elbow]
   technique: Lie on your back with the upper arm pointing at the ceiling, steadied by the other hand. With the palm turned towards your feet, straighten the elbow as far as you have been allowed and bend it again towards the forehead. Gravity holds the joint together here, so do not let the arm fall out sideways.
   reps: 10
-  indication: Protected early movement after simple elbow dislocation or lateral ligament repair.
+  indication: Protected early movement after simple elbow dislocation or lateral ligament repair, and selective elbow control after stroke.
   pose:
     base: crook
     start: occiput on pillow, shoulderFlex.R 90, shoulderAbd.R 0, elbowFlex.R 95, pronation.R 80, shoulderFlex.L ~60, shoulderIR.L ~80, elbowFlex.L ~80, pronation.L ~0, hand.L on innerElbow.R down 6

@@ -6,7 +6,7 @@
   regions: [wrist-hand]
   technique: Begin with the fingers straight and the wrist in line with the forearm. Roll the fingers down from the tips until all three joints are bent and the nails are hidden in the palm, then open completely. Aim for range, not force. A wrist that drops forwards as you close prevents a full fist.
   reps: 10
-  indication: General finger stiffness, and greatest excursion of flexor digitorum profundus after injury or casting.
+  indication: General finger stiffness, and greatest excursion of flexor digitorum profundus after injury or casting; after tendon repair, only at the stage set by the hand therapist.
   pose:
     base: handRaised
     end: fist.R
@@ -220,7 +220,7 @@
   technique: Curl the stiff fingers as far as they will go, then cover them with the other hand and fold them further towards the palm. Share the bend between all three joints. After the hold, try to keep the position unaided for a moment. Pressing to the point of pain brings more swelling and a stiffer hand tomorrow.
   holdSec: 30
   reps: 4
-  indication: An incomplete fist from joint stiffness or extensor tightness after fracture healing.
+  indication: An incomplete fist from joint stiffness or extensor tightness after fracture healing; not while an extensor tendon injury is healing.
   pose:
     base: sitting
     start: shoulderFlex.R 35, shoulderIR.R 20, elbowFlex.R 125, pronation.R 0, wristExt.R 15, mcpFlex.R 45, pipFlex.R 50, dipFlex.R 20, thumbExt.R 25, shoulderFlex.L ~65, shoulderIR.L ~55, elbowFlex.L ~105, pronation.L ~10, flatHand.L, wristFlex.L ~25, fingers.L on fingers.R up 3 left 3
@@ -239,7 +239,7 @@
   technique: Turn the stiff hand palm up and lay the fingers of the other hand along its curled fingers. Iron them out slowly until the palm and the fronts of the fingers feel tight. Keep the pressure over the middle joints; pushing only on the tips bends the end joints backwards and leaves the contracture untouched.
   holdSec: 30
   reps: 4
-  indication: Palmar tightness after Dupuytren's release, a burn or a healed finger injury.
+  indication: Palmar tightness after Dupuytren's release, a burn or a healed finger injury; not while a flexor tendon or volar plate is healing.
   pose:
     base: sitting
     start: shoulderFlex.R 15, shoulderIR.R 25, elbowFlex.R 80, supination.R 88, mcpFlex.R 25, pipFlex.R 35, dipFlex.R 10, thumbExt.R 25, shoulderFlex.L ~30, shoulderIR.L ~40, elbowFlex.L ~75, pronation.L 80, flatHand.L, fingers.L on fingers.R

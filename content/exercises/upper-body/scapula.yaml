@@ -60,7 +60,7 @@
   regions: [shoulder]
   technique: Lie on your back and point the arm at the ceiling with a small weight in the hand. Reach higher by peeling the shoulder blade off the mat, then let it sink back slowly. The movement is only a few centimetres. The elbow stays locked throughout, and the trunk does not roll to help.
   reps: 15
-  indication: Early serratus anterior strengthening for scapular winging or after shoulder surgery.
+  indication: Early serratus anterior strengthening for scapular winging, or after shoulder surgery once light resistance is allowed.
   pose:
     base: crook
     props: dumbbell hand.R

@@ -142,7 +142,7 @@
   regions: [shoulder]
   technique: Grip a stick behind you with the hands close together and the palms facing backwards. Bend the elbows to slide it up over the buttocks towards the waist and beyond, then let it down slowly. Stand tall as it rises. If the stiff shoulder rolls forwards, you have reached its limit for today.
   reps: 10
-  indication: Assisted hand-behind-back movement for tucking in a shirt or fastening a bra.
+  indication: Assisted hand-behind-back movement for tucking in a shirt or fastening a bra; after cuff repair or shoulder replacement, only once the surgeon allows it.
   pose:
     base: standing
     props: stick hand size 80
@@ -179,7 +179,7 @@
   technique: Stand facing a wall and place the fingertips on it at chest height. Walk them upwards a little at a time until the shoulder feels stretched, note the height, and slide the hand back down with the wall still supporting it. Leaning backwards or rising on tiptoe improves the mark but not the shoulder.
   holdSec: 5
   reps: 8
-  indication: Recovering overhead reach after breast or axillary surgery and shoulder immobilisation.
+  indication: Recovering overhead reach after shoulder immobilisation, or after breast or axillary surgery once drains are out and the team allows it.
   pose:
     base: standing
     start: shoulderFlex.R 22, elbowFlex.R 112, pronation.R 85, wristExt.R ~35, middleTip.R on wall slides
@@ -295,7 +295,7 @@
   technique: Lie with the knees bent and the fingertips resting at the sides of the head, elbows pointing at the ceiling. Let the elbows fall slowly apart towards the mat, take a breath there, and bring them together again. Allow gravity to set the pace. Forcing them down makes the ribs flare and can pull on a scar.
   holdSec: 5
   reps: 8
-  indication: Regaining the arm position needed for radiotherapy after breast surgery, and for washing the hair.
+  indication: Regaining the arm position for washing the hair, or for radiotherapy after breast surgery once movement above shoulder height is allowed.
   pose:
     base: crook
     start: shoulderFlex 0, shoulderAbd ~120, shoulderHorizAdd 80, shoulderER ~85, elbowFlex ~135, supination ~20, middleTip on temple

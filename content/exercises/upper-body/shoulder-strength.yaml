@@ -42,7 +42,7 @@
   technique: Stand with the outside of the bent elbow against a wall and the forearm resting across the front of the body. Push the elbow sideways into the wall as though lifting a wing, hold, and relax slowly. Keep your weight even on both feet; leaning on the wall creates pressure without any work from the shoulder.
   holdSec: 10
   reps: 6
-  indication: Deltoid and supraspinatus activation before the arm can be lifted comfortably.
+  indication: Deltoid and supraspinatus activation before the arm can be lifted comfortably; not while a cuff repair or tuberosity fracture is being protected.
   pose:
     base: standing
     props: wall right

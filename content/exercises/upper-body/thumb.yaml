@@ -80,6 +80,24 @@
     arrow: thumbTip.R
     view: left
 
+- id: first-dorsal-interosseous-lift
+  name: Sideways index finger lift
+  otherNames: [First dorsal interosseous strengthening]
+  category: strength
+  difficulty: 1
+  regions: [wrist-hand]
+  technique: Rest the hand on its little-finger edge with the index finger straight and the others loosely curled. Lift that finger sideways towards the ceiling and watch the muscle swell in the web of the thumb. Later, resist it with a finger of the other hand. Tipping the wrist up or pulling the finger backwards misses that muscle.
+  holdSec: 5
+  reps: 10
+  indication: Muscular support for the thumb base in first carpometacarpal osteoarthritis or laxity.
+  pose:
+    base: forearmOnTable
+    start: supination.R 15, point.R, fingerSpread.R 0, thumbAbd.R 30, thumbExt.R 15, thumbMcpFlex.R 10, thumbIpFlex.R 10
+    end: fingerSpread.R 22
+    arrow: indexTip.R
+    view: -90 8
+    zoom: hand.R
+
 - id: tip-pinch-with-putty
   name: Round tip pinch
   category: strength

@@ -100,7 +100,7 @@
   category: functional
   difficulty: 2
   regions: [whole-body]
-  technique: After ten minutes of easy walking on level ground, lengthen your stride and pump the arms for two minutes, then stroll for two. Finish with ten slow minutes. Gasping means the fast spell was too fast. If angina comes on, stop, sit down and follow the plan you were given for your spray.
+  technique: After ten minutes of easy walking on level ground, lengthen your stride and pump the arms for two minutes, then stroll for two. Finish with ten slow minutes. Gasping means the fast spell was too fast. If angina comes on, stop, sit down and use your spray as prescribed; call an ambulance if it is still there five minutes after a second dose.
   holdSec: 120
   reps: 5
   indication: Building exercise capacity in stable coronary or chronic lung disease.

@@ -165,7 +165,7 @@
 
 - id: grapevine-stepping
   name: Grapevine stepping
-  otherNames: [Braiding]
+  otherNames: [Braiding, Carioca]
   category: balance
   difficulty: 3
   regions: [whole-body, hip]

@@ -39,7 +39,7 @@
   regions: [whole-body, pelvis]
   technique: Sit beside a sturdy table, with the brakes on if you use a wheelchair. Lean sideways onto your forearm until the opposite sitting bone is unloaded, stay there, then push upright and repeat on the other side. Make sure beforehand that you can return. A few seconds is too brief; the skin needs about two minutes to recover its oxygen.
   holdSec: 120
-  indication: Regular prevention of ischial pressure injury in people with absent sensation.
+  indication: Preventing ischial pressure injury in people with absent sensation, commonly every 30 minutes of sitting, alongside a suitable cushion and skin checks.
   pose:
     base: sitting
     props: table left 62 front 10 height 68

@@ -31,22 +31,6 @@
     arrow: shoulder.R
     view: front
 
-- id: supine-arm-placing-to-forehead
-  name: Hand to forehead and back in lying
-  category: neurological
-  difficulty: 2
-  regions: [shoulder, elbow]
-  technique: Lie on your back and point the weaker arm at the ceiling, steadying its upper part with the other hand. Bend the elbow slowly until the hand is just above your forehead, then straighten it again. Stop at different points on the way. The elbow should not fall outwards or the hand drop onto your face.
-  reps: 10
-  indication: Regaining selective elbow control outside a flexor synergy.
-  pose:
-    base: supine
-    support: plinth
-    start: occiput on pillow, shoulderFlex.R 92, shoulderAbd.R 0, elbowFlex.R 0, pronation.R 0, shoulderFlex.L ~50, shoulderIR.L ~70, elbowFlex.L ~80, hand.L on innerElbow.R down 6
-    end: elbowFlex.R 105, shoulderIR.R 25
-    tint: triceps.R
-    arrow: hand.R
-
 - id: reach-to-grasp-practice
   name: Reach and grasp
   category: neurological
@@ -114,23 +98,6 @@
     end: flatHand.R, fingerSpread.R 18, thumbExt.R 30, wristExt.R 18
     tint: wristExtensors.R
     arrow: middleTip.R
-
-- id: two-handed-ball-lift
-  name: Two-handed ball lift
-  category: neurological
-  difficulty: 2
-  regions: [shoulder, elbow, wrist-hand]
-  technique: Sit with a light ball on your lap, held between open palms. Raise it forwards to shoulder height, pause, and bring it down, pressing just enough with each hand to keep it central. Watch the weaker side. If the ball tilts or veers, the strong arm is doing the work for both.
-  reps: 15
-  indication: Bilateral arm training for two-handed tasks in mild to moderate hemiparesis.
-  pose:
-    base: sitting
-    props: smallBall palm size 26
-    start: shoulderFlex 5, shoulderAbd 0, shoulderIR 3, elbowFlex 78, pronation 0, flatHand
-    end: shoulderFlex 82, elbowFlex 12
-    tint: shoulderFront
-    arrow: hand.R
-    view: -58
 
 - id: spastic-wrist-and-finger-self-stretch
   name: Slow self-stretch for a tight hand

@@ -4,7 +4,7 @@
   category: balance
   difficulty: 1
   regions: [head, neck]
-  technique: Sit and hold a card with a single letter or dot at arm's length. Keep your eyes on it while turning the head from side to side, as quickly as you can without it blurring. Mild dizziness that settles within about fifteen minutes is expected. Going so slowly that nothing is provoked gives the brain nothing to adapt to.
+  technique: Sit and hold a card with a single letter or dot at arm's length. Keep your eyes on it while turning the head from side to side, as quickly as you can without it blurring. Mild dizziness that settles within about fifteen minutes is expected. Turning too slowly gives the brain little to adapt to.
   holdSec: 60
   reps: 3
   indication: Blurred vision on head movement from vestibular hypofunction, practised three to five times a day.
@@ -88,6 +88,23 @@
     view: -42
     zoom: upperBody
 
+- id: home-epley-manoeuvre
+  name: Home Epley manoeuvre
+  category: balance
+  difficulty: 2
+  regions: [head, whole-body]
+  technique: Sit on the bed, turn your head halfway towards the affected ear, and lie back over a pillow under the shoulders so that the head tips back, as pictured. Next turn the head halfway to the other side, then roll onto that side to look down at the mattress. Stay in each position for 30 seconds, or longer if still spinning, and sit up sideways. Lifting the head between positions spoils it. Have someone with you at first.
+  holdSec: 30
+  reps: 3
+  indication: Posterior canal positional vertigo, after a clinician has confirmed the side and taught the sequence; not with an unstable or very stiff neck or cervical artery disease.
+  pose:
+    base: longSitting
+    support: bed
+    start: neckRotRight 45
+    end: supine on bed, upperBack on pillow, leanBack ~78, neckExt 25, neckRotRight 45
+    arrow: forehead
+    view: -80 14
+
 - id: brandt-daroff-exercise
   name: Brandt-Daroff exercise
   category: balance
@@ -96,7 +113,7 @@
   technique: Sit on the side of the bed and turn your head halfway to one shoulder. Lie down quickly on the opposite side, so that you face partly upwards. Wait until any spinning stops and thirty seconds more, sit up, pause, and repeat the other way. Losing the head turn as you go down is the common error.
   holdSec: 30
   reps: 5
-  indication: Home exercise for diagnosed positional vertigo when repositioning manoeuvres, which work better, are unsuitable or leave symptoms.
+  indication: Home exercise for diagnosed positional vertigo when repositioning manoeuvres, which work better, are unsuitable or leave symptoms; check the neck and back first.
   pose:
     base: sittingBed
     start: neckRotRight 45
