@@ -18,6 +18,7 @@ import { createLoggerOptions } from './http/logger';
 import { rejectInvalidText } from './http/reject-invalid-text';
 import { packRoutes } from './pack/routes';
 import { profileRoutes } from './profile/routes';
+import { recordRoutes } from './records/routes';
 import type { ServerServices } from './services';
 
 declare module 'fastify' {
@@ -30,6 +31,7 @@ declare module 'fastify' {
 async function registerAuthenticatedRoutes(server: FastifyInstance): Promise<void> {
   server.addHook('onRequest', authenticateRequest);
   await server.register(profileRoutes);
+  await server.register(recordRoutes);
   await server.register(billingRoutes);
   await server.register(packRoutes);
 }

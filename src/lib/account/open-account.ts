@@ -2,6 +2,7 @@ import type { Profile } from '@plinth/domain/account/profile';
 import { createApiClient } from '../api/client';
 import { createQueryClient } from '../api/query-client';
 import { createContentStore } from '../content/content-store';
+import { createAccountRecords } from '../records/account-records';
 import type { Services } from '../services/types';
 import { openFavouritesStore } from '../stores/favourites-store';
 import { openHighlightsStore } from '../stores/highlights-store';
@@ -53,6 +54,7 @@ export async function openAccount({
     api,
     queryClient,
     content,
+    records: createAccountRecords(id, services, api, queryClient),
     profile,
     preferences,
     reading,

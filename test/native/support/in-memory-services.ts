@@ -21,7 +21,7 @@ export function createInMemoryFiles(): Files {
   };
 }
 
-function createInMemorySecrets(): Secrets {
+export function createInMemorySecrets(): Secrets {
   const valuesByKey = new Map<string, string>();
   return {
     get: async (key) => valuesByKey.get(key) ?? null,

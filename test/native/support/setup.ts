@@ -14,3 +14,6 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+jest.mock('@/lib/records/aes-cipher', () => ({
+  aesCipher: jest.requireActual('../../support/node-cipher').nodeCipher,
+}));
