@@ -72,7 +72,7 @@ test('opens a figure and zooms it', async ({ page, app }) => {
 test('keeps the figures of an opened topic for offline reading', async ({ page, app }) => {
   await openFixture(page, `${createSections(8)}\n\n${FIGURE}`);
   await expect(page.getByTestId('reader-block-0')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await app.waitForInstalledFile('figures/lever-classes.webp');
 
   await app.setAirplaneMode(true);
   await app.relaunch(FIXTURE_TOPIC_PATH);

@@ -1,6 +1,6 @@
 import type { Block } from '@plinth/domain/reader/document';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useReader } from '@/lib/reader/reader-session';
 import { EndCard } from './EndCard';
 import { useTypography } from './markdown/typography';
@@ -8,8 +8,9 @@ import { ReaderBlock } from './ReaderBlock';
 
 type Row = Block | { kind: 'end' };
 
+const DRAW_DISTANCE_PX = 600;
+
 const getRowKey = (_row: Row, index: number) => String(index);
-const getRowKind = (row: Row) => row.kind;
 
 export const ReaderList = memo(function ReaderList({
   onAnnotate,
@@ -17,9 +18,17 @@ export const ReaderList = memo(function ReaderList({
   onAnnotate(blockIndex: number): void;
 }) {
   const { document, scrollController, initialBlockIndex } = useReader();
-  const { attachList, handleLoad, handleScroll, handleDragStart } = scrollController;
+  const { attachList, handleScroll, handleDragStart } = scrollController;
   const typography = useTypography();
   const rows = useMemo<Row[]>(() => [...document.blocks, { kind: 'end' }], [document]);
+
+  // Starts at 0, so the first frame renders only visible rows and no row above them moves the target.
+  const [drawDistance, setDrawDistance] = useState(0);
+
+  async function handleLoad(): Promise<void> {
+    await scrollController.finishInitialScroll();
+    setDrawDistance(DRAW_DISTANCE_PX);
+  }
 
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<Row>) =>
@@ -40,7 +49,11 @@ export const ReaderList = memo(function ReaderList({
       extraData={typography}
       renderItem={renderRow}
       keyExtractor={getRowKey}
-      getItemType={getRowKind}
+      // FlashList estimates unmeasured rows from a running average per type, so with shared types
+      // each measurement moves every later row. A type per row keeps the estimates constant. It
+      // also disables recycling, which saves nothing because a block's text remounts anyway.
+      getItemType={getRowKey}
+      maxItemsInRecyclePool={0}
       initialScrollIndex={initialBlockIndex}
       initialScrollIndexParams={{
         // A getter, because the offset depends on the block's height, which is measured after this
@@ -49,6 +62,7 @@ export const ReaderList = memo(function ReaderList({
           return scrollController.getViewOffset(initialBlockIndex);
         },
       }}
+      drawDistance={drawDistance}
       onLoad={handleLoad}
       onCommitLayoutEffect={() => scrollController.handleLayout(typography.textSize)}
       onScroll={handleScroll}

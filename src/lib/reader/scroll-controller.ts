@@ -1,5 +1,6 @@
 import type { Position } from '@plinth/domain/reader/anchor';
 import type { FlashListRef } from '@shopify/flash-list';
+import { delay } from 'es-toolkit/promise';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import {
   getMaxScrollOffset,
@@ -55,14 +56,14 @@ export class ScrollController {
     void this.restorePosition();
   }
 
-  handleLoad = (): void => {
+  /** Call when the list has loaded. Resolves when the initial position is verified. */
+  async finishInitialScroll(): Promise<void> {
     const initialRestore = this.restore;
-    setTimeout(() => {
-      if (!initialRestore || this.restore !== initialRestore) return;
-      if (this.isAtTarget()) this.restore = null;
-      else void this.restorePosition();
-    }, INITIAL_SCROLL_MS);
-  };
+    await delay(INITIAL_SCROLL_MS);
+    if (!initialRestore || this.restore !== initialRestore) return;
+    if (this.isAtTarget()) this.restore = null;
+    else await this.restorePosition();
+  }
 
   /** Call after each layout of the list. `textSize` is the effective font size. */
   handleLayout(textSize: number): void {

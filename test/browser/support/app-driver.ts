@@ -1,5 +1,17 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TestServer } from '../../support/test-server';
+
+/** Runs in the page and reads the storage of dev/stand-ins/browser-files.ts. */
+async function readContentIndex() {
+  const getResult = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const accountId = JSON.parse(localStorage.getItem('sign-in')).state.profile.id;
+  const database = await getResult(indexedDB.open('plinth'));
+  const files = database.transaction('files').objectStore('files');
+  return new TextDecoder().decode(
+    await getResult(files.get(`accounts/${accountId}/content/index.json`)),
+  );
+}
 
 /** Performs what a user does to the phone itself: launching, killing and airplane mode. */
 export function createAppDriver(page: Page, server: TestServer) {
@@ -51,5 +63,12 @@ export function createAppDriver(page: Page, server: TestServer) {
     return page.getByRole('button', { name, exact: true }).click();
   }
 
-  return { signIn, kill, relaunch, setAirplaneMode, tapButton };
+  /** Waits until the content index on the device lists `pathOrHash`. */
+  async function waitForInstalledFile(pathOrHash: string) {
+    await expect
+      .poll(() => page.evaluate(readContentIndex), { timeout: 30_000 })
+      .toContain(pathOrHash);
+  }
+
+  return { waitForInstalledFile, signIn, kill, relaunch, setAirplaneMode, tapButton };
 }

@@ -46,8 +46,10 @@ export async function publishFixtureTopic(page: Page, body: string) {
   const manifest = JSON.parse(
     readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'pack/manifest.json'), 'utf8'),
   );
-  manifest.files.push(...createManifest([file]).files);
+  const [packFile] = createManifest([file]).files;
+  manifest.files.push(packFile);
 
   await page.route('**/pack/manifest', (route) => route.fulfill({ json: manifest }));
   await page.route(`**/pack/files/${file.path}`, (route) => route.fulfill({ body: file.body }));
+  return { document, sha256: packFile.sha256 };
 }

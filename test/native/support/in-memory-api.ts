@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import axios from 'axios';
 
-const PACK_DIRECTORY = path.join(__dirname, '../../../build/content/pack');
+export const PACK_DIRECTORY = path.join(__dirname, '../../../build/content/pack');
 
 export const PROFILE = {
   id: 'test-user',
