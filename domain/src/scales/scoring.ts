@@ -68,3 +68,12 @@ export function formatTotal({ totalFormat }: Pick<Scale, 'totalFormat'>, total: 
   if (totalFormat === 'roman') return ROMAN_NUMERALS[total] ?? String(total);
   return totalFormat === 'signed' && total > 0 ? `+${total}` : String(total);
 }
+
+export function formatTotalRange(
+  scale: Pick<Scale, 'totalFormat'>,
+  { min, max }: { min: number; max: number },
+): string {
+  if (min === max) return formatTotal(scale, min);
+  // A dash beside a minus sign is hard to read.
+  return [formatTotal(scale, min), formatTotal(scale, max)].join(min < 0 ? ' to ' : '–');
+}

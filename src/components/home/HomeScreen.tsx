@@ -1,4 +1,5 @@
 import { SavedButton } from '@/components/saved/SavedButton';
+import { SearchLauncher } from '@/components/search/SearchLauncher';
 import { ScreenScroll } from '@/components/shell/Screen';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Heading } from '@/components/ui';
@@ -19,6 +20,7 @@ export function HomeScreen() {
           {getGreeting(new Date().getHours())}, {displayName}
         </Heading>
         <ReadingCard />
+        <SearchLauncher />
       </ScreenScroll>
     </TabScreen>
   );

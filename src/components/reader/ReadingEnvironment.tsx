@@ -1,11 +1,13 @@
+import type { ItemReference } from '@plinth/domain/content/vocabulary';
 import { parseItemLink } from '@plinth/domain/reader/markdown';
 import { router } from 'expo-router';
-import { useCallback, useMemo, type PropsWithChildren } from 'react';
+import { useCallback, useMemo, useState, type PropsWithChildren } from 'react';
 import { Linking, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { EntryPreviewSheet } from '@/components/library/EntryPreviewSheet';
 import { useAccount } from '@/lib/account/context';
-import { getItemHref, getTopicHref } from '@/lib/navigation';
+import { getTopicHref } from '@/lib/navigation';
 import { usePalette } from '@/lib/theme/ThemeScope';
 import { LinkHandlerContext } from './markdown/MarkdownContent';
 import { createTypography, TypographyContext } from './markdown/typography';
@@ -16,7 +18,7 @@ interface ReadingEnvironmentProps extends PropsWithChildren {
   maxPageWidth?: number;
 }
 
-/** Provides the typography and the link handler that topic text needs. */
+/** Provides the typography, the link handler and the Library preview that topic text needs. */
 export function ReadingEnvironment({
   topicId,
   maxPageWidth = Infinity,
@@ -32,11 +34,13 @@ export function ReadingEnvironment({
     [palette, fontSize, fontScale, pageWidth],
   );
 
+  // `item` outlives `isOpen`, so the sheet keeps its content while it slides out.
+  const [preview, setPreview] = useState<{ item: ItemReference; isOpen: boolean }>();
   const handleLinkPress = useCallback(
     (href: string) => {
       const item = parseItemLink(href);
       if (item?.type === 'topic') router.push(getTopicHref(item.id, { from: topicId }));
-      else if (item) router.push(getItemHref(item));
+      else if (item) setPreview({ item, isOpen: true });
       else if (href.startsWith('https:')) void Linking.openURL(href);
     },
     [topicId],
@@ -45,6 +49,9 @@ export function ReadingEnvironment({
   return (
     <TypographyContext value={typography}>
       <LinkHandlerContext value={handleLinkPress}>{children}</LinkHandlerContext>
+      {preview && (
+        <EntryPreviewSheet {...preview} onClose={() => setPreview({ ...preview, isOpen: false })} />
+      )}
     </TypographyContext>
   );
 }

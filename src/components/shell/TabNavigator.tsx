@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from '@/components/ui';
@@ -12,6 +13,7 @@ const TAB_BAR_HEIGHT = 60;
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
   { name: 'summaries', title: 'Summaries', icon: BookOpen },
+  { name: 'library', title: 'Library', icon: LibraryBig },
 ];
 
 function TabIcon({ icon, isFocused }: { icon: IconComponent; isFocused: boolean }) {

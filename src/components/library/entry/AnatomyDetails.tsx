@@ -1,0 +1,44 @@
+import { PICTURE_ASPECT_RATIO, type AnatomyEntry } from '@plinth/domain/pack/library';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { View } from 'react-native';
+import { PackImage } from '@/components/shell/PackImage';
+import { Card, Text } from '@/components/ui';
+import { DetailCard, Fact } from './DetailParts';
+
+export function MuscleFacts({ muscle }: { muscle: Extract<AnatomyEntry, { type: 'muscle' }> }) {
+  return (
+    <View className="gap-3">
+      <Fact label="Origin" value={muscle.origin} />
+      <Fact label="Insertion" value={muscle.insertion} />
+      <Fact label="Innervation" value={muscle.innervation} />
+      <Fact label="Action" value={muscle.action} />
+    </View>
+  );
+}
+
+export function AnatomyDetails({ entry }: { entry: AnatomyEntry }) {
+  return (
+    <>
+      {entry.imageUrls.map((path) => (
+        <Card key={path} className="gap-2.5">
+          <PackImage
+            path={path}
+            aspectRatio={PICTURE_ASPECT_RATIO}
+            label={`Drawing: ${entry.name}`}
+          />
+          <Text variant="caption" color="muted">
+            Schematic drawing
+          </Text>
+        </Card>
+      ))}
+      {entry.type === 'muscle' && (
+        <Card>
+          <MuscleFacts muscle={entry} />
+        </Card>
+      )}
+      <DetailCard title="Clinical relevance" icon={Stethoscope} tone="info">
+        <Text>{entry.description}</Text>
+      </DetailCard>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { ITEM_TYPE_LABELS } from '@plinth/domain/content/vocabulary';
+import { getTypeLabel } from '@plinth/domain/library/labels';
+import { canOpenTopic } from '@plinth/domain/pack/access';
+import type { SearchResult } from '@plinth/domain/search/documents';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { ReferralBadge } from '@/components/library/Referral';
+import { Thumbnail } from '@/components/library/Thumbnail';
+import { Badge, Card, Text } from '@/components/ui';
+import { useProfile } from '@/lib/account/context';
+import { useCatalogue } from '@/lib/content/queries';
+import { findSummary } from '@/lib/library/catalogue-lookup';
+import { getItemHref } from '@/lib/navigation';
+
+export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
+  const catalogue = useCatalogue().data;
+  const { isPro } = useProfile();
+  const entry = catalogue && findSummary(catalogue, result);
+  const topic = result.type === 'topic' && catalogue?.topics.find(({ id }) => id === result.id);
+
+  return (
+    <Card
+      testID="search-result"
+      onPress={() => router.push(getItemHref(result))}
+      className="mx-gutter mb-2 flex-row items-center gap-3"
+    >
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="overline" color="info" className="flex-1">
+            {entry ? getTypeLabel(entry) : ITEM_TYPE_LABELS[result.type]}
+          </Text>
+          <ReferralBadge referral={entry?.referral} />
+          {topic && !canOpenTopic(topic, isPro) && <Badge icon={Lock} label="Pro" />}
+        </View>
+        <Text variant="strong">{result.title}</Text>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {result.snippet}
+        </Text>
+      </View>
+      {entry?.thumbnail ? <Thumbnail path={entry.thumbnail} /> : null}
+    </Card>
+  );
+});

@@ -1,0 +1,79 @@
+import { MAX_QUERY_LENGTH } from '@plinth/domain/search/parse-query';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { AdSlot } from '@/components/shell/AdSlot';
+import { Screen, ScreenScroll } from '@/components/shell/Screen';
+import { Card, Icon, ListRow, Notice, QueryState, SearchField, Section } from '@/components/ui';
+import { OFFLINE_MESSAGE } from '@/constants/messages';
+import { useIsOnline } from '@/lib/hooks/use-is-online';
+import { useTextIndex } from '@/lib/library/use-text-index';
+import { SearchResults } from './SearchResults';
+
+const OFFLINE_NOTE = `Search by meaning is unavailable, so results match your words only. ${OFFLINE_MESSAGE}.`;
+
+const EXAMPLES = [
+  { query: 'ACL', kind: 'A name or an abbreviation' },
+  { query: 'Knee giving way', kind: 'A symptom' },
+  { query: 'Hamstring stretch', kind: 'Something to prescribe' },
+];
+
+function SearchExamples({ onSelect }: { onSelect(query: string): void }) {
+  return (
+    <ScreenScroll>
+      <Section title="Try searching for">
+        <Card isFlush>
+          {EXAMPLES.map(({ query, kind }, index) => (
+            <ListRow
+              key={query}
+              title={query}
+              detail={kind}
+              trailing={<Icon icon={Search} color="muted" size={18} />}
+              hasDivider={index > 0}
+              onPress={() => onSelect(query)}
+            />
+          ))}
+        </Card>
+      </Section>
+    </ScreenScroll>
+  );
+}
+
+function SearchPanel({ initialQuery }: { initialQuery: string }) {
+  const [query, setQuery] = useState(initialQuery);
+  const isOnline = useIsOnline();
+  const indexQuery = useTextIndex();
+  const textIndex = indexQuery.data;
+  const localResults = useMemo(() => textIndex?.searchText(query) ?? [], [textIndex, query]);
+
+  return (
+    <View className="flex-1">
+      <View className="gap-2.5 px-gutter pb-2.5">
+        <SearchField
+          label="Search or ask a question"
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          autoFocus={initialQuery === ''}
+        />
+        {!isOnline && <Notice message={OFFLINE_NOTE} />}
+      </View>
+      {query.trim() === '' ? (
+        <SearchExamples onSelect={setQuery} />
+      ) : (
+        <QueryState query={indexQuery} className="px-gutter">
+          {() => <SearchResults query={query} results={localResults} />}
+        </QueryState>
+      )}
+    </View>
+  );
+}
+
+export function SearchScreen({ initialQuery }: { initialQuery: string }) {
+  return (
+    <Screen title="Search">
+      <SearchPanel initialQuery={initialQuery} />
+      <AdSlot />
+    </Screen>
+  );
+}
