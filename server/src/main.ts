@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { z } from 'zod';
+import { createChatCompletionsClient } from './ai/chat-completions-client';
 import { buildServer } from './build-server';
 import { migrateDatabase } from './database/migrate';
 import { createSmtpMail } from './mail/smtp-mail';
@@ -16,6 +17,13 @@ const server = await buildServer({
   databaseUrl: settings.DATABASE_URL,
   contentDirectory: settings.CONTENT_DIRECTORY,
   mail: createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+  languageModel: settings.LANGUAGE_MODEL_URL
+    ? createChatCompletionsClient({
+        baseUrl: settings.LANGUAGE_MODEL_URL,
+        model: settings.LANGUAGE_MODEL_NAME,
+        apiKey: settings.LANGUAGE_MODEL_API_KEY,
+      })
+    : undefined,
   logLevel: settings.LOG_LEVEL,
   trustedProxies: settings.TRUSTED_PROXIES,
 });

@@ -1,3 +1,5 @@
+import type { LanguageModel } from './ai/language-model';
+
 export interface Mail {
   send(message: { to: string; subject: string; text: string }): Promise<void>;
 }
@@ -21,6 +23,8 @@ export interface ServerServices {
   mail: Mail;
   /** When absent, every receipt is refused. */
   receipts?: Receipts;
+  /** When absent, every AI answer comes from the library alone. */
+  languageModel?: LanguageModel;
   logLevel: string;
   /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string;

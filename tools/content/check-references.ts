@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { listSections } from '@plinth/domain/reader/document';
 import { parseItemLink } from '@plinth/domain/reader/markdown';
+import { checkClinicalContent } from './check-clinical';
 import type { Content, TopicSource } from './load-content';
 import type { ContentError, Sourced } from './source-reader';
 import { listAttributeValues, splitBlocks } from './split-blocks';
@@ -73,6 +74,7 @@ export function checkReferences(content: Content): ContentError[] {
     topic: content.topics,
     test: content.tests,
     scale: content.scales,
+    concept: content.concepts,
     symptom: content.symptoms,
     pathology: content.pathologies,
     anatomy: content.anatomy,
@@ -92,6 +94,7 @@ export function checkReferences(content: Content): ContentError[] {
 
   return [
     ...missingTopicErrors,
+    ...checkClinicalContent(content),
     ...Object.values(collections).flatMap(findDuplicateIds),
     ...Object.values(collections).flat().flatMap((entry) => findUnknownIds(entry, idsByType)),
     ...content.topics.flatMap((topic) => checkTopic(topic, content, idsByType)),

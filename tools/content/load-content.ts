@@ -10,6 +10,7 @@ import {
   type TopicFrontMatter,
 } from '@plinth/domain/content/curriculum';
 import { exerciseSchema } from '@plinth/domain/content/exercise';
+import { conceptSchema, shorthandSchema } from '@plinth/domain/content/lexicon';
 import {
   clinicalTestSchema,
   glossaryTermSchema,
@@ -52,6 +53,8 @@ export function loadContent(directory: string) {
     topics: reader.listFiles('topics', '.md').flatMap((file) => readTopic(reader, file)),
     tests: reader.readDirectory('tests', clinicalTestSchema),
     scales: reader.readDirectory('scales', scaleSchema),
+    shorthand: reader.readFile(path.join(directory, 'clinical/shorthand.yaml'), shorthandSchema),
+    concepts: reader.readDirectory('clinical/concepts', conceptSchema),
     symptoms: reader.readFile(path.join(directory, 'symptoms.yaml'), symptomSchema),
     pathologies: reader.readDirectory('pathologies', pathologySchema),
     anatomy: reader.readDirectory('anatomy', anatomyItemSchema),

@@ -8,6 +8,7 @@ import { formatContentError } from '../content/source-reader';
 import { CACHE_DIRECTORY } from '../directories';
 import { buildCurriculum } from './build-curriculum';
 import { buildFigures } from './build-figures';
+import { buildClinicalFiles } from './clinical/build-clinical-files';
 import { buildLibrary } from './library/build-library';
 import { createJsonFile } from './output-file';
 import { writePack } from './write-pack';
@@ -40,6 +41,7 @@ export async function buildPack(
     [
       createJsonFile(CATALOGUE_PATH, catalogue, 'free'),
       ...curriculum.files,
+      ...buildClinicalFiles(content),
       ...figures.values(),
       ...library.files,
     ],

@@ -1,0 +1,107 @@
+# Who the patient is, and what happened to them.
+- id: infant
+  ageRange: [0, 1]
+  patterns:
+    - baby, infant, newborn, neonate
+  except: lift/carry/since/after/first/second/third/new/hold/up baby
+- id: child
+  ageRange: [0, 16]
+  patterns:
+    - child, toddler, boy, girl, kid, schoolboy, schoolgirl, teenager, adolescent, little one, $infant
+  except: lift/carry/since/after/first/second/third/up/as/two/three child/toddler/kid
+- id: older-adult
+  ageRange: [65, 120]
+  patterns:
+    - elderly, frail, pensioner, older/old man/woman/lady/adult/people/person, care/nursing home, gran, nan, grandma, grandad, grandmother, grandfather, geriatric
+- id: over-fifty
+  isQualifier: true
+  ageRange: [50, 120]
+  patterns:
+    - retired, postmenopausal, $older-adult
+- id: fall
+  patterns:
+    - fall, fell, fallen, slipped, tripped, tumble, found on floor
+  except: fall/fell asleep, slipped disc, fallen arch
+- id: major-trauma
+  patterns:
+    - collision, crash, high speed/energy/impact, rollover, run/knocked over, hit by car/van/bus, car/road/motorbike/motorcycle/bike accident, dived, diving, axial load, scrum collapsed, crush injury, over handlebars, landed on head/neck, head first
+    - $fall, thrown, came off + ladder, horse, roof, scaffold, height, motorbike, bike, down stairs, downstairs, flight, metres, trampoline, tree
+- id: trauma
+  patterns:
+    - trauma, injury, injured, accident, tackle, blow, struck, crushed, kicked, assault, landed, whiplash, $fall, $major-trauma
+  except: crushing chest/central/pain
+- id: head-injury
+  patterns:
+    - head injury/trauma/strike/knock/clash, concussion, concussed, knocked out
+    - hit, bang, bump, knock, blow, struck, clash, crack, smack, whack, kicked + head, temple
+- id: neck-manipulation
+  patterns:
+    - manipulation, chiropractor, chiropractic, hairdresser
+- id: fracture
+  patterns:
+    - fracture, broke, broken, cast, plaster, orif, nailing
+- id: cancer-history
+  patterns:
+    - cancer, carcinoma, malignancy, metastases, metastatic, myeloma, lymphoma, leukaemia, melanoma, sarcoma, tumour, mastectomy, lumpectomy, chemotherapy, radiotherapy, oncology, tamoxifen, letrozole
+  except: worried/scared/afraid/fears cancer, about/might/could cancer
+- id: bone-fragility
+  patterns:
+    - osteoporosis, osteoporotic, osteopenia, brittle/thin/weak bones, steroid, corticosteroid, prednisolone, alendronate, alendronic
+  except: steroid/corticosteroid injection/inhaler/cream/jab
+- id: infection-risk
+  patterns:
+    - immunosuppressed, immunocompromised, hiv, methotrexate, biologic, transplant, dialysis, tuberculosis, heroin, inject/iv/intravenous drug, chemotherapy, neutropenic, infection, sepsis, bacteraemia, epidural, raised/high crp
+- id: diabetes
+  patterns:
+    - diabetes, diabetic, insulin, metformin
+- id: abnormal-glucose
+  patterns:
+    - hypo, hypoglycaemia, ketones, ketoacidosis, fruity, pear drops, glucose/sugar/bm 0..3.9, glucose/sugar/bm 17..60
+- id: recent-surgery
+  patterns:
+    - surgery, operation, postoperative, replacement, arthroplasty, arthroscopy, reconstruction, caesarean, c section, hysterectomy, discectomy, laminectomy, fusion, repair, laparotomy
+- id: clot-risk
+  patterns:
+    - long haul, flight, flew, flying, plane, long drive/journey/coach/car, bed rest/bound, bedbound, bedridden, immobile, immobilised, contraceptive, on/combined pill, hrt, thrombophilia, factor v, dvt, clot, cast, plaster, in boot
+  except: flight stairs, one/two flight
+- id: anticoagulant
+  patterns:
+    - anticoagulant, anticoagulated, warfarin, apixaban, rivaroxaban, edoxaban, dabigatran, doac, clopidogrel, blood thinner/thinning
+- id: cardiac-risk
+  patterns:
+    - hypertension, hypertensive, high blood pressure, cholesterol, statin, smoker, smokes, stent, angina, heart attack/disease/failure, ihd, bypass, cabg, cardiac, atrial fibrillation, $diabetes
+  except: non smoker
+- id: pregnancy
+  patterns:
+    - pregnant, pregnancy, trimester, gestation, antenatal, expecting, missed/late period, period late
+- id: postpartum
+  patterns:
+    - postpartum, postnatal, post partum/natal, childbirth, gave/giving birth, after/since birth/delivery/baby, new mum/mother
+- id: spinal-cord-injury
+  patterns:
+    - spinal cord injury, tetraplegia, tetraplegic, quadriplegia, quadriplegic, paraplegia, paraplegic, spinal injury, paralysed from
+- id: blocked-catheter
+  patterns:
+    - catheter + blocked, kinked, not draining, bypassing, empty
+- id: flushing
+  patterns:
+    - flushed, blotchy, goosebumps, goose bumps, red face, stuffy/blocked nose
+- id: shunt
+  patterns:
+    - shunt, hydrocephalus
+- id: known-neurological-condition
+  isQualifier: true
+  patterns:
+    - multiple sclerosis, ms, parkinson, parkinsons, cerebral palsy, motor neurone, mnd, spina bifida, post/previous/old/chronic/since/after/following stroke, stroke rehab/rehabilitation/survivor, $spinal-cord-injury
+    - stroke + weeks/months/years ago, last year
+- id: bulging-fontanelle
+  patterns:
+    - bulging, tense, swollen + fontanelle, soft spot
+- id: poor-feeding
+  patterns:
+    - not/poor/refusing/off/stopped/unable feed/drinking/bottle, dry nappies, fewer/no wet nappies, high pitched cry, inconsolable, weak cry
+- id: inconsistent-history
+  patterns:
+    - non accidental, safeguarding, cigarette burn, bite/grip/finger/fingertip marks, no explanation, different ages/stages/colours, unable explain
+    - story, explanation, account + changes, inconsistent, vague, not fit/match/add, differ, conflicting
+    - unexplained + bruise, fracture, injury, burn

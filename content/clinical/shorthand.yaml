@@ -1,0 +1,121 @@
+# Contractions
+- { expansion: unable, forms: [can't, cannot, can not, couldn't, could not, won't, will not, wouldn't, would not, inability, can no longer, no longer able, can barely, can hardly, could barely, could hardly] }
+- { expansion: do not, forms: [don't] }
+- { expansion: does not, forms: [doesn't] }
+- { expansion: did not, forms: [didn't] }
+- { expansion: is not, forms: [isn't] }
+- { expansion: are not, forms: [aren't] }
+- { expansion: was not, forms: [wasn't] }
+- { expansion: were not, forms: [weren't] }
+- { expansion: has not, forms: [hasn't] }
+- { expansion: have not, forms: [haven't] }
+- { expansion: had not, forms: [hadn't] }
+
+# Note-taking
+- { expansion: complains of, forms: [c/o] }
+- { expansion: history of, forms: [h/o, hx, pmh, pmhx, phx] }
+- { expansion: family history, forms: [fh, fhx, fam hx, family hx] }
+- { expansion: with, forms: [w/] }
+- { expansion: without, forms: [w/o] }
+- { expansion: and, forms: ['&'] }
+- { expansion: on examination, forms: [o/e] }
+- { expansion: patient, forms: [pt] }
+- { expansion: positive, forms: ['+ve', pos] }
+- { expansion: negative, forms: ['-ve', neg] }
+- { expansion: normal, forms: [nad, wnl] }
+- { expansion: bilateral, forms: [bilat, b/l, bilaterally] }
+- { expansion: left, forms: [lt, '(l)'] }
+- { expansion: right, forms: [rt, '(r)'] }
+- { expansion: symptoms, forms: [sx] }
+- { expansion: diagnosed, forms: [dx] }
+- { expansion: treatment, forms: [rx, tx] }
+- { expansion: fracture, forms: ['#', fx] }
+- { expansion: previous, forms: [prev] }
+- { expansion: after, forms: [s/p] }
+- { expansion: hours, forms: [hrs, '/24'] }
+- { expansion: days, forms: ['/7'] }
+- { expansion: weeks, forms: ['/52', wk, wks] }
+- { expansion: months, forms: ['/12', mth, mths] }
+- { expansion: years, forms: [yr, yrs] }
+- { expansion: minutes, forms: [min, mins] }
+- { expansion: seconds, forms: [sec, secs] }
+- { expansion: night, forms: [nocte, nite] }
+- { expansion: yesterday, forms: [yday, yest] }
+- { expansion: lateral, forms: [lat] }
+- { expansion: anterior, forms: [ant] }
+- { expansion: abduction, forms: [abd] }
+- { expansion: extension, forms: [ext] }
+- { expansion: flexion, forms: [flex] }
+- { expansion: range of movement, forms: [rom, arom, prom] }
+- { expansion: external rotation, forms: [er, ext rot] }
+- { expansion: internal rotation, forms: [ir, int rot] }
+- { expansion: tender, forms: [ttp] }
+- { expansion: weight bear, forms: [wb, weightbear, weightbearing] }
+- { expansion: unable to weight bear, forms: [nwb, non weight bearing] }
+- { expansion: weight, forms: [wt] }
+- { expansion: morning stiffness, forms: [ems, am stiffness] }
+- { expansion: aggravated by, forms: [agg, aggs] }
+- { expansion: daily activities, forms: [adl, adls] }
+
+# Body parts
+- { expansion: lumbar spine, forms: [lsp, lx, l spine] }
+- { expansion: cervical spine, forms: [csp, cx, c spine] }
+- { expansion: thoracic spine, forms: [tsp, t spine] }
+- { expansion: leg, forms: [ll, lls, lower limb, lower limbs, lower extremity, lower extremities] }
+- { expansion: arm, forms: [ul, uls, upper limb, upper limbs, upper extremity, upper extremities] }
+- { expansion: abdominal, forms: [abdo] }
+- { expansion: sacroiliac joint, forms: [sij, si joint] }
+- { expansion: acromioclavicular joint, forms: [acj, ac joint] }
+- { expansion: glenohumeral joint, forms: [ghj] }
+- { expansion: kneecap, forms: [knee cap, knee caps] }
+- { expansion: collarbone, forms: [collar bone] }
+- { expansion: breastbone, forms: [breast bone] }
+- { expansion: snuffbox, forms: [snuff box] }
+- { expansion: iliotibial band, forms: [itb, it band] }
+- { expansion: bladder or bowel, forms: [b&b, b/b, b+b, bladder and bowel, bladder and bowels, bowel and bladder, bladder & bowel] }
+
+# Symptoms and signs
+- { expansion: low back pain, forms: [lbp, clbp] }
+- { expansion: back ache, forms: [backache] }
+- { expansion: breathless, forms: [sob, dib, dyspnoea, dyspnea, dyspnoeic] }
+- { expansion: breathless on exertion, forms: [soboe] }
+- { expansion: breathless at rest, forms: [sobar] }
+- { expansion: tingling, forms: [p&n, p+n, p/n, p&ns, pins and needles, pins & needles, pins n needles] }
+- { expansion: numbness or tingling, forms: [n/t, n&t] }
+- { expansion: nausea or vomiting, forms: [n&v, n/v, n+v] }
+- { expansion: diarrhoea or vomiting, forms: [d&v, d+v] }
+- { expansion: loss of consciousness, forms: [loc] }
+- { expansion: temperature, forms: [temp] }
+- { expansion: saturation, forms: [sats, spo2, sao2, o2 sats, o2 sat] }
+- { expansion: oxygen, forms: [o2] }
+- { expansion: blood pressure, forms: [bp] }
+- { expansion: respiratory rate, forms: [rr, resp rate, resps] }
+- { expansion: straight leg raise, forms: [slr] }
+- { expansion: lightheaded, forms: [light headed, light headedness] }
+
+# History
+- { expansion: cancer, forms: [ca] }
+- { expansion: metastases, forms: [mets] }
+- { expansion: chemotherapy, forms: [chemo] }
+- { expansion: diabetes, forms: [dm, t2dm, t1dm, t2d, t1d, iddm, niddm] }
+- { expansion: hypertension, forms: [htn] }
+- { expansion: atrial fibrillation, forms: [af, afib] }
+- { expansion: heart attack, forms: [mi] }
+- { expansion: stroke, forms: [cva] }
+- { expansion: osteoarthritis, forms: [oa] }
+- { expansion: rheumatoid arthritis, forms: [ra] }
+- { expansion: spinal cord injury, forms: [sci] }
+- { expansion: tuberculosis, forms: [tb] }
+- { expansion: urine infection, forms: [uti] }
+- { expansion: respiratory infection, forms: [urti, lrti] }
+- { expansion: injects drugs, forms: [ivdu, pwid, ivda] }
+- { expansion: contraceptive pill, forms: [ocp, cocp] }
+- { expansion: road collision, forms: [rta, rtc, mva, mvc] }
+- { expansion: fall on outstretched hand, forms: [foosh] }
+- { expansion: knee replacement, forms: [tkr, tka] }
+- { expansion: hip replacement, forms: [thr] }
+- { expansion: neck of femur, forms: [nof] }
+- { expansion: intensive care, forms: [icu, itu] }
+- { expansion: operation, forms: [op] }
+- { expansion: after operation, forms: [postop] }
+- { expansion: prednisolone, forms: [pred] }

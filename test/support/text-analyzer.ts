@@ -1,0 +1,5 @@
+import { loadTextAnalyzer } from '../../server/src/ai/server-files';
+import { CONTENT_OUTPUT_DIRECTORY } from '../../tools/directories';
+
+/** The analyzer with the real lexicon, from the built pack. */
+export const analyzeText = await loadTextAnalyzer(CONTENT_OUTPUT_DIRECTORY);
