@@ -12,12 +12,14 @@ import type pg from 'pg';
 import { authRoutes } from './auth/routes';
 import { authenticateRequest } from './auth/sessions';
 import { billingRoutes } from './billing/routes';
+import { dailyCaseRoutes } from './daily-case/routes';
 import { createPool } from './database/pool';
 import { handleError, HttpError } from './http/errors';
 import { createLoggerOptions } from './http/logger';
 import { rejectInvalidText } from './http/reject-invalid-text';
 import { packRoutes } from './pack/routes';
 import { profileRoutes } from './profile/routes';
+import { rankingRoutes } from './ranking/routes';
 import { recordRoutes } from './records/routes';
 import type { ServerServices } from './services';
 
@@ -33,6 +35,8 @@ async function registerAuthenticatedRoutes(server: FastifyInstance): Promise<voi
   await server.register(profileRoutes);
   await server.register(recordRoutes);
   await server.register(billingRoutes);
+  await server.register(dailyCaseRoutes);
+  await server.register(rankingRoutes);
   await server.register(packRoutes);
 }
 

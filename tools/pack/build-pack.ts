@@ -6,6 +6,7 @@ import { checkReferences } from '../content/check-references';
 import { loadContent } from '../content/load-content';
 import { formatContentError } from '../content/source-reader';
 import { CACHE_DIRECTORY } from '../directories';
+import { buildCases } from './build-cases';
 import { buildCurriculum } from './build-curriculum';
 import { buildFigures } from './build-figures';
 import { buildClinicalFiles } from './clinical/build-clinical-files';
@@ -42,6 +43,7 @@ export async function buildPack(
       createJsonFile(CATALOGUE_PATH, catalogue, 'free'),
       ...curriculum.files,
       ...buildClinicalFiles(content),
+      ...buildCases(content.cases.map(({ entry }) => entry)),
       ...figures.values(),
       ...library.files,
     ],

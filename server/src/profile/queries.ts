@@ -4,7 +4,8 @@ import { HttpError } from '../http/errors';
 
 export async function getProfile(database: Queryable, userId: string): Promise<Profile> {
   const { rows } = await database.query<Profile>(
-    `SELECT id, email, display_name AS "displayName", role, interests, streak,
+    `SELECT id, email, display_name AS "displayName", role, interests,
+            get_current_streak(streak, last_case_date, get_local_date(utc_offset_minutes)) AS streak,
             best_streak AS "bestStreak", last_case_date AS "lastCaseDate",
             EXISTS (SELECT FROM entitlements WHERE user_id = $1 AND expires_at > now()) AS "isPro"
      FROM users WHERE id = $1`,

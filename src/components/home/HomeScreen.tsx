@@ -4,6 +4,7 @@ import { ScreenScroll } from '@/components/shell/Screen';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Heading } from '@/components/ui';
 import { useProfile } from '@/lib/account/context';
+import { DailyCaseCard } from './DailyCaseCard';
 import { ReadingCard } from './ReadingCard';
 
 function getGreeting(hour: number): string {
@@ -21,6 +22,7 @@ export function HomeScreen() {
         </Heading>
         <ReadingCard />
         <SearchLauncher />
+        <DailyCaseCard />
       </ScreenScroll>
     </TabScreen>
   );

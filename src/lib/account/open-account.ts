@@ -4,6 +4,7 @@ import { createQueryClient } from '../api/query-client';
 import { createContentStore } from '../content/content-store';
 import { createAccountRecords } from '../records/account-records';
 import type { Services } from '../services/types';
+import { openDailyCaseStore } from '../stores/daily-case-store';
 import { openFavouritesStore } from '../stores/favourites-store';
 import { openHighlightsStore } from '../stores/highlights-store';
 import { getAccountPrefix, openPersistedStore } from '../stores/persisted-store';
@@ -30,10 +31,11 @@ export async function openAccount({
   const api = createApiClient(services.apiUrl, { token, onUnauthorized });
   const queryClient = createQueryClient();
 
-  const [profile, preferences, reading, favourites, highlights] = await Promise.all([
+  const [profile, preferences, reading, dailyCase, favourites, highlights] = await Promise.all([
     openPersistedStore({ name: `${prefix}/profile`, version: 1 }, initialProfile),
     openPreferencesStore(prefix),
     openReadingStore(prefix),
+    openDailyCaseStore(prefix),
     openFavouritesStore(prefix),
     openHighlightsStore(prefix),
   ]);
@@ -58,6 +60,7 @@ export async function openAccount({
     profile,
     preferences,
     reading,
+    dailyCase,
     favourites,
     highlights,
   };

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { flushCaseAnswers } from '../daily-case/answer-queue';
 import type { Account } from './open-account';
 import { refreshProfile } from './profile-actions';
 import { reconcilePurchase } from './purchases';
@@ -8,7 +9,7 @@ import { reconcilePurchase } from './purchases';
 async function refreshAccount(account: Account): Promise<void> {
   // The profile comes first, because `isPro` decides which files the content sync keeps.
   await Promise.allSettled([refreshProfile(account).then(() => reconcilePurchase(account))]);
-  await Promise.allSettled([account.content.sync()]);
+  await Promise.allSettled([flushCaseAnswers(account), account.content.sync()]);
 }
 
 /** Refreshes `account` in the background at launch, on reconnection and on foregrounding. */

@@ -1,0 +1,67 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import {
+  caseAnswerSchema,
+  gradeAnswer,
+  MAX_QUEUED_ANSWER_AGE_DAYS,
+  withholdAnswer,
+  type CaseAnswer,
+  type CaseVersion,
+  type DailyCase,
+  type DailyCaseResponse,
+} from '@plinth/domain/daily-case/daily-case';
+import { getCurrentStreak, type StreakState } from '@plinth/domain/daily-case/streak';
+import { CASES_PATH } from '@plinth/domain/pack/paths';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { HttpError } from '../http/errors';
+import { getProfile } from '../profile/queries';
+import { assertDeviceDate, deviceDateQuerySchema, getDateRange } from './device-date';
+import { findAnsweredCase, getStreakState, recordAnswer } from './queries';
+import { findCaseVersion, getScheduledCase, insertCaseVersions } from './schedule';
+
+function createResponse(dailyCase: DailyCase, streakState: StreakState): DailyCaseResponse {
+  return { ...dailyCase, ...streakState, streak: getCurrentStreak(streakState, dailyCase.date) };
+}
+
+export const dailyCaseRoutes: FastifyPluginAsyncZod = async (server) => {
+  const { database, services } = server;
+  const casesFile = path.join(services.contentDirectory, 'server', CASES_PATH);
+  const rotation: CaseVersion[] = JSON.parse(await readFile(casesFile, 'utf8'));
+  await insertCaseVersions(database, rotation);
+
+  /** Only a Pro user answers offline, so only they may send an old date or another case. */
+  async function getShownCase(userId: string, { date, versionId }: CaseAnswer) {
+    const checkIsPro = async () => (await getProfile(database, userId)).isPro;
+
+    const isQueued = date < getDateRange().earliestDate && (await checkIsPro());
+    assertDeviceDate(date, isQueued ? getDateRange(MAX_QUEUED_ANSWER_AGE_DAYS) : getDateRange());
+
+    const scheduledCase = await getScheduledCase(database, rotation, date);
+    if (versionId === undefined || versionId === scheduledCase.versionId) return scheduledCase;
+    const offlineCase = await findCaseVersion(database, versionId);
+    if (offlineCase && (await checkIsPro())) return offlineCase;
+    throw new HttpError(400, 'invalid_case', 'That is not the case for this day.');
+  }
+
+  server.get(
+    '/case/today',
+    { schema: { querystring: deviceDateQuerySchema } },
+    async ({ query: { date }, userId }) => {
+      assertDeviceDate(date);
+      const dailyCase =
+        (await findAnsweredCase(database, userId, date)) ??
+        withholdAnswer(await getScheduledCase(database, rotation, date), date);
+      return createResponse(dailyCase, await getStreakState(database, userId));
+    },
+  );
+
+  server.post('/case/answer', { schema: { body: caseAnswerSchema } }, async ({ body, userId }) => {
+    const shownCase = await getShownCase(userId, body);
+    if (body.chosenIndex >= shownCase.options.length) {
+      throw new HttpError(400, 'invalid_option', 'Choose one of the options shown.');
+    }
+    const answer = gradeAnswer(shownCase, body.date, body.chosenIndex);
+    const result = await recordAnswer(database, userId, answer, body.utcOffsetMinutes);
+    return createResponse(result.firstAnswer, result.streakState);
+  });
+};
