@@ -98,7 +98,7 @@ export const TYPE_SCALE = {
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },
   label: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
-  caption: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.25 },
   overline: {
     fontFamily: FONTS.heavy,
     fontSize: 12,

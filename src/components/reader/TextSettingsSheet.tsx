@@ -24,7 +24,7 @@ export function TextSettingsSheet({ appThemeName, ...sheetProps }: TextSettingsS
   const { min, max, step } = FONT_SIZE_RANGE;
 
   return (
-    <Sheet title="Text settings" {...sheetProps}>
+    <Sheet title="Text settings" hasScrim={false} {...sheetProps}>
       <View className="flex-row items-center gap-2">
         <Button
           variant="secondary"

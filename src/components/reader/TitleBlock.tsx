@@ -16,7 +16,7 @@ export function TitleBlock({ children }: PropsWithChildren) {
       <Text variant="overline" color="info">
         {subjectName}
       </Text>
-      <Heading level={1} style={{ ...styles.title }}>
+      <Heading level={1} style={styles.title}>
         {children}
       </Heading>
       <View className="flex-row flex-wrap gap-2 pt-1">

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const ICONS = {
-  radio: { selected: CircleDot, unselected: Circle },
+  radio: { selected: CircleCheck, unselected: Circle },
   checkbox: { selected: SquareCheck, unselected: Square },
 };
 

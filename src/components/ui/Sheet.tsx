@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_SHADOW } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { SlidePanel } from './SlidePanel';
 import { Heading } from './Text';
@@ -11,10 +12,12 @@ export interface SheetProps extends PropsWithChildren {
   title: string;
   isOpen: boolean;
   onClose(): void;
+  /** Pass false when the sheet's controls change the page behind it. */
+  hasScrim?: boolean;
 }
 
 /** A bottom sheet. iOS presents one modal at a time, so do not open one sheet from another. */
-export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, hasScrim, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <SlidePanel
@@ -22,6 +25,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       label={title}
       isOpen={isOpen}
       onClose={onClose}
+      hasScrim={hasScrim}
       style={{
         flexShrink: 1,
         width: '100%',
@@ -31,7 +35,10 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       }}
     >
       {(dismissGesture) => (
-        <View className="shrink rounded-t-lg bg-surface" style={{ paddingBottom: insets.bottom }}>
+        <View
+          className="shrink rounded-t-lg border border-b-0 border-line bg-surface"
+          style={[FLOATING_SHADOW, { paddingBottom: insets.bottom }]}
+        >
           <GestureDetector gesture={dismissGesture}>
             <View collapsable={false}>
               <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />

@@ -20,11 +20,21 @@ interface SlidePanelProps {
   isOpen: boolean;
   onClose(): void;
   style: ViewStyle;
+  /** Defaults to true. */
+  hasScrim?: boolean;
   /** Attach `dismissGesture` to the area that drags the panel closed. */
   children(dismissGesture: PanGesture): ReactNode;
 }
 
-function AnimatedPanel({ edge, label, isOpen, onClose, style, children }: SlidePanelProps) {
+function AnimatedPanel({
+  edge,
+  label,
+  isOpen,
+  onClose,
+  style,
+  hasScrim = true,
+  children,
+}: SlidePanelProps) {
   const isBottom = edge === 'bottom';
   const openFraction = useSharedValue(0);
   const dragDistance = useSharedValue(0);
@@ -76,7 +86,7 @@ function AnimatedPanel({ edge, label, isOpen, onClose, style, children }: SlideP
             role="button"
             aria-label={`Dismiss ${label}`}
             onPress={() => onClose()}
-            className="flex-1 bg-scrim"
+            className={hasScrim ? 'flex-1 bg-scrim' : 'flex-1'}
           />
         </Animated.View>
         <Animated.View style={[style, panelStyle]}>{children(dismissGesture)}</Animated.View>

@@ -1,11 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { getTopicPath } from '@plinth/domain/pack/paths';
-import { CONTENT_OUTPUT_DIRECTORY } from '../../../tools/directories';
 import { buildTopicDocument } from '../../../tools/pack/build-curriculum';
-import { createJsonFile } from '../../../tools/pack/output-file';
-import { createManifest } from '../../../tools/pack/write-pack';
+import { replacePackFile } from './replace-pack-file';
 
 export const FIXTURE_TOPIC_PATH = '/topic/fixture';
 
@@ -42,14 +38,6 @@ export async function publishFixtureTopic(page: Page, body: string) {
         ? { path: 'figures/lever-classes.webp', aspectRatio: 1 }
         : null,
   );
-  const file = createJsonFile(getTopicPath(document.id), document, 'free');
-  const manifest = JSON.parse(
-    readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'pack/manifest.json'), 'utf8'),
-  );
-  const [packFile] = createManifest([file]).files;
-  manifest.files.push(packFile);
-
-  await page.route('**/pack/manifest', (route) => route.fulfill({ json: manifest }));
-  await page.route(`**/pack/files/${file.path}`, (route) => route.fulfill({ body: file.body }));
-  return { document, sha256: packFile.sha256 };
+  const { sha256 } = await replacePackFile(page, getTopicPath(document.id), document);
+  return { document, sha256 };
 }

@@ -1,30 +1,38 @@
-import { sum } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 
 export const CELL_PADDING = 10;
-const CHARACTER_WIDTH_EM = 0.6;
+const CHARACTER_WIDTH_EM = 0.58;
 const MAX_LINE_LENGTH = 26;
 
-/** Returns the line length, in characters, at which `text` breaks no word and wraps to few lines. */
-function estimateLineLength(text: string): number {
-  const longestWordLength = Math.max(...text.split(/\s+/).map((word) => word.length));
-  // The square root keeps a cell's shape constant as its text grows. Short words need one spare
-  // character, because their average glyph width varies most.
-  return Math.min(
-    MAX_LINE_LENGTH,
-    Math.max(longestWordLength + (longestWordLength < 8 ? 1 : 0), Math.sqrt(text.length * 3.5)),
-  );
+/** Returns the width at which no word of `cells` breaks, and the width at which they read well. */
+function estimateColumn(cells: string[], fontSize: number) {
+  const toWidth = (characterCount: number) =>
+    Math.min(MAX_LINE_LENGTH, characterCount) * fontSize * CHARACTER_WIDTH_EM + 2 * CELL_PADDING;
+  const words = cells.flatMap((text) => text.split(/[\s-]+/));
+  // One spare character, because the width of a glyph varies.
+  const minWidth = toWidth(Math.max(...words.map((word) => word.length)) + 1);
+  // The square root keeps a cell's shape constant as its text grows.
+  const readableWidth = toWidth(Math.sqrt(Math.max(...cells.map((text) => text.length)) * 4));
+  return { minWidth, preferredWidth: Math.max(minWidth, readableWidth) };
 }
 
-/** Returns one width per column. Their sum is at least `availableWidth`; when more, the table scrolls. */
+/** Fits the columns to `availableWidth` when no word would break. Otherwise the table scrolls. */
 export function computeColumnWidths(
   rows: string[][],
   fontSize: number,
   availableWidth: number,
 ): number[] {
-  const minWidths = (rows[0] ?? []).map((_, columnIndex) => {
-    const lineLength = Math.max(...rows.map((row) => estimateLineLength(row[columnIndex] ?? '')));
-    return Math.ceil(lineLength * fontSize * CHARACTER_WIDTH_EM) + 2 * CELL_PADDING;
-  });
-  const stretchFactor = Math.max(1, availableWidth / sum(minWidths));
-  return minWidths.map((width) => width * stretchFactor);
+  const columns = (rows[0] ?? []).map((_, columnIndex) =>
+    estimateColumn(
+      rows.map((row) => row[columnIndex] ?? ''),
+      fontSize,
+    ),
+  );
+  const spareWidth = availableWidth - sumBy(columns, (column) => column.minWidth);
+  if (spareWidth < 0) return columns.map((column) => column.preferredWidth);
+
+  const getWeight = ({ minWidth, preferredWidth }: (typeof columns)[number]) =>
+    preferredWidth - minWidth + CELL_PADDING;
+  const totalWeight = sumBy(columns, getWeight);
+  return columns.map((column) => column.minWidth + (spareWidth * getWeight(column)) / totalWeight);
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { FONTS, RADII, type Palette } from '@/constants/theme';
 import { createRequiredContext } from '@/lib/create-required-context';
 
@@ -30,7 +30,7 @@ export function createTypography({ palette, fontSize, fontScale, pageWidth }: Ty
     scaleEm(MAX_LINE_LENGTH_EM * fontScale),
   );
 
-  const styles = StyleSheet.create({
+  const styles = {
     block: { width: columnWidth, alignSelf: 'center', paddingVertical: scaleEm(0.45) },
     stack: { gap: scaleEm(0.45) },
     title: {
@@ -84,7 +84,7 @@ export function createTypography({ palette, fontSize, fontScale, pageWidth }: Ty
     tableBodyRow: { borderTopWidth: 1, borderColor: palette.line },
     tableText: createFont(FONTS.regular, 0.8, 1.42),
     tableStrong: { fontFamily: FONTS.bold },
-  });
+  } satisfies Record<string, TextStyle>;
 
   return { styles, columnWidth, fontScale, textSize: fontSize * fontScale };
 }
