@@ -172,8 +172,8 @@
     end: dorsiflex.R 18, toeExt.R 60
     tint: sole.R
     arrow: toes.R
-    view: 40 30
-    zoom: shin.R
+    view: 35 20
+    zoom: trunk
 
 - id: kneeling-toe-tuck-stretch
   name: Kneeling toe-tuck stretch

@@ -41,18 +41,18 @@
   indication: Irritable sciatica when sitting is too uncomfortable for the seated slider.
   pose:
     base: supine
+    props: stool front 56 height 33
     start: occiput on pillow, hipFlex ~42, kneeFlex 42, calf on stool, dorsiflex.R 15
     end: leg.R free, hipFlex.R 44, kneeFlex.R 5, plantarflex.R 45
     tint: hamstrings.R
-    arrow: heel.R
-    props: stool front 56 height 33
+    arrow: toes.R
 
 - id: tibial-nerve-glide
   name: Tibial nerve glide
   category: mobility
   difficulty: 2
   regions: [ankle-foot]
-  technique: Sit back in a chair with the leg forwards, the knee soft and the foot pointed. Straighten the knee while drawing the foot and toes up and turning the sole outwards, then let everything go. A light pull behind the inner ankle is enough. Do not carry on into burning or tingling in the sole.
+  technique: Sit back in a chair with the leg forwards, the knee soft and the foot pointed. Straighten the knee while drawing the foot and toes up and turning the sole outwards, then let everything go. This tightens the nerve, so a light pull behind the inner ankle is enough. Do not carry on into burning or tingling in the sole.
   reps: 10
   indication: Tarsal tunnel syndrome or medial heel pain with a neural component, when irritability is low.
   pose:
@@ -72,7 +72,7 @@
   regions: [ankle-foot, knee]
   technique: Lie with one knee bent for comfort and lift the affected thigh. Point that foot down and inwards, then straighten the knee until a faint pull runs along the outer shin, and bend it straight away. Keep the foot turned in as the leg rises, since it tends to drift back to the middle.
   reps: 10
-  indication: Nerve-related pulling over the outer shin and top of the foot that lingers after an inversion sprain.
+  indication: Nerve-related pulling over the outer shin and top of the foot that lingers after an inversion sprain; it tensions the nerve, so not with weakness or high irritability.
   pose:
     base: crook
     start: leg.R free, hipFlex.R 68, kneeFlex.R 90, dorsiflex.R 0

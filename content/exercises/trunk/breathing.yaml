@@ -214,11 +214,11 @@
   pose:
     base: standing
     props: towel hand.L ribs.L midBack ribs.R hand.R
-    start: shoulderFlex 8, shoulderAbd 14, shoulderIR 45, elbowFlex 90, chestIn 2
+    start: shoulderFlex 12, shoulderAbd 22, shoulderIR 45, elbowFlex 95, chestIn 2
     end: shoulderIR 8, chestOut 3
     tint: ribs
-    arrow: hand
-    view: -22 18
+    effort: ribs out
+    view: -10 14
     zoom: upperBody
 
 - id: self-assisted-cough

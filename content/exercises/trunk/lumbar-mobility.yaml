@@ -64,7 +64,7 @@
     end: leanLeft ~16, trunkSideRight 36, neckSideRight 25, palm on floor slides
     tint: obliques.L
     arrow: crown
-    view: back 62
+    view: -125 45
 
 - id: standing-roll-down
   name: Standing roll-down
@@ -97,6 +97,7 @@
     tint: lowerAbdominals
     effort: belly in
     view: -90
+    zoom: trunk
 
 - id: prone-prop-on-elbows
   name: Prone lying on the elbows

@@ -62,7 +62,7 @@
     tint: pelvicFloor
     effort: seat headward
 
-- id: quadruped-abdominal-and-pelvic-floor-lift
+- id: four-point-abdominal-and-pelvic-floor-lift
   name: Abdominal and pelvic floor lift on all fours
   category: pelvic-floor
   difficulty: 1
@@ -79,7 +79,7 @@
     effort: belly in
     view: right 4
 
-- id: bridge-with-ball-squeeze-and-pelvic-floor
+- id: ball-squeeze-pelvic-floor-bridge
   name: Pelvic floor bridge with a ball
   category: pelvic-floor
   difficulty: 2
@@ -96,7 +96,7 @@
     arrow: pelvis
     view: -42 22
 
-- id: hips-raised-pelvic-floor-contraction
+- id: pelvic-floor-contraction-with-hips-raised
   name: Pelvic floor contraction with the hips raised
   category: pelvic-floor
   difficulty: 1
@@ -127,9 +127,9 @@
     end: leg free, hipFlex 132, hipAbd 28, kneeFlex 88, dorsiflex 5, shoulderFlex ~65, shoulderAbd ~20, elbowFlex ~25, hand on calf
     tint: pelvicFloor adductors
     arrow: foot.R
-    view: -58 22
+    view: -80 14
 
-- id: reclined-butterfly-pelvic-floor-release
+- id: supine-butterfly-release
   name: Reclined butterfly release
   category: stretch
   difficulty: 1
@@ -147,7 +147,7 @@
     arrow: knee
     view: -25 42
 
-- id: supported-kneeling-stretch-over-ball
+- id: kneeling-stretch-over-birth-ball
   name: Wide-knee kneeling stretch over a ball
   category: stretch
   difficulty: 1
@@ -228,7 +228,7 @@
     tint: pelvicFloor calf
     effort: seat headward, heel.R up
 
-- id: postnatal-head-lift-with-abdominal-support
+- id: head-lift-with-abdominal-support
   name: Head lift with abdominal support
   category: motor-control
   difficulty: 1
@@ -245,7 +245,7 @@
     arrow: forehead
     view: -68 22
 
-- id: incline-plank-at-table
+- id: worktop-incline-plank
   name: Incline plank at a worktop
   category: strength
   difficulty: 1

@@ -128,14 +128,14 @@
   difficulty: 2
   regions: [thorax, lumbar]
   isStretch: true
-  technique: Sit on a gym ball and walk the feet out until it lies under the middle of your back. With the feet wide, lie back along its curve and take the arms overhead. To get up, tuck the chin and drop the hips first. Do not let the head dangle, and stop if you feel dizzy.
+  technique: Sit on a gym ball and walk the feet out until it lies under your shoulder blades. With the feet wide, lie back along its curve and take the arms overhead. To get up, tuck the chin and drop the hips first. Do not let the head dangle, and stop if you feel dizzy.
   holdSec: 20
   reps: 3
   indication: Tightness of the abdominal wall and chest in cyclists, rowers and desk workers.
   pose:
     base: crook
-    start: pelvis free, head free, armsCrossed, rootUp ~50, leanBack 62, hipFlex ~20, kneeFlex 85, plantarflex ~0, thoracicFlex 10, midBack on ball
-    end: leanBack 66, lumbarExt 20, thoracicExt 28, neckExt 15, kneeFlex ~75, shoulderFlex 160, shoulderIR 0, elbowFlex 10
+    start: pelvis free, head free, armsCrossed, rootUp ~50, leanBack 62, hipFlex ~20, kneeFlex 85, plantarflex ~0, thoracicFlex 10, upperBack on ball
+    end: leanBack 62, lumbarExt 14, thoracicExt 20, neckExt 5, kneeFlex ~75, shoulderFlex 160, shoulderIR 0, elbowFlex 10
     tint: abdominals pectorals
     arrow: hand.R
 
@@ -187,7 +187,7 @@
     base: sitting
     end: trunkRotRight 52, neckRotRight 40, shoulderFlex.L ~25, elbowFlex.L ~20, palm.L on outerThigh.R up 4 behind 5, shoulderExt.R ~20, shoulderAbd.R ~30, elbowFlex.R ~120, hand.R on chairBack
     tint: obliques
-    arrow: shoulder.L
+    arrow: shoulder.R
     view: -55 14
 
 - id: long-sitting-spinal-twist-stretch
@@ -313,7 +313,7 @@
   pose:
     base: longSitting
     start: leanBack 3, lumbarFlex 3, hipAbd 28, shoulderFlex 0, shoulderAbd 88, shoulderIR 0, pronation 0, elbowFlex 0
-    end: leanForward 16, lumbarFlex 24, thoracicFlex 15, trunkRotLeft 48, shoulderAbd.R 115, shoulderHorizAdd.R 65, shoulderAbd.L 65, shoulderHorizAbd.L 30
+    end: leanForward 20, lumbarFlex 28, thoracicFlex 15, trunkRotLeft 45, trunkSideLeft ~15, shoulderAbd.R ~125, shoulderHorizAdd.R ~75, fingers.R on ankle.L up 5, shoulderAbd.L 65, shoulderHorizAbd.L 30
     tint: lowBack latissimus.R
     arrow: hand.R
     view: -30 30

@@ -71,7 +71,7 @@
   indication: Maintaining spinal rotation in axial spondyloarthritis and age-related stiffness.
   pose:
     base: sittingStool
-    props: stick pectoral size 120
+    props: stick palm size 120
     start: armsCrossed
     end: trunkRotRight 50, neckRotRight 15
     tint: obliques

@@ -120,9 +120,9 @@
     start: shoulderFlex.R 5, shoulderER.R 5, elbowFlex.R 90, pronation.R 0
     end: pronation.R 88
     tint: forearm.R
-    arrow: handBack.R
-    view: -8 10
-    zoom: upperBody
+    arrow: thumbTip.R
+    view: -15 12
+    zoom: forearm.R
 
 - id: hammer-forearm-rotation
   name: Resisted supination with a hammer

@@ -15,6 +15,22 @@
     view: front
     zoom: face
 
+- id: gentle-eyebrow-raise
+  name: Gentle eyebrow raise
+  category: neurological
+  difficulty: 1
+  regions: [head]
+  technique: Look straight ahead with the face at rest. Lift both eyebrows slowly, as if mildly surprised, stopping at the height that the weaker side can reach, and let them settle together. Keep the head still and the mouth soft. Straining only raises the strong eyebrow further and may pull the cheek up with it.
+  holdSec: 3
+  reps: 5
+  indication: Lasting forehead weakness after facial palsy, once a flicker of movement has returned.
+  pose:
+    base: sitting
+    end: browRaise 1
+    effort: forehead up
+    view: front
+    zoom: face
+
 - id: small-symmetrical-smile
   name: Small, even smile
   category: neurological

@@ -103,10 +103,10 @@
   indication: An adherent flexor digitorum profundus or a stiff distal interphalangeal joint.
   pose:
     base: handRaised
-    start: wristFlex.R 0, mcpFlex.R 0, pipFlex.R 0, dipFlex.R 0, shoulderFlex.L ~115, shoulderHorizAdd.L ~0, shoulderIR.L ~40, elbowFlex.L ~60, wristFlex.L ~40, pronation.L ~0, point.L, indexTip.L on middleTip.R down 3.5
-    end: middleDipFlex.R 75, indexTip.L moves up 0
-    arrow: middleTip.R
-    view: -62 5
+    start: shoulderFlex.R 70, elbowFlex.R 110, wristFlex.R 0, radialDev.R 0, pronation.R 0, mcpFlex.R 0, pipFlex.R 0, dipFlex.R 0, arm.L free, shoulderFlex.L ~105, shoulderIR.L ~60, elbowFlex.L ~90, pronation.L ~0, wristFlex.L ~25, point.L, indexTip.L on indexTip.R down 3.5
+    end: indexDipFlex.R 70, indexTip.L moves up 0
+    arrow: indexTip.R
+    view: 180 0
     zoom: hand
 
 - id: isolated-superficialis-glide
@@ -152,11 +152,11 @@
   indication: Extensor tendon adhesions after metacarpal fixation or a wound on the back of the hand.
   pose:
     base: forearmOnTable
-    start: mcpFlex.R 88, pipFlex.R 95, dipFlex.R 65, thumbAbd.R 0, thumbExt.R 30
-    end: mcpExt.R 12
+    start: mcpFlex.R 88, pipFlex.R 95, dipFlex.R 65, thumbAbd.R 0, thumbExt.R 45
+    end: mcpExt.R 15
     tint: wristExtensors.R
     arrow: fingers.R
-    view: -100 -8
+    view: -88 4
     zoom: hand.R
 
 - id: single-finger-lifts
@@ -222,12 +222,12 @@
   reps: 4
   indication: An incomplete fist from joint stiffness or extensor tightness after fracture healing; not while an extensor tendon injury is healing.
   pose:
-    base: sitting
-    start: shoulderFlex.R 35, shoulderIR.R 20, elbowFlex.R 125, pronation.R 0, wristExt.R 15, mcpFlex.R 45, pipFlex.R 50, dipFlex.R 20, thumbExt.R 25, shoulderFlex.L ~65, shoulderIR.L ~55, elbowFlex.L ~105, pronation.L ~10, flatHand.L, wristFlex.L ~25, fingers.L on fingers.R up 3 left 3
-    end: mcpFlex.R 88, pipFlex.R 98, dipFlex.R 55, fingers.L on fingers.R up 2 left 2
+    base: handRaised
+    start: shoulderFlex.R 70, elbowFlex.R 110, wristFlex.R 0, radialDev.R 0, pronation.R 0, mcpFlex.R 40, pipFlex.R 45, dipFlex.R 20, thumbExt.R 25, arm.L free, shoulderFlex.L ~105, shoulderIR.L ~60, elbowFlex.L ~90, pronation.L ~0, wristFlex.L ~25, flatHand.L, fingers.L on fingers.R up 3 left 2
+    end: mcpFlex.R 88, pipFlex.R 98, dipFlex.R 55, fingers.L on fingers.R up 2 left 1
     tint: hand.R
     arrow: middleTip.R
-    view: 15 -12
+    view: 0 0
     zoom: hand
 
 - id: finger-extension-stretch
@@ -260,12 +260,12 @@
   reps: 4
   indication: Interosseous tightness after a crush injury, prolonged swelling or metacarpal fracture.
   pose:
-    base: sitting
-    start: shoulderFlex.R 25, shoulderIR.R 25, elbowFlex.R 125, pronation.R 0, mcpFlex.R 5, pipFlex.R 100, dipFlex.R 70, shoulderFlex.L ~25, shoulderIR.L ~40, elbowFlex.L ~115, pronation.L ~0, flatHand.L, middleTip.L on fingers.R left 2
-    end: mcpExt.R 35
+    base: handRaised
+    start: shoulderFlex.R 70, elbowFlex.R 110, wristFlex.R 0, radialDev.R 0, pronation.R 0, mcpFlex.R 10, pipFlex.R 100, dipFlex.R 70, arm.L free, shoulderFlex.L ~105, shoulderIR.L ~60, elbowFlex.L ~90, pronation.L ~0, wristFlex.L ~25, flatHand.L, middleTip.L on fingers.R left 4 down 1
+    end: mcpExt.R 35, middleTip.L on fingers.R left 4 up 2
     tint: hand.R
     arrow: fingers.R
-    view: 15 -20
+    view: 0 0
     zoom: hand
 
 - id: palm-to-fingertip-translation

@@ -287,7 +287,7 @@
     arrow: elbow.R
     view: -70
 
-- id: hands-behind-head-elbow-opening
+- id: supine-elbow-winging
   name: Elbow winging in lying
   category: mobility
   difficulty: 1

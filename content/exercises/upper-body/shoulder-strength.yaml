@@ -190,7 +190,7 @@
     end: shoulderER.R 90
     tint: shoulderBack.R
     arrow: hand.R
-    view: -125
+    view: -42 10
 
 - id: band-internal-rotation-at-90
   name: Band internal rotation at 90 degrees of abduction
@@ -380,7 +380,7 @@
     start: shoulderFlex.R ~25, shoulderAbd.R 32, shoulderIR.R ~70, elbowFlex.R ~90, wristFlex.R 0, palm.R on belly front 12 up 4
     tint: shoulderFront.R
     effort: handBack.R in
-    view: -50
+    view: 12 16
     zoom: upperBody
 
 - id: hand-behind-back-lift-off

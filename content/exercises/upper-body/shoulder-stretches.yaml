@@ -127,7 +127,7 @@
     end: shoulderER.R 80
     tint: shoulderFront.R
     arrow: hand.R
-    view: -75 25
+    view: -125 22
     zoom: upperBody
 
 - id: kneeling-latissimus-stretch

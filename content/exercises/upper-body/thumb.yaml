@@ -92,11 +92,11 @@
   indication: Muscular support for the thumb base in first carpometacarpal osteoarthritis or laxity.
   pose:
     base: forearmOnTable
-    start: supination.R 15, point.R, fingerSpread.R 0, thumbAbd.R 30, thumbExt.R 15, thumbMcpFlex.R 10, thumbIpFlex.R 10
-    end: fingerSpread.R 22
+    start: supination.R 15, mcpFlex.R 45, pipFlex.R 55, dipFlex.R 20, indexMcpFlex.R 0, indexPipFlex.R 0, indexDipFlex.R 0, fingerSpread.R 0, thumbAbd.R 30, thumbExt.R 15, thumbMcpFlex.R 10, thumbIpFlex.R 10
+    end: fingerSpread.R 19
     arrow: indexTip.R
-    view: -90 8
-    zoom: hand.R
+    view: -80 8
+    zoom: forearm.R
 
 - id: tip-pinch-with-putty
   name: Round tip pinch
@@ -110,11 +110,10 @@
   pose:
     base: handRaised
     props: smallBall thumbTip.R indexTip.R size 3
-    start: wristExt.R 20, pinch.R, thumbTip.R on indexTip.R down 2
-    end: thumbTip.R on indexTip.R down 0.5
+    start: wristExt.R 20, thumbAbd.R 56, thumbFlex.R 5, thumbMcpFlex.R 12, thumbIpFlex.R 30, indexMcpFlex.R 54, indexPipFlex.R 48, indexDipFlex.R 30
     tint: thenar.R
     effort: indexTip.R down
-    view: 100
+    view: 85
 
 - id: key-pinch-with-putty
   name: Key pinch
@@ -141,14 +140,14 @@
   difficulty: 1
   regions: [wrist-hand]
   isStretch: true
-  technique: Hold the hand in front of you and hook the fingers of the other hand around the thumb, as low down as you can. Ease the whole thumb away from the index finger until the web is taut. Levering on the tip is the common error, as it bends the middle joint backwards and leaves the web tight.
+  technique: Hold the hand in front of you and place a finger of the other hand in the web, as low down against the thumb as you can. Ease the whole thumb outwards until the web is taut. Levering on the tip is the common error, as it bends the middle joint backwards and leaves the web tight.
   holdSec: 30
   reps: 3
   indication: Adductor tightness in thumb base osteoarthritis or after a period in a splint.
   pose:
-    base: sitting
-    start: shoulderFlex.R 30, shoulderIR.R 20, elbowFlex.R 125, pronation.R 85, flatHand.R, thumbExt.R 0, thumbAbd.R 10, thumbMcpFlex.R 0, thumbIpFlex.R 0, shoulderFlex.L ~20, shoulderIR.L ~50, elbowFlex.L ~115, pronation.L ~0, mcpFlex.L 30, pipFlex.L 45, middleTip.L on palm.R left 4 down 2
-    end: thumbExt.R 42, thumbAbd.R 20, middleTip.L on palm.R left 3 down 4 front 1
+    base: handRaised
+    start: shoulderFlex.R 70, elbowFlex.R 110, wristFlex.R 0, radialDev.R 0, thumbExt.R 15, thumbAbd.R 10, thumbMcpFlex.R 0, thumbIpFlex.R 0, arm.L free, shoulderFlex.L ~115, shoulderIR.L ~70, elbowFlex.L ~80, pronation.L ~0, wristFlex.L 60, point.L, indexTip.L on palm.R left 5 up 2
+    end: thumbExt.R 46, indexTip.L on palm.R left 6.5 down 0.6
     tint: thenar.R
     arrow: thumbTip.R
     view: 0 0

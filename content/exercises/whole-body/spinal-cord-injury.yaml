@@ -21,7 +21,7 @@
   category: neurological
   difficulty: 3
   regions: [shoulder, whole-body]
-  technique: Sit with the legs straight and place your hands on the mat just ahead of the hips. Lock the elbows, lean the head and shoulders forwards, and push the shoulder blades down until the buttocks rise. Land gently to protect the skin. Staying upright is the usual mistake, since the height comes from tipping forwards.
+  technique: Sit with the legs straight and place your hands on the mat just ahead of the hips. Lock the elbows, lean the head and shoulders forwards, and push the shoulder blades down until the buttocks rise. Land gently to protect the skin, and keep the fingers curled if you rely on a tenodesis grip. Staying upright is the usual mistake, since the height comes from tipping forwards.
   holdSec: 3
   reps: 8
   indication: The basic lift for transfers and bed mobility in paraplegia and low tetraplegia.

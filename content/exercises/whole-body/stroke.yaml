@@ -111,12 +111,12 @@
   indication: Easing a spastic hand for washing or before task practice; stretch alone does not prevent contracture.
   pose:
     base: sitting
-    start: shoulderFlex.R 18, shoulderIR.R 42, elbowFlex.R 72, pronation.R 75, wristFlex.R 35, shoulderFlex.L ~25, shoulderIR.L ~40, elbowFlex.L ~60, supination.L ~40, hand.L on fingers.R
+    start: shoulderFlex.R 18, shoulderIR.R 42, elbowFlex.R 72, pronation.R 75, wristFlex.R 35, shoulderFlex.L ~25, shoulderIR.L ~30, elbowFlex.L ~60, supination.L ~40, flatHand.L, fingers.L on fingers.R
     end: wristExt.R 52, flatHand.R
     tint: wristFlexors.R
     arrow: middleTip.R
-    view: -60 12
-    zoom: upperBody
+    view: -45 8
+    zoom: forearm
 
 - id: seated-spastic-elbow-stretch
   name: Hanging stretch for a flexed arm

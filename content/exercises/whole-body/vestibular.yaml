@@ -11,10 +11,10 @@
   pose:
     base: sitting
     props: target hand.R
-    start: shoulderFlex.R 82, shoulderAdd.R 14, shoulderIR.R 0, elbowFlex.R 20, pronation.R 0, neckRotLeft 28, gazeRight 28
+    start: shoulderFlex.R 96, shoulderAdd.R 14, shoulderIR.R 0, elbowFlex.R 15, pronation.R 0, neckRotLeft 28, gazeRight 28
     end: neckRotRight 28, gazeLeft 28
     arrow: nose
-    view: -28 10
+    view: -35 4
     zoom: upperBody
 
 - id: standing-vertical-gaze-stabilisation
