@@ -21,6 +21,7 @@
   differentials: [Lumbar radiculopathy, Axial spondyloarthritis, Vertebral fracture, Spinal infection, Abdominal aortic aneurysm, Sacroiliac joint pain]
   treatment: Screen for serious disease, explain the favourable outlook and encourage normal activity and work. Avoid bed rest and routine imaging. A short course of an anti-inflammatory drug may help. For slower recovery, offer an exercise programme that the patient prefers, with manual therapy only as an addition. Persistent disability calls for combined physical and psychological rehabilitation; traction, corsets and long-term opioids are not recommended.
   scaleIds: [rmdq, qbpds, nprs, tsk-17]
+  exerciseIds: [supine-pelvic-tilt, crook-lying-knee-rolls, cat-camel, glute-bridge, side-plank-from-knees, bird-dog, standing-roll-down, squat-lift-from-floor]
   topicIds: [low-back-pain, red-and-yellow-flags, trunk-and-motor-control-exercise]
 
 - id: lumbar-radiculopathy
@@ -45,6 +46,7 @@
   differentials: [Cauda equina syndrome, Lumbar spinal stenosis, Deep gluteal syndrome, Common fibular nerve palsy, Hip osteoarthritis]
   treatment: Many people improve over six to twelve weeks, and herniations often shrink. Encourage tolerable activity, easing positions and graded exercise, and give clear written warning of cauda equina symptoms. Severe acute pain may justify an epidural injection. Discectomy speeds relief when disabling pain persists and MRI matches the findings, though longer-term results are similar without it. Progressive or severe weakness needs urgent referral.
   scaleIds: [rmdq, qbpds, nprs]
+  exerciseIds: [supine-pelvic-tilt, supine-sciatic-nerve-slider, prone-prop-on-elbows, prone-press-up, seated-sciatic-nerve-slider, bird-dog, interval-walking]
   topicIds: [lumbar-radiculopathy-and-stenosis, dermatomes-myotomes-and-reflexes, neurodynamics]
 
 - id: lumbar-spinal-stenosis
@@ -69,6 +71,7 @@
   differentials: [Peripheral arterial disease, Hip osteoarthritis, Peripheral neuropathy, Cauda equina syndrome, Cervical myelopathy]
   treatment: Offer education and supervised exercise that combines cycling or inclined walking, flexion-biased mobility, leg strength and balance, with manual therapy as an adjunct. Many people remain stable for years. Epidural steroids add little. Decompression is considered when walking stays severely limited or neurological loss progresses. Ask regularly about bladder and saddle symptoms, because cauda equina compression can develop slowly in this group.
   scaleIds: [rmdq, qbpds, sppb]
+  exerciseIds: [supine-pelvic-tilt, single-knee-to-chest-stretch, standing-pelvic-tilt-at-wall, repeated-flexion-in-sitting, sit-to-stand, tandem-stance, nordic-pole-walking]
   topicIds: [lumbar-radiculopathy-and-stenosis, vertebral-column-and-back]
 
 - id: spondylolysis-and-spondylolisthesis
@@ -94,6 +97,7 @@
   differentials: [Non-specific low back pain, Lumbar radiculopathy, Axial spondyloarthritis, Bone tumour]
   treatment: Persistent extension pain in a young athlete warrants early MRI, since early lesions can heal. Stop the provoking sport for roughly three months, build trunk and hip control, then reintroduce extension and impact with a review of technique and workload. Routine bracing has no clear benefit. Slips beyond 50%, progression or neurological loss need a spinal surgical opinion.
   scaleIds: [rmdq, nprs]
+  exerciseIds: [abdominal-drawing-in, supine-marching, side-plank-from-knees, dead-bug, bird-dog, pallof-press, tall-kneeling-band-overhead-raise]
   topicIds: [low-back-pain, bone-stress-injury, vertebral-column-and-back]
 
 - id: sacroiliac-joint-pain
@@ -118,6 +122,7 @@
   differentials: [Axial spondyloarthritis, Non-specific low back pain, Deep gluteal syndrome, Hip osteoarthritis, Sacral stress fracture]
   treatment: Explain that the joint is sensitive but strong, and avoid suggesting that it is out of place. Modify single-leg loading, then strengthen the trunk and hips progressively. Manual therapy or a pelvic belt may relieve pain without changing joint position. Refer to rheumatology if there are inflammatory features. Image-guided injection, denervation and, rarely, fusion are later options with limited evidence.
   scaleIds: [qbpds, nprs]
+  exerciseIds: [bent-knee-fall-out, supine-hand-to-knee-isometric-press, glute-bridge, clamshell, bird-dog, bridge-with-marching, split-squat]
   topicIds: [low-back-pain, hip-and-pelvic-motion]
 
 - id: adolescent-idiopathic-scoliosis
@@ -144,6 +149,7 @@
   differentials: [Leg length discrepancy, Neuromuscular scoliosis, Scheuermann's disease, Syringomyelia, Bone tumour]
   treatment: Management depends on the Cobb angle and skeletal maturity. Curves below about 20–25° are monitored, and scoliosis-specific exercise may help, though its evidence is of low certainty. Bracing for around 18 hours or more a day reduces progression of curves from about 25° to 40–45° in a growing child. Fusion is discussed beyond 45–50°. Encourage sport throughout and ask about body image.
   scaleIds: [nprs]
+  exerciseIds: [scoliosis-active-self-correction, seated-elongation-with-poles, scoliosis-side-shift, bird-dog, forearm-plank]
   topicIds: [scoliosis, inspection-palpation-and-posture]
 
 - id: costochondritis
@@ -169,4 +175,5 @@
   differentials: [Acute coronary syndrome, Pulmonary embolism, Pneumothorax, Axial spondyloarthritis, Rib fracture]
   treatment: New chest pain needs medical assessment the same day, as an emergency if there are any cardiac features or breathlessness, because tenderness does not exclude a heart attack. Once cleared, offer reassurance, heat, simple analgesia and temporary reduction of provoking loads. Most cases settle over weeks or months. Thoracic and rib mobility work and pectoral stretching may help lingering pain, on limited evidence.
   scaleIds: [nprs]
+  exerciseIds: [diaphragmatic-breathing, seated-scapular-retraction, thoracic-extension-over-chair-back, open-book-rotation, doorway-pectoral-stretch, wall-press-up]
   topicIds: [thorax-and-abdominal-wall, red-and-yellow-flags]

@@ -20,6 +20,7 @@
   differentials: [Asthma, Bronchiectasis, Heart failure, Interstitial lung disease, Lung cancer]
   treatment: Stopping smoking, vaccination and long-acting bronchodilators come first, with inhaled corticosteroids for selected people who exacerbate. Offer pulmonary rehabilitation to anyone limited by breathlessness and after an admission. Teach recovery positions, pacing and airway clearance when needed. In exacerbations, target an oxygen saturation of 88–92% and use non-invasive ventilation for persisting hypercapnic acidosis. Long-term oxygen and lung volume reduction suit some with advanced disease.
   scaleIds: [mmrc, bode, sppb]
+  exerciseIds: [forward-lean-sitting-recovery, pursed-lip-breathing, forced-expiration-technique, seated-knee-extension, unsupported-arm-endurance-with-stick, sit-to-stand, forward-step-up, interval-walking]
   topicIds: [chronic-obstructive-pulmonary-disease, pulmonary-rehabilitation, spirometry, oxygen-therapy]
 
 - id: asthma
@@ -44,6 +45,7 @@
   differentials: [Chronic obstructive pulmonary disease, Breathing pattern disorder, Inducible laryngeal obstruction, Heart failure]
   treatment: Treatment always includes an inhaled corticosteroid, often combined with formoterol as both reliever and preventer; a short-acting reliever alone is no longer advised. Check inhaler technique and provide a written action plan. Breathing retraining and aerobic exercise improve quality of life but do not replace medication. Severe disease may need biological drugs. An attack that prevents full sentences or does not respond to the reliever is an emergency.
   scaleIds: [mmrc]
+  exerciseIds: [diaphragmatic-breathing, posterior-rib-breathing-at-table, heel-digs-with-arm-curl, interval-walking, half-jack]
   topicIds: [asthma, respiratory-drugs, spirometry]
 
 - id: bronchiectasis
@@ -69,6 +71,7 @@
   differentials: [Chronic obstructive pulmonary disease, Cystic fibrosis, Asthma, Tuberculosis, Lung cancer]
   treatment: Teach daily airway clearance with the active cycle of breathing techniques or an oscillating positive pressure device, adding positioning and nebulised saline when helpful. Exacerbations need a sputum culture, antibiotics and more frequent clearance. Offer pulmonary rehabilitation and ask about cough-related incontinence. Three or more exacerbations a year may justify long-term antibiotics. Stop clearance and seek urgent help for significant haemoptysis.
   scaleIds: [mmrc]
+  exerciseIds: [diaphragmatic-breathing, thoracic-expansion-exercise, forced-expiration-technique, slow-expiration-in-side-lying, autogenic-drainage, pelvic-floor-pre-contraction-with-cough, interval-walking]
   topicIds: [bronchiectasis-and-cystic-fibrosis, airway-clearance-and-lung-expansion]
 
 - id: cystic-fibrosis
@@ -95,6 +98,7 @@
   differentials: [Bronchiectasis, Primary ciliary dyskinesia, Asthma, Coeliac disease]
   treatment: Specialist care combines CFTR modulators for eligible genotypes with pancreatic enzymes, nutrition and prompt antibiotics. Individualise airway clearance and exercise; a usual order is bronchodilator, hypertonic saline, clearance and then inhaled antibiotic. Avoid head-down drainage in infants. Monitor posture, bone health, diabetes and continence, and keep patients apart to prevent cross-infection. Advanced lung disease may need non-invasive ventilation and transplantation.
   scaleIds: [mmrc]
+  exerciseIds: [thoracic-expansion-exercise, forced-expiration-technique, autogenic-drainage, open-book-rotation, standing-band-row, interval-walking, body-weight-squat]
   topicIds: [bronchiectasis-and-cystic-fibrosis, airway-clearance-and-lung-expansion]
 
 - id: pneumonia
@@ -120,6 +124,7 @@
   differentials: [Pulmonary embolism, Heart failure, Atelectasis, Pleural effusion, Lung cancer]
   treatment: Arrange same-day assessment, or emergency care for hypoxia, confusion or hypotension. Treatment is prompt antibiotics with oxygen and fluids as required. Sit the patient out and walk early; in adults, lying with the healthy lung lowermost improves oxygenation. Airway clearance does not shift consolidation and is used only when secretions are retained. Fatigue may last for months, so rebuild activity gradually.
   scaleIds: [four-at, sppb]
+  exerciseIds: [side-lying-to-sitting, seated-march-with-arm-swing, deep-breathing-with-arm-raise, sit-to-stand, interval-walking]
   topicIds: [pneumonia-atelectasis-and-pleural-disease, respiratory-assessment-and-auscultation, infection-and-sepsis]
 
 - id: atelectasis
@@ -144,6 +149,7 @@
   differentials: [Pneumonia, Pulmonary embolism, Pneumothorax, Pleural effusion]
   treatment: Secure good pain relief, then sit the patient upright and walk as soon as it is safe. Add thoracic expansion exercises with an inspiratory hold, and supported huffing if there is sputum. Routine incentive spirometry adds little. Persistent hypoxaemia needs medical review and may call for continuous positive airway pressure or bronchoscopy. Teaching breathing exercises before major abdominal surgery reduces pulmonary complications.
   scaleIds: [cpax, nprs]
+  exerciseIds: [thoracic-expansion-exercise, side-lying-segmental-breathing, forced-expiration-technique, wound-supported-cough, side-lying-to-sitting, seated-march-with-arm-swing, sit-to-stand]
   topicIds: [pneumonia-atelectasis-and-pleural-disease, airway-clearance-and-lung-expansion, care-after-cardiac-surgery]
 
 - id: interstitial-lung-disease
@@ -169,6 +175,7 @@
   differentials: [Heart failure, Chronic obstructive pulmonary disease, Bronchiectasis, Pneumonia]
   treatment: A specialist team identifies the subtype and removes any exposure. Antifibrotic drugs slow progressive fibrosis, while immunosuppression helps inflammatory forms but harms people with idiopathic pulmonary fibrosis. Pulmonary rehabilitation improves walking distance and symptoms; monitor saturation continuously and use intervals and prescribed oxygen. Teach pacing and use of a hand-held fan. Consider transplantation and palliative care early.
   scaleIds: [mmrc]
+  exerciseIds: [forward-lean-standing-recovery, seated-march-with-arm-swing, seated-knee-extension, dumbbell-biceps-curl, sit-to-stand, interval-walking]
   topicIds: [pulmonary-rehabilitation, spirometry, gas-exchange-and-transport]
 
 - id: ards
@@ -217,6 +224,7 @@
   differentials: [Guillain-Barré syndrome, Myasthenia gravis, Stroke, Spinal cord injury, Delirium]
   treatment: Prevention rests on treating sepsis, minimising sedation and starting movement as soon as safety criteria are met. Progress from bed exercise to sitting, standing and walking in short sessions; pushing ventilated patients to the highest possible level early adds adverse events without clear benefit. Coordinate with nutrition and consider inspiratory muscle training. Continue rehabilitation after discharge, as myopathy takes months to recover and neuropathy longer.
   scaleIds: [mrc-sum-score, cpax, icu-mobility-scale, rass]
+  exerciseIds: [ankle-pumps, heel-slide, rolling-onto-side-in-bed, edge-of-bed-sideways-reach, seated-march-with-arm-swing, standing-up-to-walking-frame, step-to-gait-with-walking-frame, sit-to-stand]
   topicIds: [early-mobilisation-in-intensive-care, invasive-ventilation-and-weaning]
 
 - id: heart-failure
@@ -242,6 +250,7 @@
   differentials: [Chronic obstructive pulmonary disease, Pulmonary embolism, Interstitial lung disease, Anaemia, Lymphoedema]
   treatment: Diuretics relieve congestion. With reduced ejection fraction, survival improves with a renin-angiotensin inhibitor, beta blocker, mineralocorticoid antagonist and SGLT2 inhibitor; devices or transplantation are later options. Stable patients should have exercise-based cardiac rehabilitation, guided by perceived exertion. Withhold exercise and seek prompt review for breathlessness at rest or a weight gain of more than 2 kg in three days.
   scaleIds: [nyha, sppb]
+  exerciseIds: [seated-march-with-arm-swing, seated-knee-extension, double-leg-heel-raise, heel-digs-with-arm-curl, sit-to-stand, interval-walking]
   topicIds: [heart-failure, cardiovascular-drugs-and-exercise, phases-of-cardiac-rehabilitation]
 
 - id: stable-angina
@@ -266,6 +275,7 @@
   differentials: [Acute coronary syndrome, Gastro-oesophageal reflux, Costochondritis, Cervical radiculopathy, Aortic stenosis]
   treatment: New symptoms need rapid cardiac assessment. Glyceryl trinitrate relieves episodes, a beta blocker or calcium channel blocker prevents them, and a statin and antiplatelet lower risk. Exercise after a long warm-up, at least 10 beats per minute below the ischaemic threshold. Revascularisation is considered for continuing symptoms. Call an ambulance for pain at rest or pain that persists five minutes after a second dose of nitrate.
   scaleIds: [nyha]
+  exerciseIds: [seated-march-with-arm-swing, heel-digs-with-arm-curl, sit-to-stand, back-tap-with-forward-reach, half-jack, interval-walking]
   topicIds: [coronary-artery-disease, exercise-testing-and-risk-stratification, cardiovascular-drugs-and-exercise]
 
 - id: peripheral-arterial-disease
@@ -290,4 +300,5 @@
   differentials: [Lumbar spinal stenosis, Peripheral neuropathy, Deep vein thrombosis, Hip osteoarthritis]
   treatment: Offer smoking cessation, a statin, an antiplatelet and foot care. Supervised exercise is first-line treatment, with repeated walks into moderate or strong claudication about three times weekly for three months. Angioplasty or bypass follows if disability persists. Rest pain or ulceration needs urgent vascular referral, and a suddenly painful, pale, pulseless leg is an emergency.
   scaleIds: [sppb, nprs]
+  exerciseIds: [seated-alternate-punches, sit-to-stand, double-leg-heel-raise, interval-walking, nordic-pole-walking]
   topicIds: [peripheral-arterial-and-venous-disease, aerobic-conditioning]

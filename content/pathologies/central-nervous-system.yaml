@@ -21,6 +21,7 @@
   differentials: [Hypoglycaemia, Migraine, Bell's palsy, Functional neurological disorder, Vestibular neuritis, Brain tumour]
   treatment: Call an ambulance and note the time of onset, even if symptoms resolve. After imaging, ischaemic stroke may be treated by thrombolysis, usually within 4.5 hours, or thrombectomy. Stroke unit care includes swallow screening and mobilisation, avoiding intensive sessions in the first 24 hours. Rehabilitation relies on plentiful task-specific practice, strength and fitness training and protection of the weak shoulder, alongside secondary prevention.
   scaleIds: [nihss, mrs, pass, rmi, fac, berg, ashworth]
+  exerciseIds: [rolling-onto-side-in-bed, clasped-hand-forward-reach, edge-of-bed-sideways-reach, reach-to-grasp-practice, sit-to-stand-biased-to-weaker-leg, step-tap-with-stronger-leg, swing-phase-initiation-practice, stepping-over-obstacles]
   topicIds: [stroke, blood-supply-meninges-and-cerebrospinal-fluid, motor-control-motor-learning-and-plasticity, spasticity]
 
 - id: traumatic-brain-injury
@@ -46,6 +47,7 @@
   differentials: [Concussion, Stroke, Delirium, Intoxication, Hypoxic brain injury]
   treatment: Emergency care protects the airway and cervical spine, maintains cerebral perfusion and evacuates expanding haematomas. In intensive care, nurse with the head raised about 30° and keep physiotherapy brief while intracranial pressure is unstable. Prevent chest complications and contracture, then progress to task practice, balance and fitness. Use a quiet setting and consistent routines during amnesia, and involve the family in long-term rehabilitation.
   scaleIds: [gcs, rmi, berg, fga, ashworth]
+  exerciseIds: [rolling-onto-side-in-bed, edge-of-bed-sideways-reach, reach-to-grasp-practice, sit-to-stand, walking-in-parallel-bars, stepping-over-obstacles, walking-while-carrying-and-counting]
   topicIds: [traumatic-brain-injury, cerebral-cortex, spasticity]
 
 - id: concussion
@@ -70,6 +72,7 @@
   differentials: [Traumatic brain injury, Whiplash-associated disorder, Benign paroxysmal positional vertigo, Migraine]
   treatment: Remove the person from play with no return that day, and arrange medical assessment within 24 hours. Loss of consciousness, drowsiness, growing confusion, seizure, vomiting, worsening headache, double vision, limb weakness or tingling, or neck pain needs emergency care. After 24–48 hours of relative rest, build light aerobic activity and return to study, then sport in stages, with medical clearance before contact. Symptoms that last beyond about ten days may benefit from cervical and vestibular rehabilitation.
   scaleIds: [gcs, fga]
+  exerciseIds: [craniocervical-flexion-in-lying, head-relocation-practice, horizontal-gaze-stabilisation, tandem-stance, interval-walking, whole-body-turn-with-target, walking-with-head-turns]
   topicIds: [concussion-and-pitch-side-care, vestibular-rehabilitation]
 
 - id: spinal-cord-injury
@@ -95,6 +98,7 @@
   differentials: [Cauda equina syndrome, Metastatic spinal cord compression, Guillain-Barré syndrome, Transverse myelitis]
   treatment: Restrict spinal movement, support breathing and blood pressure, and transfer for early decompression and stabilisation. From the outset provide pressure relief, thrombosis prevention and bladder and bowel care, and assist coughing with the injured spine held stable. Specialist rehabilitation sets goals by neurological level and completeness, covering transfers, wheelchair skills, fitness and walking where possible. Preserve the tenodesis grip in C6 lesions, and teach recognition of autonomic dysreflexia at T6 or above.
   scaleIds: [ashworth, berg, nprs]
+  exerciseIds: [unassisted-breath-stacking, tenodesis-grasp-practice, side-lean-pressure-relief, self-assisted-cough, momentum-roll-with-arm-swing, long-sitting-balance-with-arm-lift, long-sitting-vertical-lift, lateral-lift-transfer-along-bed]
   topicIds: [spinal-cord-injury, spinal-cord-and-its-tracts, walking-aids-and-wheelchairs]
 
 - id: parkinsons-disease
@@ -119,6 +123,7 @@
   differentials: [Essential tremor, Drug-induced parkinsonism, Progressive supranuclear palsy, Multiple system atrophy, Dementia]
   treatment: Refer promptly, and untreated, to a specialist. Levodopa is the most effective drug, although fluctuations and dyskinesia emerge with time. Begin vigorous aerobic, resistance and large-amplitude exercise at diagnosis. Later add external cues for freezing, movement strategies for transfers and challenging balance work, training when medication is working and assessing when it is not. Infusion therapies or deep brain stimulation suit selected people with advanced fluctuations.
   scaleIds: [hoehn-yahr, berg, fga, fes-i]
+  exerciseIds: [seated-floor-to-ceiling-reach, sit-to-stand, cued-stepping-over-floor-lines, clock-turn-stepping, standing-twist-and-clap, big-forward-step-with-open-arms, nordic-pole-walking, big-backward-step-with-arm-sweep]
   topicIds: [parkinsons-disease, basal-ganglia, drugs-for-spasticity-and-parkinsons-disease]
 
 - id: multiple-sclerosis
@@ -143,6 +148,7 @@
   differentials: [Cervical myelopathy, Stroke, Functional neurological disorder, Vitamin B12 deficiency, Neuromyelitis optica]
   treatment: Early disease-modifying treatment reduces relapses. High-dose methylprednisolone shortens a disabling relapse once infection has been excluded. Aerobic, resistance and balance exercise is safe, improves mobility and fatigue, and does not provoke relapse; use cooling and rest intervals for heat sensitivity. As needs change, add spasticity and continence care, an orthosis or functional electrical stimulation for foot drop, and supported standing and seating.
   scaleIds: [berg, fga, rmi, ashworth]
+  exerciseIds: [seated-pelvic-floor-contraction, gastrocnemius-wall-stretch, seated-march-with-arm-swing, glute-bridge, sit-to-stand, tandem-stance, stepping-over-obstacles, interval-walking]
   topicIds: [multiple-sclerosis, spasticity, neuromuscular-and-functional-electrical-stimulation]
 
 - id: motor-neurone-disease
@@ -167,6 +173,7 @@
   differentials: [Cervical myelopathy, Myasthenia gravis, Multifocal motor neuropathy, Inclusion body myositis, Lumbar radiculopathy]
   treatment: Care is coordinated by a specialist team. Riluzole prolongs life modestly, and non-invasive ventilation improves both survival and its quality. Use moderate exercise that avoids exhaustion, maintain range and supply orthoses, collars and wheelchairs ahead of need. Monitor cough strength and introduce breath stacking and mechanical cough assistance. Discuss gastrostomy, communication aids and advance care plans early. Uncontrolled oxygen can worsen carbon dioxide retention.
   scaleIds: [rmi, katz-adl, ashworth]
+  exerciseIds: [ankle-pumps, heel-slide, table-slide-into-flexion, unassisted-breath-stacking, rolling-onto-side-in-bed, standing-up-to-walking-frame]
   topicIds: [motor-neurone-disease, upper-and-lower-motor-neurone-signs, non-invasive-ventilation]
 
 - id: cerebellar-ataxia
@@ -192,6 +199,7 @@
   differentials: [Peripheral neuropathy, Vestibular neuritis, Cervical myelopathy, Multiple sclerosis, Normal pressure hydrocephalus]
   treatment: Sudden ataxia is treated as a stroke; gradual onset needs neurological investigation for a reversible cause. Intensive balance, coordination and gait practice improves function even in degenerative disease, but gains fade without continued training. As disability increases, teach compensation such as supporting the elbows and slowing movements, and provide a stable walker or seating. Limb weights give inconsistent results.
   scaleIds: [berg, fga, fes-i]
+  exerciseIds: [finger-to-target-coordination, frenkel-seated-foot-placement, edge-of-bed-sideways-reach, heel-sitting-to-tall-kneeling, standing-lateral-weight-shift, sideways-walking-at-rail, tandem-stance, stepping-over-obstacles]
   topicIds: [ataxia, cerebellum]
 
 - id: functional-neurological-disorder
@@ -216,4 +224,5 @@
   differentials: [Stroke, Multiple sclerosis, Parkinson's disease, Myasthenia gravis, Epilepsy]
   treatment: New sudden weakness follows the stroke pathway. Once a neurologist has made the diagnosis, explain that the symptoms are real and potentially reversible, and demonstrate the positive signs. Retrain movement with attention directed away from the limb, using rhythm, weight shift and meaningful tasks. Limit hands-on support and unnecessary aids. Add psychological and occupational therapy as needed, and agree a plan for relapses.
   scaleIds: [rmi, berg, phq-9]
+  exerciseIds: [table-weight-shift-through-arms, standing-lateral-weight-shift, sit-to-stand, sideways-walking-at-rail, backward-walking-at-rail, walking-while-carrying-and-counting]
   topicIds: [motor-control-motor-learning-and-plasticity, communication-and-behaviour-change]

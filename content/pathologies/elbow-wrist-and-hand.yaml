@@ -19,6 +19,7 @@
   differentials: [Radial tunnel syndrome, Cervical radiculopathy, Radiocapitellar osteoarthritis, Posterolateral rotatory instability]
   treatment: Explain that most cases settle within a year. Adjust gripping tasks, lift with the palm up and build wrist extensor strength with slow progressive resistance. Mobilisation with movement or a forearm strap may ease pain in the short term. Avoid routine corticosteroid injection, which helps for a few weeks but increases recurrence. Evidence for shockwave, platelet-rich plasma and surgery is unconvincing.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [isometric-wrist-extension, wrist-extensor-stretch, soft-ball-grip, wrist-extension-with-dumbbell, hammer-forearm-rotation, eccentric-wrist-extensor-bar-twist, band-resisted-backhand]
   topicIds: [elbow-disorders, tendinopathy, mobilisation-with-movement-and-muscle-energy]
 
 - id: medial-elbow-tendinopathy
@@ -42,6 +43,7 @@
   differentials: [Ulnar collateral ligament injury of the elbow, Cubital tunnel syndrome, Cervical radiculopathy, Medial epicondyle apophysitis]
   treatment: Cut back the provoking load without resting completely, then strengthen the wrist flexors and pronators over about three months. Review technique, handle size and shoulder strength. Most of the evidence is extrapolated from the lateral elbow. Injection offers only brief relief and lies close to the ulnar nerve; debridement is a last resort after prolonged rehabilitation.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [isometric-wrist-flexion, wrist-flexor-stretch, wrist-flexion-with-dumbbell, band-resisted-pronation, farmers-carry, wrist-ball-flips]
   topicIds: [elbow-disorders, tendinopathy]
 
 - id: elbow-ucl-injury
@@ -66,6 +68,7 @@
   differentials: [Medial elbow tendinopathy, Cubital tunnel syndrome, Medial epicondyle avulsion, Bone stress injury]
   treatment: Partial tears are managed with at least six weeks away from throwing while the flexor-pronator muscles, shoulder and trunk are strengthened, followed by an interval throwing programme. An adolescent with sudden medial pain needs a radiograph for avulsion. Complete tears in competitive throwers, or failed rehabilitation, may need repair or graft reconstruction, after which return commonly takes a year or longer.
   scaleIds: [uefi-20]
+  exerciseIds: [active-elbow-flexion-and-extension, isometric-wrist-flexion, band-shoulder-external-rotation, band-resisted-pronation, ulnar-deviation-with-band, medicine-ball-chest-pass, wrist-ball-flips, step-and-throw]
   topicIds: [elbow-disorders, elbow-and-forearm-motion, training-load-and-injury-prevention]
 
 - id: distal-biceps-rupture
@@ -90,6 +93,7 @@
   differentials: [Partial distal biceps tear, Brachialis strain, Bicipitoradial bursitis, Long head of biceps tendinopathy]
   treatment: Refer within days, because direct repair is easiest in the first two to three weeks, before the tendon retracts and scars. Active people are usually offered reattachment, followed by protected movement and gradual strengthening, with heavy lifting at around four to six months. People with low demands may choose rehabilitation alone and accept some lasting loss of supination strength and endurance.
   scaleIds: [uefi-20]
+  exerciseIds: [full-fist-tendon-glide, seated-scapular-retraction, active-forearm-rotation, active-elbow-flexion-and-extension, isometric-elbow-flexion, hammer-forearm-rotation, dumbbell-biceps-curl]
   topicIds: [elbow-disorders, elbow-forearm-wrist-and-hand]
 
 - id: cubital-tunnel-syndrome
@@ -114,6 +118,7 @@
   differentials: [Cervical radiculopathy, Thoracic outlet syndrome, Ulnar nerve compression in Guyon's canal, Motor neurone disease]
   treatment: Mild intermittent symptoms often resolve when the patient stops leaning on the elbow and avoids prolonged flexion. A towel or splint can limit bending at night, although splints and nerve gliding add little to advice in trials. Constant numbness, weakness or wasting calls for prompt nerve conduction studies and an opinion on decompression, since lost intrinsic muscle recovers poorly.
   scaleIds: [uefi-20]
+  exerciseIds: [active-finger-spread, tabletop-tendon-glide, ulnar-nerve-slider, finger-abduction-with-elastic, key-pinch-with-putty]
   topicIds: [elbow-disorders, peripheral-nerve-injury-and-facial-palsy, neurodynamics]
 
 - id: carpal-tunnel-syndrome
@@ -137,6 +142,7 @@
   differentials: [Cervical radiculopathy, Cervical myelopathy, Peripheral neuropathy, Thumb base osteoarthritis, Pronator syndrome]
   treatment: For mild or moderate symptoms, try a neutral wrist splint at night for about six weeks and reduce provoking tasks. Corticosteroid injection works faster but relapse is common. Symptoms that begin in pregnancy often settle after delivery. Refer for surgical release if conservative care fails, and do so promptly when there is constant numbness or thenar weakness.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [hook-fist-tendon-glide, straight-fist-tendon-glide, thumb-palmar-abduction, thumb-opposition-to-fingertips, median-nerve-slider, median-nerve-glide-at-wrist]
   topicIds: [wrist-and-hand-disorders, peripheral-nerve-injury-and-facial-palsy, work-related-disorders-and-return-to-work]
 
 - id: de-quervains-tenosynovitis
@@ -161,6 +167,7 @@
   differentials: [Thumb base osteoarthritis, Scaphoid fracture, Intersection syndrome, Superficial radial nerve irritation]
   treatment: Corticosteroid injection into the sheath, combined with three to four weeks in a thumb spica splint, has the best evidence. Teach lifting with the wrist neutral and the palms up, then reintroduce thumb and wrist loading gradually. A splint and advice alone suit mild cases. Surgical release is effective when symptoms persist after one or two injections.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [thumb-tip-flexion, thumb-opposition-to-fingertips, isometric-thumb-extension, active-wrist-deviation, first-dorsal-compartment-stretch, radial-deviation-with-hammer]
   topicIds: [wrist-and-hand-disorders, wrist-motion-and-grip]
 
 - id: trigger-finger
@@ -184,6 +191,7 @@
   differentials: [Dupuytren's disease, Rheumatoid arthritis, Extensor tendon subluxation, Flexor sheath infection]
   treatment: Early cases may settle with less forceful gripping and a splint that blocks one finger joint for six to ten weeks, keeping the other joints mobile. Corticosteroid injection resolves most of the remainder, although it is less successful in diabetes. Release of the pulley is offered for recurrence or a digit that stays locked.
   scaleIds: [uefi-20]
+  exerciseIds: [tabletop-tendon-glide, hook-fist-tendon-glide, single-finger-lifts, finger-extension-stretch, straight-fist-tendon-glide]
   topicIds: [wrist-and-hand-disorders, elbow-forearm-wrist-and-hand]
 
 - id: thumb-base-osteoarthritis
@@ -207,6 +215,7 @@
   differentials: [De Quervain's tenosynovitis, Carpal tunnel syndrome, Scaphoid fracture, Rheumatoid arthritis]
   treatment: Teach joint protection with wider grips and simple aids, and exercise to maintain the web space and strengthen the thenar muscles and first dorsal interosseous. A topical anti-inflammatory drug is the first medicine to try. A splint helps some people during demanding tasks. Injection may ease a flare, and trapeziectomy or joint replacement is considered for persistent disabling pain.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [thumb-web-space-stretch, thumb-palmar-abduction, thumb-c-position-hold, first-dorsal-interosseous-lift, tip-pinch-with-putty]
   topicIds: [osteoarthritis, wrist-and-hand-disorders, wrist-motion-and-grip]
 
 - id: distal-radius-fracture
@@ -231,6 +240,7 @@
   differentials: [Scaphoid fracture, Triangular fibrocartilage complex injury, Scapholunate ligament injury]
   treatment: After radiographs and any reduction, stable fractures spend four to six weeks in a cast, while unstable ones are wired or plated. Elevate the hand and move the fingers, elbow and shoulder from the first day. Then restore supination, extension and grip through exercise and daily use. Watch for median nerve compression, complex regional pain syndrome and late rupture of extensor pollicis longus, and assess bone health after 50.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [elevated-fist-pumps, hook-fist-tendon-glide, active-wrist-flexion-and-extension, active-forearm-rotation, assisted-supination-stretch, soft-ball-grip, wrist-extension-with-dumbbell, table-weight-shift-through-arms]
   topicIds: [wrist-and-hand-disorders, fractures-and-their-healing, osteoporosis]
 
 - id: scaphoid-fracture
@@ -257,6 +267,7 @@
   differentials: [Distal radius fracture, Scapholunate ligament injury, De Quervain's tenosynovitis, Thumb base osteoarthritis]
   treatment: Splint on suspicion and arrange same-day imaging, with MRI if radiographs are normal. An undisplaced waist fracture usually unites after six to eight weeks in a cast. Displaced and proximal pole fractures are often fixed with a screw, because blood enters the bone distally and the proximal fragment may die. Restore movement and grip afterwards, delaying impact until union is confirmed.
   scaleIds: [uefi-20]
+  exerciseIds: [hook-fist-tendon-glide, thumb-opposition-to-fingertips, active-wrist-flexion-and-extension, active-wrist-deviation, prayer-stretch, soft-ball-grip, table-weight-shift-through-arms]
   topicIds: [wrist-and-hand-disorders, fractures-and-their-healing, reading-musculoskeletal-imaging]
 
 - id: tfcc-injury
@@ -281,4 +292,5 @@
   differentials: [Extensor carpi ulnaris tendinopathy, Lunotriquetral ligament injury, Distal radius fracture, Rheumatoid arthritis]
   treatment: If the distal radioulnar joint is stable, splint for four to six weeks, then train proprioception and strengthen pronator quadratus and extensor carpi ulnaris before graded weight bearing. Instability needs an early hand surgery opinion. For persistent pain, vascular peripheral tears can be repaired, avascular central tears are debrided, and a long ulna may be shortened.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [active-wrist-flexion-and-extension, wrist-position-matching, isometric-wrist-extension, palm-ball-balance, band-resisted-pronation, table-weight-shift-through-arms]
   topicIds: [wrist-and-hand-disorders, elbow-and-forearm-motion]

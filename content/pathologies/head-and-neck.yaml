@@ -21,6 +21,7 @@
   differentials: [Giant cell arteritis, Cervicogenic headache, Migraine, Dental abscess, Trigeminal neuralgia]
   treatment: Begin with reassurance, a short spell of softer food and awareness of daytime clenching, resting with the teeth apart. Controlled opening exercises and manual therapy to the jaw and neck may ease pain. Persistent cases may be offered psychological therapy or a splint, although evidence for splints is weak. Irreversible alteration of the bite is not recommended, and surgery is rarely needed.
   scaleIds: [nprs, gad-7]
+  exerciseIds: [masseter-self-massage, controlled-jaw-opening, chin-tuck, jaw-side-glide, isometric-jaw-opening, isometric-jaw-side-press]
   topicIds: [temporomandibular-motion, head-neck-and-jaw]
 
 - id: non-specific-neck-pain
@@ -46,6 +47,7 @@
   differentials: [Cervical radiculopathy, Cervical myelopathy, Cervical artery dissection, Polymyalgia rheumatica]
   treatment: Explain that episodes usually ease over weeks although they often recur, and encourage normal activity without a collar. Use mobility work followed by neck and shoulder girdle strengthening. Cervical or thoracic manual therapy adds short-term relief when paired with exercise. For persistent disability, address sleep, stress and work demands. Imaging is unhelpful unless serious disease or neurological loss is suspected.
   scaleIds: [neck-bournemouth, nprs]
+  exerciseIds: [active-neck-rotation, chin-tuck, craniocervical-flexion-in-lying, thoracic-extension-over-chair-back, standing-band-row, dumbbell-shrug, four-point-neck-extension, neck-retraction-with-band]
   topicIds: [neck-pain-and-whiplash, spinal-motion, ergonomics]
 
 - id: whiplash-associated-disorder
@@ -71,6 +73,7 @@
   differentials: [Vertebral fracture, Upper cervical instability, Concussion, Cervical artery dissection, Cervical radiculopathy]
   treatment: First apply the Canadian C-spine rule to decide whether imaging is needed. For grades I and II, give reassurance, simple analgesia and early active movement, and discourage collars and prolonged rest. Progress to endurance, head repositioning and functional exercise. Refer early for psychological care when stress symptoms persist, since more intensive physical treatment alone adds little.
   scaleIds: [neck-bournemouth, nprs, tsk-17]
+  exerciseIds: [supine-neck-rotation-on-pillow, active-neck-rotation, seated-scapular-retraction, craniocervical-flexion-in-lying, head-relocation-practice, isometric-neck-rotation, four-point-neck-extension, supine-head-lift]
   topicIds: [neck-pain-and-whiplash, red-and-yellow-flags]
 
 - id: cervical-radiculopathy
@@ -95,6 +98,7 @@
   differentials: [Cervical myelopathy, Carpal tunnel syndrome, Cubital tunnel syndrome, Thoracic outlet syndrome, Neuralgic amyotrophy, Pancoast tumour]
   treatment: Most people improve substantially within four to six months. Start with advice on easing positions, analgesia and continued activity, then add neck and scapular exercise, neural sliders and a trial of mobilisation or intermittent traction. Repeat the neurological examination at reviews. Disabling pain beyond about six weeks warrants MRI and an opinion on injection or decompression; progressive weakness or cord signs need urgent referral.
   scaleIds: [neck-bournemouth, nprs, uefi-20]
+  exerciseIds: [supine-neck-rotation-on-pillow, craniocervical-flexion-in-lying, chin-tuck, seated-scapular-retraction, median-nerve-slider, standing-band-row, supine-head-lift]
   topicIds: [neck-pain-and-whiplash, dermatomes-myotomes-and-reflexes, neurodynamics]
 
 - id: cervicogenic-headache
@@ -119,6 +123,7 @@
   differentials: [Migraine, Tension-type headache, Cervical artery dissection, Giant cell arteritis, Temporomandibular disorder]
   treatment: Screen any new or changed headache for vascular and intracranial causes. First-line care combines upper cervical mobilisation with low-load craniocervical and scapular endurance training for at least six weeks, supported by self-mobilisation at home. Use a diary to track frequency and detect analgesic overuse. Resistant cases may be referred for diagnostic nerve blocks and radiofrequency denervation.
   scaleIds: [nprs, neck-bournemouth]
+  exerciseIds: [craniocervical-flexion-in-lying, seated-scapular-retraction, suboccipital-stretch, towel-assisted-neck-rotation, four-point-neck-rotation, prone-w-raise, supine-head-lift]
   topicIds: [neck-pain-and-whiplash, mobilisation-with-movement-and-muscle-energy]
 
 - id: migraine
@@ -144,6 +149,7 @@
   differentials: [Cervicogenic headache, Tension-type headache, Stroke, Cervical artery dissection, Subarachnoid haemorrhage]
   treatment: Attacks are treated early with a triptan, an anti-inflammatory drug or paracetamol, with an antiemetic if needed. Regular sleep, meals and aerobic exercise may lower their frequency. Frequent attacks justify a preventer such as propranolol or amitriptyline, followed by drugs that block calcitonin gene-related peptide. Physiotherapy addresses coexisting neck or vestibular problems. A headache that peaks within minutes is an emergency until investigated.
   scaleIds: [nprs, pdi]
+  exerciseIds: [diaphragmatic-breathing, craniocervical-flexion-in-lying, standing-band-row, nordic-pole-walking, interval-walking]
   topicIds: [pain-mechanisms-and-pain-assessment, vestibular-rehabilitation]
 
 - id: thoracic-outlet-syndrome
@@ -167,4 +173,5 @@
   differentials: [Cervical radiculopathy, Cubital tunnel syndrome, Carpal tunnel syndrome, Pancoast tumour, Deep vein thrombosis]
   treatment: The common neurogenic form is managed first by modifying provocative tasks, strengthening the scapular elevators and upward rotators, and adding relaxed breathing and gentle neural movement. Trial evidence is limited. Scalenectomy or first rib resection is considered for wasting or after months of failed rehabilitation. A suddenly swollen or ischaemic arm needs emergency vascular assessment.
   scaleIds: [uefi-20, nprs]
+  exerciseIds: [diaphragmatic-breathing, ulnar-nerve-slider, scalene-stretch, supine-serratus-punch, dumbbell-shrug, forearm-wall-slide]
   topicIds: [brachial-plexus, neurodynamics]

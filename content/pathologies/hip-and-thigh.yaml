@@ -19,6 +19,7 @@
   differentials: [Greater trochanteric pain syndrome, Osteonecrosis of the femoral head, Lumbar spinal stenosis, Hip fracture]
   treatment: Core care is education, tailored strengthening and aerobic exercise, and weight loss where relevant. A stick in the opposite hand reduces joint load. Anti-inflammatory drugs, manual therapy or a corticosteroid injection may provide short-term relief that supports exercise. Refer for total hip replacement when pain and disability substantially affect life despite these measures.
   scaleIds: [lefs, nprs, sppb]
+  exerciseIds: [supine-leg-rolling, supported-standing-hip-extension, supported-standing-hip-abduction, glute-bridge, sit-to-stand, forward-step-up, nordic-pole-walking]
   topicIds: [osteoarthritis, hip-fracture-and-hip-replacement, pathological-gait]
 
 - id: fai-syndrome
@@ -43,6 +44,7 @@
   differentials: [Adductor-related groin pain, Hip osteoarthritis, Bone stress injury, Acetabular dysplasia, Inguinal hernia]
   treatment: Diagnosis needs symptoms, signs and imaging together, because these bone shapes are common in people without pain. Begin with at least three months of hip and trunk strengthening, movement retraining and less time in provocative positions. Avoid forcing range. Arthroscopic reshaping with labral repair gives modestly greater short-term improvement in trials and is an option when rehabilitation fails and arthritis is absent.
   scaleIds: [lefs, nprs]
+  exerciseIds: [prone-heel-squeeze, glute-bridge, side-lying-hip-abduction, side-plank-from-knees, standing-band-hip-adduction, lateral-band-walk, split-squat, single-leg-squat]
   topicIds: [hip-and-groin-pain-in-athletes, hip-and-pelvic-motion]
 
 - id: greater-trochanteric-pain-syndrome
@@ -66,6 +68,7 @@
   differentials: [Hip osteoarthritis, Lumbar radiculopathy, Deep gluteal syndrome, Bone stress injury]
   treatment: Reduce compression by avoiding crossed legs, hanging on one hip and adduction stretches, and suggest a pillow between the knees. Progress from isometric abduction to slow, heavier weight-bearing exercise over eight to twelve weeks. Education with exercise gives better overall improvement than corticosteroid injection. Shockwave therapy is a second-line choice, and repair is reserved for substantial tendon tears.
   scaleIds: [lefs, nprs]
+  exerciseIds: [isometric-hip-abduction-against-belt, glute-bridge, supported-mini-squat, sideways-walking-at-rail, supported-one-leg-stand, lateral-band-walk, forward-step-up]
   topicIds: [tendinopathy, pelvis-hip-and-thigh]
 
 - id: adductor-related-groin-pain
@@ -90,6 +93,7 @@
   differentials: [Femoroacetabular impingement syndrome, Bone stress injury, Iliopsoas-related groin pain, Inguinal hernia, Testicular disease]
   treatment: Active rehabilitation is more effective than rest and passive treatment. Progress from isometric squeezes to resisted adduction and the Copenhagen adduction exercise, alongside trunk strength, running, cutting and kicking. Acute partial tears often recover within weeks, whereas long-standing pain takes three months or more. Continue adductor training to prevent recurrence. Surgery is seldom required, even for avulsion.
   scaleIds: [lefs, nprs]
+  exerciseIds: [crook-lying-adductor-squeeze, side-lying-hip-adduction, long-lever-adductor-squeeze, standing-band-hip-adduction, short-lever-copenhagen-plank, sliding-side-lunge, copenhagen-adduction, side-step-cut]
   topicIds: [hip-and-groin-pain-in-athletes, muscle-injury]
 
 - id: hamstring-strain
@@ -114,6 +118,7 @@
   differentials: [Lumbar radiculopathy, Deep gluteal syndrome, Proximal hamstring tendinopathy, Ischial apophysis avulsion]
   treatment: Protect the muscle for a few days, then start loading within tolerable pain. Progress to eccentric work at long lengths and graded running, reaching full sprint speed before return to play. Nordic hamstring exercise lowers the risk of further injury. Extensive bruising with marked weakness suggests proximal avulsion, which needs urgent imaging and a surgical opinion.
   scaleIds: [lefs, nprs]
+  exerciseIds: [static-hamstring-heel-dig, hamstring-extender, long-lever-hamstring-bridge, hamstring-diver, eccentric-hamstring-slide, hamstring-glider, nordic-hamstring-curl, falling-start-acceleration]
   topicIds: [muscle-injury, return-to-sport, running-and-jumping]
 
 - id: deep-gluteal-syndrome
@@ -138,6 +143,7 @@
   differentials: [Lumbar radiculopathy, Sacroiliac joint pain, Greater trochanteric pain syndrome, Proximal hamstring tendinopathy]
   treatment: Exclude a lumbar source first, as it is far more common. Break up sitting, remove direct pressure, and use gentle sciatic sliders with progressive hip strengthening. Strong stretching can aggravate an irritable nerve. The evidence comes mostly from case series. Persistent symptoms may justify pelvic MRI and an image-guided injection, with surgical decompression for a small minority.
   scaleIds: [lefs, nprs]
+  exerciseIds: [supine-sciatic-nerve-slider, glute-bridge, clamshell, side-lying-hip-abduction, lateral-band-walk, single-leg-bridge]
   topicIds: [lumbosacral-plexus, neurodynamics, pelvis-hip-and-thigh]
 
 - id: femoral-head-osteonecrosis
@@ -163,4 +169,5 @@
   differentials: [Hip osteoarthritis, Bone stress injury, Femoroacetabular impingement syndrome, Bone tumour, Transient osteoporosis of the hip]
   treatment: Refer promptly for MRI when hip pain persists in someone at risk, even if radiographs are normal. Crutches ease pain but do not by themselves prevent collapse. Core decompression may preserve a head that is still round; after collapse, total hip replacement is the dependable option. Physiotherapy maintains low-impact fitness beforehand and restores strength and gait afterwards.
   scaleIds: [lefs, nprs]
+  exerciseIds: [static-gluteal-contraction, static-quadriceps, heel-slide, supine-hip-abduction-slide, seated-alternate-punches]
   topicIds: [hip-fracture-and-hip-replacement, corticosteroids-and-disease-modifying-drugs]

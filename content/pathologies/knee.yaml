@@ -19,6 +19,7 @@
   differentials: [Meniscal tear, Hip osteoarthritis, Gout, Rheumatoid arthritis, Pes anserine bursitis]
   treatment: Everyone should be offered education, strengthening and aerobic exercise, with weight loss if overweight; losing 10% helps more than losing 5%. Add a topical anti-inflammatory drug before an oral one, and a stick if needed. Corticosteroid injection relieves pain for some weeks. Arthroscopic washout is ineffective. Partial or total replacement is considered when quality of life remains substantially affected.
   scaleIds: [lefs, nprs, sppb]
+  exerciseIds: [seated-knee-pendulum, inner-range-quadriceps, seated-knee-extension, side-lying-hip-abduction, sit-to-stand, forward-step-up, body-weight-squat, interval-walking]
   topicIds: [osteoarthritis, knee-replacement]
 
 - id: acl-rupture
@@ -44,6 +45,7 @@
   differentials: [Meniscal tear, Patellar instability, Medial collateral ligament injury, Posterior cruciate ligament injury, Tibial plateau fracture]
   treatment: Refer to an acute knee clinic to identify associated injuries, while settling swelling and regaining extension and quadriceps control. Many people cope well after progressive strength and neuromuscular training. Reconstruction is favoured for recurrent instability, a repairable meniscal tear or high pivoting demands. After surgery, return to pivoting sport is usually delayed to at least nine months and depends on strength, hop tests and confidence.
   scaleIds: [lysholm, lefs, tsk-17]
+  exerciseIds: [heel-prop-knee-extension, static-quadriceps, heel-slide, supported-mini-squat, split-squat, single-leg-squat, forward-hop-and-hold, side-step-cut]
   topicIds: [anterior-cruciate-ligament-injury, return-to-sport, knee-and-leg]
 
 - id: pcl-injury
@@ -69,6 +71,7 @@
   differentials: [Anterior cruciate ligament rupture, Posterolateral corner injury, Meniscal tear, Tibial plateau fracture]
   treatment: Isolated tears often heal well in a brace that supports the tibia forwards, fitted early. Regain flexion in prone, emphasise quadriceps strength and postpone isolated hamstring loading for about three months, because it pulls the tibia backwards. Bony avulsion, combined ligament injury or persistent instability may need surgery. Suspected knee dislocation requires emergency vascular assessment.
   scaleIds: [lysholm, lefs]
+  exerciseIds: [static-quadriceps, kneecap-self-mobilisation, straight-leg-raise, double-leg-heel-raise, supported-mini-squat, forward-step-up, single-leg-stance-on-foam, single-leg-squat]
   topicIds: [knee-and-leg, knee-and-patellofemoral-motion]
 
 - id: mcl-injury
@@ -93,6 +96,7 @@
   differentials: [Meniscal tear, Anterior cruciate ligament rupture, Patellar instability, Distal femoral growth plate injury]
   treatment: Start early movement, weight bearing as tolerated and quadriceps work, using a hinged brace for about six weeks when there is laxity. Progress from cycling and straight running to cutting and kicking. Mild sprains recover in a few weeks and complete tears in around three months. Opening in full extension, a tibial-sided avulsion or cruciate injury needs an early surgical opinion.
   scaleIds: [lysholm, lefs]
+  exerciseIds: [static-quadriceps, heel-slide, straight-leg-raise, supported-mini-squat, forward-step-up, single-leg-sideways-foot-reach, lateral-shuffle, side-step-cut]
   topicIds: [knee-and-leg, tissue-repair-and-healing-times]
 
 - id: posterolateral-corner-injury
@@ -119,6 +123,7 @@
   differentials: [Posterior cruciate ligament injury, Anterior cruciate ligament rupture, Meniscal tear, Fibular head fracture]
   treatment: Check foot pulses and nerve function at once, treating any vascular doubt as an emergency. Low-grade isolated sprains are braced and then strengthened progressively. Complete tears heal poorly and are best reconstructed within about three weeks; if missed, they overload a cruciate graft and can make it fail. Early rehabilitation avoids varus, hyperextension and tibial external rotation.
   scaleIds: [lysholm, lefs]
+  exerciseIds: [ankle-pumps, static-quadriceps, kneecap-self-mobilisation, supported-mini-squat, forward-step-up, single-leg-stance-on-foam]
   topicIds: [knee-and-leg, anterior-cruciate-ligament-injury]
 
 - id: meniscal-tear
@@ -143,6 +148,7 @@
   differentials: [Knee osteoarthritis, Medial collateral ligament injury, Anterior cruciate ligament rupture, Osteochondritis dissecans]
   treatment: Degenerative tears are treated with at least 12 weeks of strengthening and neuromuscular exercise, which matches partial meniscectomy in trials. A locked knee needs urgent orthopaedic assessment. Young people with traumatic tears should be referred early, as tears in the vascular outer third may be repaired. After repair, loaded deep flexion is restricted for about three months according to the surgeon's protocol.
   scaleIds: [lysholm, lefs]
+  exerciseIds: [static-quadriceps, heel-slide, straight-leg-raise, glute-bridge, supported-mini-squat, forward-step-up, single-leg-stance-on-foam, single-leg-squat]
   topicIds: [meniscal-injury, knee-and-leg]
 
 - id: patellofemoral-pain
@@ -167,6 +173,7 @@
   differentials: [Patellar tendinopathy, Patellar instability, Osgood-Schlatter disease, Slipped upper femoral epiphysis, Infrapatellar fat pad irritation]
   treatment: Combine education on managing load with progressive hip and knee strengthening for at least six to twelve weeks. Early on, keep squats shallow and resisted knee extension between about 90° and 45°. Taping, prefabricated foot orthoses or a higher running cadence can help in the short term. Symptoms often recur, so plan ongoing exercise. Electrotherapy and arthroscopy are not recommended.
   scaleIds: [kujala, lefs, nprs]
+  exerciseIds: [clamshell, side-lying-hip-abduction, straight-leg-raise, supported-mini-squat, lateral-band-walk, reverse-lunge, forward-step-down, single-leg-squat]
   topicIds: [patellofemoral-pain, knee-and-patellofemoral-motion]
 
 - id: patellar-instability
@@ -191,6 +198,7 @@
   differentials: [Anterior cruciate ligament rupture, Medial collateral ligament injury, Patellofemoral pain, Hypermobility spectrum disorder]
   treatment: A patella that stays out needs emergency reduction, and a first dislocation needs imaging for an osteochondral fragment. Otherwise avoid prolonged splinting, allow weight bearing and restore movement, quadriceps and hip strength, then landing and turning control. Recurrent episodes may be treated by reconstruction of the medial patellofemoral ligament, with bony correction where the anatomy demands it.
   scaleIds: [kujala, lysholm, beighton]
+  exerciseIds: [static-quadriceps, heel-slide, straight-leg-raise, clamshell, supported-mini-squat, lateral-step-up, single-leg-squat, double-leg-drop-landing]
   topicIds: [knee-and-patellofemoral-motion, patellofemoral-pain]
 
 - id: patellar-tendinopathy
@@ -214,6 +222,7 @@
   differentials: [Patellofemoral pain, Osgood-Schlatter disease, Sinding-Larsen-Johansson syndrome, Infrapatellar fat pad irritation]
   treatment: Reduce jumping and progress through isometric holds, heavy slow resistance, plyometric work and sport, using pain over the next 24 hours to guide each step. Recovery commonly takes six months or longer, and complete rest lowers capacity further. Corticosteroid injection is avoided. Shockwave and platelet-rich plasma have not shown consistent benefit, and surgery is a last resort.
   scaleIds: [lefs, nprs]
+  exerciseIds: [isometric-knee-extension-against-strap, spanish-squat, barbell-box-squat, rear-foot-elevated-split-squat, snap-down-landing, countermovement-jump, drop-jump]
   topicIds: [tendinopathy, plyometrics, training-load-and-injury-prevention]
 
 - id: iliotibial-band-syndrome
@@ -237,4 +246,5 @@
   differentials: [Meniscal tear, Patellofemoral pain, Biceps femoris tendinopathy, Bone stress injury]
   treatment: Keep training below the threshold for pain, substituting uphill treadmill walking if needed. Strengthen the hip abductors and the whole limb, then rebuild running, adding descents last. A slightly wider step or higher cadence may help. Stretching and foam rolling do not meaningfully lengthen the band. Injection can calm a severe early flare, and surgery is rare.
   scaleIds: [lefs, nprs]
+  exerciseIds: [side-lying-hip-abduction, single-leg-bridge, lateral-band-walk, hip-hitch-on-step, rear-foot-elevated-split-squat, single-leg-squat, skater-bound]
   topicIds: [running-and-jumping, training-load-and-injury-prevention]

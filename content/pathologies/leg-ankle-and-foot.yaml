@@ -19,6 +19,7 @@
   differentials: [Ankle fracture, Syndesmosis injury, Fifth metatarsal fracture, Achilles tendon rupture, Osteochondral lesion of the talus]
   treatment: Apply the Ottawa ankle rules to decide on radiographs. Use compression, a brace or tape and early weight bearing; a severe sprain may be immobilised for up to ten days. Restore dorsiflexion, calf and evertor strength and balance, then hopping and agility. Balance training and bracing for sport reduce recurrence, whereas ultrasound has no useful effect. Reassess pain that persists beyond six weeks.
   scaleIds: [lefs, cait]
+  exerciseIds: [ankle-pumps, isometric-ankle-eversion-against-wall, knee-to-wall-ankle-mobilisation, band-ankle-eversion, double-leg-heel-raise, single-leg-stance-on-foam, side-to-side-line-jumps, forward-hop-and-hold]
   topicIds: [lateral-ankle-sprain, balance-and-proprioceptive-training, ankle-and-foot]
 
 - id: chronic-ankle-instability
@@ -43,6 +44,7 @@
   differentials: [Fibular tendon tear, Osteochondral lesion of the talus, Syndesmosis injury, Tarsal coalition, Common fibular nerve palsy]
   treatment: Prescribe at least four to six weeks of demanding balance training, progressing to perturbation, landing and unplanned changes of direction, together with ankle and hip strengthening. Mobilisation can restore dorsiflexion, and a brace protects against sprains in sport. If mechanical laxity and giving way persist after three to six months, anatomical ligament repair such as the modified Broström procedure is considered.
   scaleIds: [cait, lefs]
+  exerciseIds: [knee-to-wall-ankle-mobilisation, band-ankle-eversion, single-leg-heel-raise, single-leg-stance-on-foam, single-leg-posteromedial-reach, single-leg-wobble-board-balance, sideways-hop-and-hold, side-step-cut]
   topicIds: [lateral-ankle-sprain, balance-and-proprioceptive-training, sensory-receptors-and-proprioception]
 
 - id: syndesmosis-injury
@@ -67,6 +69,7 @@
   differentials: [Lateral ankle sprain, Ankle fracture, Maisonneuve fracture, Deltoid ligament injury]
   treatment: Palpate the whole fibula and arrange imaging to identify fracture or widening of the mortise. Stable injuries spend one to three weeks in a boot, followed by strength and balance work that delays forced dorsiflexion and rotation. Expect recovery to take about twice as long as for a lateral sprain. Unstable injuries need fixation with screws or a suture button.
   scaleIds: [lefs, nprs]
+  exerciseIds: [short-foot-exercise, band-ankle-plantarflexion, seated-loaded-heel-raise, double-leg-heel-raise, single-leg-stance-on-foam, single-leg-heel-raise, pogo-jumps, forward-hop-and-hold]
   topicIds: [lateral-ankle-sprain, ankle-and-foot-motion]
 
 - id: achilles-tendinopathy
@@ -91,6 +94,7 @@
   differentials: [Achilles tendon rupture, Retrocalcaneal bursitis, Psoriatic arthritis, Posterior ankle impingement, Sever's disease]
   treatment: Progressive calf loading for at least 12 weeks is first-line care, and eccentric and heavy slow programmes give similar results. Running may continue if pain is tolerable and settles by morning. For insertional pain, work from floor level, avoid stretching and try a heel lift. Shockwave therapy has mixed evidence, corticosteroid injection into the tendon is avoided, and surgery follows only prolonged failure.
   scaleIds: [lefs, nprs]
+  exerciseIds: [seated-loaded-heel-raise, double-leg-heel-raise, single-leg-heel-raise, bent-knee-heel-raise, eccentric-heel-drop, pogo-jumps, single-leg-hopping-on-the-spot]
   topicIds: [tendinopathy, shockwave-therapy, ankle-and-foot]
 
 - id: achilles-tendon-rupture
@@ -115,6 +119,7 @@
   differentials: [Calf strain, Achilles tendinopathy, Deep vein thrombosis, Lateral ankle sprain]
   treatment: Refer the same day for immobilisation in plantar flexion and assessment of thrombosis risk. Functional care uses early weight bearing in a boot, with the heel lowered in stages over eight to ten weeks. Surgery gives similar function with fewer re-ruptures but more wound and nerve complications. Avoid early stretching, which lengthens the tendon, and rebuild calf strength over six to twelve months.
   scaleIds: [atrs, lefs]
+  exerciseIds: [straight-leg-raise, band-ankle-plantarflexion, seated-loaded-heel-raise, double-leg-heel-raise, supported-one-leg-stand, single-leg-heel-raise, loaded-tiptoe-carry, rail-assisted-jumps]
   topicIds: [tendinopathy, tissue-repair-and-healing-times, ankle-and-foot]
 
 - id: calf-strain
@@ -138,6 +143,7 @@
   differentials: [Deep vein thrombosis, Achilles tendon rupture, Ruptured Baker's cyst, Acute compartment syndrome]
   treatment: Exclude tendon rupture and consider thrombosis, which can mimic or follow the injury. Use compression and a temporary heel lift, and begin gentle active work within days. Progress to heavy heel raises with the knee both straight and bent, then skipping, running and acceleration. Most recover in three to eight weeks; tears involving the aponeurosis take longer and recur more often.
   scaleIds: [lefs, nprs]
+  exerciseIds: [ankle-pumps, band-ankle-plantarflexion, double-leg-heel-raise, single-leg-heel-raise, bent-knee-heel-raise, pogo-jumps, a-skip, falling-start-acceleration]
   topicIds: [muscle-injury, knee-and-leg]
 
 - id: plantar-heel-pain
@@ -161,6 +167,7 @@
   differentials: [Bone stress injury, Heel fat pad atrophy, Tarsal tunnel syndrome, Axial spondyloarthritis, Lumbar radiculopathy]
   treatment: Begin with advice on load and cushioned footwear, plantar fascia and calf stretching, and taping for early relief. Add progressive foot and calf strengthening. If progress stalls, shockwave therapy and then foot orthoses are reasonable. Corticosteroid injection helps for about a month and risks rupture or fat pad atrophy. Most people improve within a year, and surgery is rarely needed.
   scaleIds: [lefs, nprs]
+  exerciseIds: [plantar-fascia-ball-roll, plantar-fascia-specific-stretch, gastrocnemius-wall-stretch, short-foot-exercise, double-leg-heel-raise, heel-raise-with-toes-on-roll]
   topicIds: [plantar-heel-pain-and-foot-disorders, shockwave-therapy, ankle-and-foot-motion]
 
 - id: tibialis-posterior-dysfunction
@@ -184,6 +191,7 @@
   differentials: [Tarsal tunnel syndrome, Bone stress injury, Rheumatoid arthritis, Charcot neuroarthropathy]
   treatment: While the foot is flexible, combine supportive shoes and an arch orthosis or ankle brace with progressive resisted inversion and heel raises for three to four months. A short spell in a boot can settle severe pain. Progressive deformity may need tendon transfer with calcaneal osteotomy, and a rigid arthritic foot needs accommodating footwear or fusion.
   scaleIds: [lefs, nprs]
+  exerciseIds: [isometric-ankle-inversion-with-ball, short-foot-exercise, band-ankle-inversion, gastrocnemius-wall-stretch, heel-raise-with-ball-squeeze, single-leg-heel-raise]
   topicIds: [plantar-heel-pain-and-foot-disorders, ankle-and-foot-motion]
 
 - id: mortons-neuroma
@@ -207,6 +215,7 @@
   differentials: [Bone stress injury, Plantar plate tear, Peripheral neuropathy, Rheumatoid arthritis]
   treatment: Advise wide, low-heeled shoes and a metatarsal dome placed just proximal to the metatarsal heads, with less forefoot impact for a time. If three months of this fails, a corticosteroid injection often gives temporary relief. Ablation or excision is offered for persistent pain; excision leaves a numb web space and occasionally a painful stump neuroma.
   scaleIds: [lefs, nprs]
+  exerciseIds: [toe-spread, short-foot-exercise, lesser-toe-lift-with-big-toe-press, gastrocnemius-wall-stretch]
   topicIds: [plantar-heel-pain-and-foot-disorders, ankle-and-foot]
 
 - id: medial-tibial-stress-syndrome
@@ -230,6 +239,7 @@
   differentials: [Bone stress injury, Chronic exertional compartment syndrome, Popliteal artery entrapment, Tibialis posterior tendon dysfunction]
   treatment: Reduce impact to a level that causes little pain and maintain fitness by cycling or swimming. Rebuild running gradually, with calf strengthening and a review of stride, recovery and nutrition. No adjunct has proved superior to graded loading, and recovery often takes several months. Pain that becomes focal or occurs on walking or at night needs MRI to look for a stress fracture.
   scaleIds: [lefs, nprs]
+  exerciseIds: [band-ankle-inversion, seated-loaded-heel-raise, lateral-band-walk, single-leg-heel-raise, bent-knee-heel-raise, ankling-drill, pogo-jumps]
   topicIds: [bone-stress-injury, training-load-and-injury-prevention]
 
 - id: bone-stress-injury
@@ -254,4 +264,5 @@
   differentials: [Medial tibial stress syndrome, Bone tumour, Osteomyelitis, Morton's neuroma]
   treatment: Low-risk sites such as the posteromedial tibia usually heal with six to eight weeks of pain-free modified activity, followed by a walk-run programme. High-risk sites, including the femoral neck, anterior tibial cortex, navicular and proximal fifth metatarsal, need immediate offloading and orthopaedic review, and sometimes fixation. In every case assess energy intake, menstrual health and vitamin D, and correct the training error.
   scaleIds: [lefs, nprs]
+  exerciseIds: [seated-alternate-punches, glute-bridge, supported-mini-squat, double-leg-heel-raise, a-march, rail-assisted-jumps]
   topicIds: [bone-stress-injury, training-load-and-injury-prevention, cartilage-and-bone-tissue]

@@ -21,6 +21,7 @@
   differentials: [Osteomalacia, Myeloma, Bone tumour, Hyperparathyroidism]
   treatment: Estimate fracture risk and ensure enough calcium, protein and vitamin D. Bisphosphonates are the usual first drug, with denosumab or bone-forming agents for higher risk. Prescribe progressive resistance exercise on two or three days a week, impact suited to fracture history, back extensor work and balance training. Teach a hip hinge in place of loaded end-range flexion, and avoid spinal manipulation, while encouraging confidence in movement.
   scaleIds: [sppb, fes-i, berg]
+  exerciseIds: [wall-posture-alignment, waiters-bow, tandem-stance, sit-to-stand, standing-band-row, wall-press-up, prone-thoracic-lift-over-pillow, forward-step-up]
   topicIds: [osteoporosis, falls, cartilage-and-bone-tissue]
 
 - id: hip-fracture
@@ -45,6 +46,7 @@
   differentials: [Pubic ramus fracture, Hip osteoarthritis, Bone tumour, Septic arthritis]
   treatment: Send to hospital, where MRI or CT follows a normal radiograph if suspicion remains. Surgery takes place on the day of admission or the next. In older people the femoral head is replaced after a displaced intracapsular fracture, because its blood supply is disrupted; extracapsular fractures are fixed with a sliding screw or nail. Mobilise by the day after surgery and at least daily, then continue progressive strength and balance training for months, with delirium, nutrition and bone care.
   scaleIds: [sppb, katz-adl, four-at, fes-i, painad]
+  exerciseIds: [ankle-pumps, static-gluteal-contraction, heel-slide, standing-up-to-walking-frame, step-to-gait-with-walking-frame, supported-standing-hip-abduction, supported-mini-squat, step-ascent-with-rail-and-stick]
   topicIds: [hip-fracture-and-hip-replacement, falls, fractures-and-their-healing]
 
 - id: sarcopenia
@@ -68,6 +70,7 @@
   differentials: [Frailty, Cachexia, Polymyalgia rheumatica, Motor neurone disease, Steroid myopathy]
   treatment: Progressive resistance training is first-line treatment. Work the large muscle groups two or three times weekly at a real effort for at least three months, adding faster movements and balance practice. Pair it with adequate energy and about 1.0–1.2 g of protein per kilogram daily unless kidney disease prevents this. Investigate weight loss and limit bed rest during illness. No drug is established.
   scaleIds: [sppb, katz-adl]
+  exerciseIds: [seated-knee-extension, supine-band-leg-press, double-leg-heel-raise, standing-band-row, wall-press-up, sit-to-stand, forward-step-up, farmers-carry]
   topicIds: [frailty-and-sarcopenia, physiology-of-ageing, resistance-exercise]
 
 - id: frailty
@@ -91,6 +94,7 @@
   differentials: [Sarcopenia, Depression, Heart failure, Parkinson's disease, Occult cancer]
   treatment: Comprehensive geriatric assessment identifies reversible medical, functional and social problems and produces a plan based on the person's priorities. Offer combined resistance, balance and walking exercise with nutritional support and a medication review. Adapt the home and keep the person dressed and moving during admissions. Early frailty can improve; in severe frailty, emphasise comfort, carer support and advance care planning.
   scaleIds: [sppb, katz-adl, tinetti-poma, fes-i, gds-15]
+  exerciseIds: [seated-march-with-arm-swing, seated-knee-extension, supported-standing-hip-abduction, double-leg-heel-raise, sit-to-stand, sideways-walking-at-rail, tandem-stance, rising-from-floor-with-chair]
   topicIds: [frailty-and-sarcopenia, comprehensive-geriatric-assessment, polypharmacy-and-adverse-effects]
 
 - id: dementia
@@ -115,6 +119,7 @@
   differentials: [Delirium, Depression, Normal pressure hydrocephalus, Hypothyroidism, Vitamin B12 deficiency]
   treatment: Refer for diagnosis and exclusion of reversible causes. Cholinesterase inhibitors, memantine and group cognitive stimulation give modest benefit. Exercise helps to maintain mobility but has not been shown to slow established cognitive decline. Use familiar tasks, demonstration, one instruction at a time and a steady routine, and support carers. Look for pain or delirium when behaviour changes, before sedative drugs are considered.
   scaleIds: [katz-adl, painad, four-at, tinetti-poma]
+  exerciseIds: [seated-march-with-arm-swing, double-leg-heel-raise, supported-mini-squat, sit-to-stand, sideways-walking-at-rail]
   topicIds: [dementia-and-delirium, consent-capacity-and-confidentiality]
 
 - id: delirium

@@ -21,6 +21,7 @@
   differentials: [Hereditary spastic paraplegia, Spinal muscular atrophy, Spina bifida, Dopa-responsive dystonia]
   treatment: Refer as soon as risk is recognised. Use child-initiated, goal-directed practice with the family, including constraint-induced or bimanual therapy for unilateral involvement. Match orthoses, seating and mobility to the Gross Motor Function Classification System level, and maintain fitness and regular hip surveillance. Botulinum toxin, baclofen, selective dorsal rhizotomy and orthopaedic surgery are added for specific goals. Regression suggests another diagnosis.
   scaleIds: [pediatric-balance-scale, ashworth]
+  exerciseIds: [grasp-and-release-practice, reach-to-grasp-practice, edge-of-bed-sideways-reach, sit-to-stand, sideways-walking-at-rail, tall-kneeling-to-half-kneeling, forward-step-up]
   topicIds: [cerebral-palsy, spasticity, primitive-reflexes-and-postural-reactions]
 
 - id: duchenne-muscular-dystrophy
@@ -46,6 +47,7 @@
   differentials: [Becker muscular dystrophy, Spinal muscular atrophy, Cerebral palsy, Idiopathic toe walking]
   treatment: Corticosteroids prolong walking and preserve respiratory function, alongside cardiac protection and bone monitoring. Use daily stretching, night splints and submaximal activity such as swimming, avoiding high-resistance and eccentric exercise. Introduce standing equipment and powered mobility in good time, and monitor for scoliosis. Later care includes lung volume recruitment, cough assistance and non-invasive ventilation. Genetic therapies are available to some, with benefit still being established.
   scaleIds: [pediatric-balance-scale]
+  exerciseIds: [long-sitting-calf-stretch-with-towel, doorway-hamstring-stretch, wrist-flexor-stretch, unassisted-breath-stacking, gastrocnemius-wall-stretch]
   topicIds: [muscular-dystrophy-and-spinal-muscular-atrophy, non-invasive-ventilation]
 
 - id: spinal-muscular-atrophy
@@ -70,6 +72,7 @@
   differentials: [Congenital myopathy, Duchenne muscular dystrophy, Cerebral palsy, Prader-Willi syndrome]
   treatment: Refer within days, because nusinersen, risdiplam and gene replacement work best before motor neurones are lost. Physiotherapy promotes active development with supportive seating, standing, orthoses and early powered mobility, and monitors the hips, spine and contractures. Weaker children need mechanical cough assistance, non-invasive ventilation and feeding support, with a written plan for chest infections.
   scaleIds: []
+  exerciseIds: [unassisted-breath-stacking, heel-slide, forearm-supported-outward-sweep, hand-to-mouth-practice, rolling-onto-side-in-bed, edge-of-bed-sideways-reach]
   topicIds: [muscular-dystrophy-and-spinal-muscular-atrophy, motor-development-and-milestones]
 
 - id: spina-bifida
@@ -94,6 +97,7 @@
   differentials: [Cerebral palsy, Spinal muscular atrophy, Sacral agenesis, Spinal cord injury]
   treatment: Open defects are closed before birth or within the first days, and hydrocephalus and the bladder are managed from the start. Chart muscle power, prevent contracture and provide orthoses, standing aids or a wheelchair; strong quadriceps favour walking. Teach skin checks and avoid latex. Headache, vomiting or drowsiness may mean shunt failure and is an emergency. Deteriorating gait or continence suggests cord tethering.
   scaleIds: [pediatric-balance-scale]
+  exerciseIds: [side-lean-pressure-relief, long-sitting-balance-with-arm-lift, leg-handling-in-long-sitting, seated-press-up, walking-in-parallel-bars, lateral-lift-transfer-along-bed]
   topicIds: [spina-bifida, embryology-of-the-limbs-and-nervous-system]
 
 - id: down-syndrome
@@ -118,6 +122,7 @@
   differentials: [Prader-Willi syndrome, Congenital hypothyroidism, Spinal muscular atrophy, Cerebral palsy]
   treatment: Coach parents in play that builds antigravity strength, trunk rotation and balance. Treadmill practice can bring walking forward, and foot orthoses may help once the child walks. Promote lifelong fitness alongside heart, thyroid, hearing and sleep checks. Neck pain, head tilt, or a change in gait, hand use or continence may signal atlantoaxial instability and needs emergency assessment.
   scaleIds: [pediatric-balance-scale, beighton]
+  exerciseIds: [sit-to-stand, double-leg-heel-raise, supported-one-leg-stand, wall-press-up, stepping-over-obstacles, forward-step-up, interval-walking]
   topicIds: [down-syndrome, motor-development-and-milestones]
 
 - id: congenital-muscular-torticollis
@@ -238,6 +243,7 @@
   differentials: [Transient synovitis, Septic arthritis, Slipped upper femoral epiphysis, Juvenile idiopathic arthritis, Bone tumour]
   treatment: A persistent limp needs prompt radiographs and a paediatric orthopaedic opinion. The aim is to keep the softened head mobile and contained in the socket. Maintain abduction, encourage swimming and cycling, and limit impact, with crutches during painful spells. Children under six generally do well with observation. Older children or those with extensive collapse may need femoral or pelvic osteotomy.
   scaleIds: []
+  exerciseIds: [static-gluteal-contraction, supine-leg-rolling, supine-hip-abduction-slide, heel-slide, bent-knee-fall-out, prone-hip-rotation]
   topicIds: [childs-hip, pathological-gait]
 
 - id: slipped-upper-femoral-epiphysis
@@ -285,4 +291,5 @@
   differentials: [Patellofemoral pain, Sinding-Larsen-Johansson syndrome, Slipped upper femoral epiphysis, Bone tumour, Tibial tuberosity avulsion]
   treatment: Explain the condition to the child, parents and coach. Reduce painful sport for about a month, then return by steps while strengthening the knee and hip and keeping pain mild. Ice and a kneeling pad give comfort. Most cases settle as the growth plate closes, although this can take a year or two and the bump remains. Sudden inability to straighten the knee suggests avulsion and needs emergency care.
   scaleIds: [nprs, kujala]
+  exerciseIds: [static-quadriceps, glute-bridge, side-lying-hip-abduction, wall-squat, body-weight-squat, forward-lunge, snap-down-landing]
   topicIds: [training-load-and-injury-prevention, knee-and-leg]

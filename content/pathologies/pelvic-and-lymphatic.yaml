@@ -20,6 +20,7 @@
   differentials: [Overactive bladder, Overflow incontinence, Urinary tract infection, Urogenital fistula, Pelvic organ prolapse]
   treatment: First-line care is supervised pelvic floor muscle training for at least three months, with at least eight contractions three times a day once correct technique is confirmed. Teach a contraction just before coughing or lifting, and address weight and constipation. Biofeedback or electrical stimulation helps those who cannot contract. A continence pessary is an option, followed by bulking injection, colposuspension or a sling.
   scaleIds: [ruis, modified-oxford]
+  exerciseIds: [side-lying-pelvic-floor-contraction, seated-pelvic-floor-contraction, standing-quick-pelvic-floor-contractions, pelvic-floor-pre-contraction-with-cough, pelvic-floor-lift-with-load, pelvic-floor-jogging-preparation]
   topicIds: [urinary-incontinence, pelvic-floor-and-its-assessment, mens-pelvic-health]
 
 - id: overactive-bladder
@@ -43,6 +44,7 @@
   differentials: [Urinary tract infection, Stress urinary incontinence, Bladder cancer, Multiple sclerosis, Diabetes mellitus]
   treatment: Exclude infection and retention, and refer blood in the urine. Begin with at least six weeks of bladder training, lengthening the interval between voids with urge suppression and pelvic floor contractions. Reduce caffeine and normalise fluid intake. Next come a beta-3 agonist or an antimuscarinic, the latter with caution in older adults. Botulinum toxin and tibial or sacral nerve stimulation are later options.
   scaleIds: [ruis, ipss, modified-oxford]
+  exerciseIds: [diaphragmatic-breathing, seated-pelvic-floor-contraction, urge-suppression-drill, standing-quick-pelvic-floor-contractions]
   topicIds: [urinary-incontinence, mens-pelvic-health]
 
 - id: pelvic-organ-prolapse
@@ -66,6 +68,7 @@
   differentials: [Chronic pelvic pain syndrome, Vaginal cyst, Pelvic mass, Rectal prolapse]
   treatment: For stage 1 or 2 prolapse, offer at least 16 weeks of supervised pelvic floor muscle training, which improves symptoms more than anatomy. Treat constipation, support weight loss and adapt lifting while keeping the woman active. A pessary can be used at any stage, with vaginal oestrogen for atrophy. Surgery is offered for persisting bother, although recurrence is common. Unexplained bleeding needs urgent medical review.
   scaleIds: [modified-oxford, ruis]
+  exerciseIds: [pelvic-floor-contraction-with-hips-raised, defaecation-position-and-technique, seated-pelvic-floor-contraction, standing-quick-pelvic-floor-contractions, pelvic-floor-pre-contraction-with-cough, pelvic-floor-lift-with-load]
   topicIds: [prolapse-and-pelvic-pain, pelvic-floor-and-its-assessment]
 
 - id: faecal-incontinence
@@ -91,6 +94,7 @@
   differentials: [Cauda equina syndrome, Colorectal cancer, Inflammatory bowel disease, Rectal prolapse]
   treatment: New loss of control with back pain or saddle numbness is an emergency, and bleeding or a changed bowel habit needs investigation. Otherwise clear any impaction, aim for a formed stool through diet and loperamide if appropriate, and establish a routine after meals. Add sphincter and pelvic floor training with biofeedback, and skin care. Irrigation, sacral nerve stimulation and sphincter repair are specialist options.
   scaleIds: [wexner-incontinence, modified-oxford]
+  exerciseIds: [defaecation-position-and-technique, side-lying-pelvic-floor-contraction, seated-pelvic-floor-contraction, standing-quick-pelvic-floor-contractions, pelvic-floor-pre-contraction-with-cough]
   topicIds: [pelvic-floor-and-its-assessment, labour-and-postnatal-recovery]
 
 - id: chronic-pelvic-pain-syndrome
@@ -115,6 +119,7 @@
   differentials: [Endometriosis, Urinary tract infection, Pudendal neuralgia, Sacroiliac joint pain, Ovarian cancer]
   treatment: After medical assessment, explain the pain and agree each step of examination with explicit consent. Teach diaphragmatic breathing and pelvic floor relaxation, adding manual therapy, graded dilator use and general exercise as appropriate. Strengthening alone can aggravate an overactive floor. Persistent problems are best managed by a team that offers psychological and psychosexual therapy and medication for neuropathic pain.
   scaleIds: [nprs, csi, pdi, ipss]
+  exerciseIds: [diaphragmatic-breathing, supine-butterfly-release, defaecation-position-and-technique, cat-camel, childs-pose-stretch, happy-baby-pelvic-floor-stretch]
   topicIds: [prolapse-and-pelvic-pain, mens-pelvic-health, pain-mechanisms-and-pain-assessment]
 
 - id: pelvic-girdle-pain
@@ -138,6 +143,7 @@
   differentials: [Non-specific low back pain, Lumbar radiculopathy, Deep vein thrombosis, Preterm labour, Transient osteoporosis of the hip]
   treatment: Reassure the woman that her pelvis is strong and that most pain settles in the months after birth. Suggest pacing, sitting to dress and a pillow between the knees, with individual land or water exercise. A belt, manual therapy or crutches may help. Plan comfortable birth positions. Bleeding, rhythmic tightenings, fever or a swollen leg needs immediate maternity assessment.
   scaleIds: [nprs, qbpds]
+  exerciseIds: [rolling-onto-side-in-bed, side-lying-to-sitting, seated-pelvic-floor-contraction, pelvic-rocking-on-birth-ball, four-point-abdominal-and-pelvic-floor-lift, supported-mini-squat, worktop-incline-plank]
   topicIds: [pregnancy-and-exercise, labour-and-postnatal-recovery]
 
 - id: lymphoedema
@@ -163,4 +169,5 @@
   differentials: [Deep vein thrombosis, Heart failure, Lipoedema, Cancer recurrence, Cellulitis]
   treatment: New swelling needs prompt exclusion of thrombosis and recurrent cancer. Decongestive therapy combines multilayer bandaging, exercise and skin care, followed by a fitted compression garment; manual lymphatic drainage adds an uncertain amount. Check the arterial supply before compressing a leg. Slowly progressed resistance training is safe. A hot red limb needs same-day antibiotics. Microsurgery or liposuction suits selected people.
   scaleIds: [uefi-20, lefs]
+  exerciseIds: [diaphragmatic-breathing, ankle-pumps, elevated-fist-pumps, backward-shoulder-rolls, forward-wall-walk, double-leg-heel-raise, dumbbell-biceps-curl, nordic-pole-walking]
   topicIds: [lymphoedema, breast-cancer-rehabilitation, oedema-thrombosis-and-embolism]

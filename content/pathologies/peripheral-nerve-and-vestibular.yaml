@@ -20,6 +20,7 @@
   differentials: [Cauda equina syndrome, Metastatic spinal cord compression, Myasthenia gravis, Transverse myelitis, ICU-acquired weakness]
   treatment: Admit for serial vital capacity and cardiac monitoring, because about one in five needs ventilation and oxygen saturation falls late. Intravenous immunoglobulin and plasma exchange are equally effective; corticosteroids do not help. Early physiotherapy covers chest care, positioning and gentle movement. During recovery, progress strength and function while watching for prolonged fatigue. Around 80% walk independently by six months.
   scaleIds: [mrc-sum-score, fac, rmi]
+  exerciseIds: [ankle-pumps, heel-slide, rolling-onto-side-in-bed, edge-of-bed-sideways-reach, standing-up-to-walking-frame, walking-in-parallel-bars, sit-to-stand]
   topicIds: [guillain-barre-syndrome-and-polyneuropathy, upper-and-lower-motor-neurone-signs]
 
 - id: peripheral-neuropathy
@@ -45,6 +46,7 @@
   differentials: [Lumbar spinal stenosis, Cervical myelopathy, Peripheral arterial disease, Guillain-Barré syndrome]
   treatment: Find and treat the cause. Teach daily foot inspection and protective footwear, and prescribe balance, strength and aerobic training with good lighting and an aid if needed. Avoid heat treatments on insensitive skin. Duloxetine, amitriptyline or a gabapentinoid may ease pain. An ulcer, or a hot swollen foot that could be Charcot neuroarthropathy, needs offloading and referral within a day.
   scaleIds: [berg, fga, fes-i, nprs]
+  exerciseIds: [seated-heel-and-toe-rock, frenkel-seated-foot-placement, standing-lateral-weight-shift, sit-to-stand, supported-one-leg-stand, tandem-stance, stepping-over-obstacles]
   topicIds: [guillain-barre-syndrome-and-polyneuropathy, sensory-receptors-and-proprioception, falls]
 
 - id: myasthenia-gravis
@@ -69,6 +71,7 @@
   differentials: [Motor neurone disease, Lambert-Eaton myasthenic syndrome, Stroke, Multiple sclerosis]
   treatment: Pyridostigmine relieves symptoms, while corticosteroids, other immunotherapies and thymectomy control the disease. In stable cases, moderate strength, aerobic and inspiratory muscle training is safe when timed to peak medication effect and broken by rests. Infection and some drugs can precipitate a crisis. Increasing breathlessness, a weak cough or choking is an emergency that may need ventilation and immunoglobulin or plasma exchange.
   scaleIds: [mrc-sum-score, katz-adl]
+  exerciseIds: [diaphragmatic-breathing, seated-march-with-arm-swing, standing-band-row, sit-to-stand, tandem-stance]
   topicIds: [synapses-and-spinal-reflexes, muscle-contraction, immune-and-autoimmune-disease]
 
 - id: bells-palsy
@@ -93,6 +96,7 @@
   differentials: [Stroke, Ramsay Hunt syndrome, Lyme disease, Parotid tumour, Guillain-Barré syndrome]
   treatment: Arrange same-day assessment, treating any doubt about stroke as an emergency. Prednisolone started within 72 hours improves recovery. Protect the cornea with lubricants and by taping the lid at night. Most people recover within three to four months. Incomplete recovery benefits from gentle, precise facial retraining; forceful exercise may encourage synkinesis and electrical stimulation lacks good evidence. Botulinum toxin and surgery are later options.
   scaleIds: [phq-9]
+  exerciseIds: [gentle-eye-closure-practice, gentle-eyebrow-raise, small-symmetrical-smile, gentle-lip-rounding]
   topicIds: [peripheral-nerve-injury-and-facial-palsy, brainstem-and-cranial-nerves]
 
 - id: radial-nerve-palsy
@@ -118,6 +122,7 @@
   differentials: [Stroke, Cervical radiculopathy, Posterior interosseous nerve syndrome, Extensor tendon rupture]
   treatment: Exclude stroke and fracture. Splint the wrist in extension so that the hand can be used, maintain passive finger movement and the thumb web, and retrain muscles as they return. Compression neurapraxia usually recovers within two to three months. If there is no recovery by about three months, electrodiagnostic tests and a nerve surgeon's opinion guide grafting, nerve transfer or later tendon transfer.
   scaleIds: [uefi-20]
+  exerciseIds: [finger-extension-stretch, thumb-web-space-stretch, active-wrist-flexion-and-extension, single-finger-lifts, grasp-and-release-practice, wrist-extension-with-dumbbell, finger-extension-with-band]
   topicIds: [peripheral-nerve-injury-and-facial-palsy, brachial-plexus]
 
 - id: common-fibular-nerve-palsy
@@ -143,6 +148,7 @@
   differentials: [Lumbar radiculopathy, Stroke, Motor neurone disease, Acute compartment syndrome, Sciatic nerve injury]
   treatment: Remove the source of pressure and obtain a prompt medical diagnosis. Fit an ankle-foot orthosis, stretch the calf to prevent equinus and strengthen as activity returns. Ordinary functional electrical stimulation needs an intact lower motor neurone, so it is rarely useful. Compression lesions often recover in two to three months. A mass, open injury or absent recovery needs surgical review, with tendon transfer for permanent loss.
   scaleIds: [lefs, fga]
+  exerciseIds: [long-sitting-calf-stretch-with-towel, seated-heel-and-toe-rock, seated-ankle-inversion-and-eversion, gastrocnemius-wall-stretch, band-ankle-dorsiflexion, band-ankle-eversion, stepping-over-obstacles]
   topicIds: [peripheral-nerve-injury-and-facial-palsy, lumbosacral-plexus, pathological-gait]
 
 - id: bppv
@@ -166,6 +172,7 @@
   differentials: [Vestibular neuritis, Ménière's disease, Migraine, Stroke, Orthostatic hypotension]
   treatment: Identify the side and canal, then reposition the particles with the Epley or Semont manoeuvre for the posterior canal, or a barbecue roll or Gufoni manoeuvre for the lateral canal. Most cases clear in one to three sessions. Vestibular suppressants and postural restrictions afterwards are unnecessary. Assess falls risk and explain that recurrence is common. Atypical nystagmus or repeated failure needs specialist review.
   scaleIds: [fga, fes-i]
+  exerciseIds: [home-epley-manoeuvre, brandt-daroff-exercise, feet-together-stance-with-eyes-closed, walking-with-head-turns]
   topicIds: [vestibular-rehabilitation, falls]
 
 - id: vestibular-neuritis
@@ -192,6 +199,7 @@
   differentials: [Stroke, Labyrinthitis, Ménière's disease, Benign paroxysmal positional vertigo, Migraine]
   treatment: A first attack of continuous vertigo needs immediate assessment, because cerebellar stroke can look identical. Antiemetics and vestibular suppressants are limited to about three days, as longer use delays compensation. The value of corticosteroids is uncertain. Start walking early, with gaze stabilisation several times daily and progressive balance and habituation exercise. Most people improve substantially over about six weeks.
   scaleIds: [fga, berg]
+  exerciseIds: [horizontal-gaze-stabilisation, two-target-gaze-shifts, standing-vertical-gaze-stabilisation, feet-together-stance-with-eyes-closed, seated-bend-and-rise-habituation, ball-toss-with-visual-tracking, walking-with-head-turns, opposite-head-and-target-gaze-exercise]
   topicIds: [vestibular-rehabilitation, brainstem-and-cranial-nerves]
 
 - id: menieres-disease
@@ -216,4 +224,5 @@
   differentials: [Migraine, Benign paroxysmal positional vertigo, Vestibular neuritis, Vestibular schwannoma, Stroke]
   treatment: Refer to an ear specialist for audiometry. Short courses of antiemetics relieve attacks. Salt restriction, betahistine and diuretics are widely tried for prevention, with weak evidence. Resistant disease may be treated with intratympanic corticosteroid or gentamicin, or surgery. Vestibular rehabilitation does not prevent attacks but helps constant imbalance between them or after ablation. Discuss driving, work at height and hearing aids.
   scaleIds: [fga, gad-7]
+  exerciseIds: [horizontal-gaze-stabilisation, standing-lateral-weight-shift, tandem-stance, feet-together-stance-with-eyes-closed, walking-with-head-turns]
   topicIds: [vestibular-rehabilitation]

@@ -20,6 +20,7 @@
   differentials: [Psoriatic arthritis, Systemic lupus erythematosus, Polymyalgia rheumatica, Gout, Viral arthritis]
   treatment: Refer persistent synovitis urgently, even with normal blood tests. Methotrexate, often with a short course of corticosteroid, is adjusted towards remission, and biological or targeted drugs follow if needed. Aerobic, resistance and hand exercise improve function without damaging joints; reduce intensity during flares. Add fatigue management and foot care. Avoid cervical manipulation, because the disease can weaken the transverse ligament of the atlas.
   scaleIds: [uefi-20, lefs, nprs]
+  exerciseIds: [hook-fist-tendon-glide, radial-finger-walking, thumb-opposition-to-fingertips, active-wrist-flexion-and-extension, soft-ball-grip, seated-knee-extension, sit-to-stand, interval-walking]
   topicIds: [rheumatoid-arthritis, corticosteroids-and-disease-modifying-drugs, immune-and-autoimmune-disease]
 
 - id: axial-spondyloarthritis
@@ -44,6 +45,7 @@
   differentials: [Non-specific low back pain, Sacroiliac joint pain, Fibromyalgia, Spinal infection, Diffuse idiopathic skeletal hyperostosis]
   treatment: Refer to rheumatology, as normal inflammatory markers do not exclude it. First-line care is an anti-inflammatory drug with lifelong mobility, strengthening, breathing and aerobic exercise, and stopping smoking. Continuing activity is treated with TNF, interleukin-17 or Janus kinase inhibitors. A fused spine fractures easily, so avoid manipulation and image after minor trauma. A painful red eye needs same-day assessment.
   scaleIds: [nprs, qbpds]
+  exerciseIds: [thoracic-expansion-exercise, wall-posture-alignment, active-neck-rotation, cat-camel, seated-trunk-rotation-with-stick, half-kneeling-hip-flexor-stretch, prone-back-extension, nordic-pole-walking]
   topicIds: [axial-spondyloarthritis, low-back-pain]
 
 - id: psoriatic-arthritis
@@ -68,6 +70,7 @@
   differentials: [Rheumatoid arthritis, Gout, Axial spondyloarthritis, Reactive arthritis, Nodal hand osteoarthritis]
   treatment: Early rheumatology referral limits erosion. Anti-inflammatory drugs and local injections ease symptoms, while methotrexate or another conventional disease-modifying drug treats peripheral arthritis. Biological or targeted drugs are used for resistant, axial or entheseal disease. Physiotherapy maintains range and strength, grades tendon loading around flares, and supports weight loss and aerobic exercise to reduce the raised cardiovascular risk.
   scaleIds: [nprs, uefi-20, lefs]
+  exerciseIds: [full-fist-tendon-glide, ankle-alphabet, cat-camel, soft-ball-grip, double-leg-heel-raise, sit-to-stand, interval-walking]
   topicIds: [axial-spondyloarthritis, corticosteroids-and-disease-modifying-drugs]
 
 - id: gout
@@ -92,6 +95,7 @@
   differentials: [Septic arthritis, Calcium pyrophosphate crystal arthritis, Cellulitis, Psoriatic arthritis]
   treatment: A first hot joint needs same-day assessment to exclude infection. Flares are treated with an anti-inflammatory drug, colchicine or a short course of corticosteroid, helped by ice and elevation. Long-term allopurinol or febuxostat is titrated to keep serum urate below 360 µmol/L. Diet alone is seldom enough. Between attacks, restore joint movement and encourage exercise and gradual weight loss.
   scaleIds: [nprs, lefs]
+  exerciseIds: [ankle-alphabet, isolated-big-toe-lift, seated-knee-pendulum, seated-heel-and-toe-rock, interval-walking]
   topicIds: [gout-and-crystal-arthritis, inflammation]
 
 - id: polymyalgia-rheumatica
@@ -116,6 +120,7 @@
   differentials: [Rheumatoid arthritis, Giant cell arteritis, Frozen shoulder, Inflammatory myopathy, Hypothyroidism, Myeloma]
   treatment: Arrange prompt medical review and blood tests. Prednisolone, commonly 15 mg daily, brings marked relief within about a week and is tapered over one to two years; relapsing disease may need a steroid-sparing drug. Bone protection and resistance and balance exercise counter steroid effects. Ask at each visit about headache, jaw pain on chewing and visual change, which need emergency assessment.
   scaleIds: [nprs, sppb, uefi-20]
+  exerciseIds: [backward-shoulder-rolls, table-slide-into-flexion, supported-standing-hip-abduction, standing-band-row, sit-to-stand, tandem-stance]
   topicIds: [lupus-and-other-connective-tissue-diseases, corticosteroids-and-disease-modifying-drugs]
 
 - id: systemic-lupus-erythematosus
@@ -140,6 +145,7 @@
   differentials: [Rheumatoid arthritis, Fibromyalgia, Sjögren's disease, Dermatomyositis]
   treatment: Hydroxychloroquine and sun protection are the foundation, with the lowest possible dose of corticosteroid for flares. Organ involvement needs immunosuppressive or biological drugs. In stable disease, gradually progressed aerobic and resistance exercise improves fitness and may lessen fatigue. Stay alert to infection, thrombosis and osteoporosis, and investigate new groin pain for osteonecrosis in anyone treated with steroids.
   scaleIds: [nprs, pdi, phq-9]
+  exerciseIds: [seated-march-with-arm-swing, heel-digs-with-arm-curl, standing-band-row, sit-to-stand, interval-walking]
   topicIds: [lupus-and-other-connective-tissue-diseases, immune-and-autoimmune-disease]
 
 - id: juvenile-idiopathic-arthritis
@@ -164,6 +170,7 @@
   differentials: [Septic arthritis, Bone tumour, Leukaemia, Perthes disease, Transient synovitis, Non-accidental injury]
   treatment: Refer to paediatric rheumatology on suspicion, without waiting six weeks. Joint injections and methotrexate come first, followed by biological drugs. Regular slit-lamp screening is essential because the associated uveitis is often silent. Physiotherapy restores range, strength and gait through play and pool work, and supports full participation in school and sport as the inflammation is controlled.
   scaleIds: [nprs]
+  exerciseIds: [active-wrist-flexion-and-extension, ankle-alphabet, heel-slide, static-quadriceps, glute-bridge, supported-one-leg-stand, body-weight-squat]
   topicIds: [rheumatoid-arthritis, childs-hip, aquatic-therapy]
 
 - id: fibromyalgia
@@ -188,6 +195,7 @@
   differentials: [Hypothyroidism, Polymyalgia rheumatica, Axial spondyloarthritis, Systemic lupus erythematosus, Hypermobility spectrum disorder]
   treatment: Validate the pain and explain it. Exercise has the strongest support, so begin aerobic, strengthening or warm-water work well within tolerance and build slowly, with a plan for flares. Add sleep management and cognitive behavioural or acceptance-based therapy. Amitriptyline or duloxetine helps a minority, and opioids should be avoided. Severe disability warrants a multidisciplinary pain programme.
   scaleIds: [csi, pdi, phq-9, tsk-17]
+  exerciseIds: [diaphragmatic-breathing, crook-lying-knee-rolls, seated-march-with-arm-swing, sit-to-stand, wall-press-up, standing-band-row, nordic-pole-walking]
   topicIds: [fibromyalgia, pain-mechanisms-and-pain-assessment]
 
 - id: hypermobility-spectrum-disorder
@@ -211,6 +219,7 @@
   differentials: [Ehlers-Danlos syndromes, Marfan syndrome, Fibromyalgia, Rheumatoid arthritis]
   treatment: Flexibility without symptoms needs no treatment. Otherwise build strength and joint position sense slowly, starting in mid-range and progressing to control through the whole available range. Teach pacing, and use tape or splints only for particular tasks. Persistent pain may need multidisciplinary care. Refer for medical or genetic assessment if there is fragile skin, a marfanoid build or a family history of arterial rupture.
   scaleIds: [beighton, pdi, nprs]
+  exerciseIds: [knee-angle-matching, shoulder-angle-matching, isometric-shoulder-external-rotation, glute-bridge, supported-mini-squat, dead-bug, wall-ball-circles, single-leg-stance-on-foam]
   topicIds: [connective-tissue-and-collagen, balance-and-proprioceptive-training]
 
 - id: complex-regional-pain-syndrome
@@ -235,4 +244,5 @@
   differentials: [Deep vein thrombosis, Acute compartment syndrome, Cellulitis, Peripheral neuropathy, Fracture non-union]
   treatment: Exclude infection, thrombosis and a tight cast, then start rehabilitation without delay. Use explanation, gentle functional activity, desensitisation and oedema control, supported by adequate analgesia. Graded motor imagery and mirror therapy may help, although the evidence is uncertain. Refer early to a specialist pain team if symptoms are severe or not improving. Spinal cord stimulation is an option in resistant cases.
   scaleIds: [nprs, pdi, tsk-17, uefi-20]
+  exerciseIds: [diaphragmatic-breathing, thumb-opposition-to-fingertips, ankle-pumps, elevated-fist-pumps, seated-heel-and-toe-rock, reach-to-grasp-practice, table-weight-shift-through-arms, standing-lateral-weight-shift]
   topicIds: [pain-mechanisms-and-pain-assessment, wrist-and-hand-disorders, fractures-and-their-healing]

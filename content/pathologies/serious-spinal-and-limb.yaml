@@ -122,6 +122,7 @@
   differentials: [Metastatic spinal cord compression, Spinal infection, Non-specific low back pain, Abdominal aortic aneurysm, Myeloma]
   treatment: Major trauma, a suspected neck fracture or neurological signs need immobilisation and emergency care. Otherwise arrange prompt imaging and investigation of the cause. Stable fragility fractures are treated with analgesia and early movement, and pain usually eases over six to twelve weeks. Add back extensor and balance training, and start osteoporosis treatment quickly. Cement augmentation is disputed and reserved for severe continuing pain.
   scaleIds: [nprs, rmdq, fes-i]
+  exerciseIds: [rolling-onto-side-in-bed, seated-scapular-retraction, wall-posture-alignment, sit-to-stand, waiters-bow, tandem-stance]
   topicIds: [osteoporosis, red-and-yellow-flags, fractures-and-their-healing]
 
 - id: spinal-infection

@@ -20,6 +20,7 @@
   differentials: [Rotator cuff tear, Frozen shoulder, Acromioclavicular joint injury, Cervical radiculopathy, Calcific tendinopathy]
   treatment: Reduce the most provocative tasks for a time and prescribe progressive resistance exercise for the cuff and scapular muscles for at least 12 weeks. Mild pain that settles by the next day is acceptable. A subacromial corticosteroid injection gives short-term relief when pain prevents exercise. Subacromial decompression has shown no important benefit over placebo surgery, so reconsider the diagnosis before seeking an operation.
   scaleIds: [sst, uefi-20, nprs]
+  exerciseIds: [isometric-shoulder-external-rotation, standing-band-row, band-shoulder-external-rotation, side-lying-shoulder-external-rotation, forearm-wall-slide, scaption-raise, seated-overhead-press]
   topicIds: [rotator-cuff-related-shoulder-pain, shoulder-complex-motion, tendinopathy]
 
 - id: rotator-cuff-tear
@@ -44,6 +45,7 @@
   differentials: [Rotator cuff-related shoulder pain, Proximal humeral fracture, Cervical radiculopathy, Suprascapular neuropathy]
   treatment: Sudden inability to raise the arm after injury needs urgent imaging and a surgical opinion, because a retracted tendon becomes harder to repair. Degenerative tears are treated first with at least three months of strengthening for the remaining cuff and deltoid. After repair, a sling is usual for four to six weeks, followed by active movement and resistance from about 12 weeks. Reverse arthroplasty is an option for irreparable tears with arthritis.
   scaleIds: [sst, uefi-20]
+  exerciseIds: [shoulder-pendulum, table-slide-into-flexion, supine-shoulder-flexion-with-stick, supine-shoulder-balance-point, short-lever-shoulder-elevation, standing-band-row, band-shoulder-external-rotation, scaption-raise]
   topicIds: [rotator-cuff-related-shoulder-pain, shoulder-girdle-and-arm]
 
 - id: frozen-shoulder
@@ -68,6 +70,7 @@
   differentials: [Glenohumeral osteoarthritis, Rotator cuff-related shoulder pain, Polymyalgia rheumatica, Bone tumour, Locked posterior dislocation]
   treatment: While pain dominates, offer explanation, analgesia, gentle movement and an intra-articular corticosteroid injection, which works best early and may raise blood glucose. As stiffness takes over, progress to stretching, mobilisation and strengthening. Recovery commonly takes one to three years and may be incomplete. Hydrodilatation, manipulation under anaesthesia and arthroscopic capsular release are later options, with none clearly superior.
   scaleIds: [sst, uefi-20, nprs]
+  exerciseIds: [shoulder-pendulum, table-slide-into-flexion, supine-external-rotation-with-stick, supine-shoulder-flexion-with-stick, doorway-external-rotation-stretch, cross-body-shoulder-stretch, towel-hand-behind-back-stretch, band-shoulder-external-rotation]
   topicIds: [frozen-shoulder, joint-mobilisation-and-its-grades]
 
 - id: shoulder-instability
@@ -92,6 +95,7 @@
   differentials: [SLAP lesion, Rotator cuff tear, Acromioclavicular joint injury, Hypermobility spectrum disorder]
   treatment: An acute dislocation needs emergency reduction with neurovascular checks and radiographs. After a brief period in a sling, restore movement, cuff strength and proprioception, then train in the vulnerable positions. Young contact athletes have high recurrence rates and should discuss labral repair, or a Latarjet procedure if bone is lost. Atraumatic instability is treated with prolonged motor control and strengthening work.
   scaleIds: [sst, uefi-20, beighton]
+  exerciseIds: [isometric-shoulder-external-rotation, isometric-shoulder-internal-rotation, shoulder-angle-matching, dumbbell-shrug, band-shoulder-external-rotation, wall-ball-circles, plank-shoulder-tap, band-internal-rotation-at-90]
   topicIds: [shoulder-instability, shoulder-complex-motion]
 
 - id: slap-lesion
@@ -116,6 +120,7 @@
   differentials: [Long head of biceps tendinopathy, Shoulder instability, Rotator cuff-related shoulder pain, Acromioclavicular joint injury]
   treatment: Start with three to six months of rehabilitation for posterior shoulder mobility, cuff and scapular strength, and power from the legs and trunk, ending with an interval throwing programme. Labral changes on MRI are common in people without pain, particularly after 40. Persistent mechanical symptoms may be treated by repair or biceps tenodesis, but return to elite throwing is unpredictable.
   scaleIds: [sst, uefi-20]
+  exerciseIds: [isometric-low-row, cross-body-shoulder-stretch, side-lying-shoulder-external-rotation, lawnmower-pull, prone-y-raise, band-external-rotation-at-90, half-kneeling-deceleration-catch, step-and-throw]
   topicIds: [shoulder-instability, return-to-sport]
 
 - id: biceps-tendinopathy
@@ -140,6 +145,7 @@
   differentials: [Rotator cuff-related shoulder pain, SLAP lesion, Acromioclavicular joint injury, Glenohumeral osteoarthritis]
   treatment: Modify lifting and load the tendon progressively through elbow flexion, supination and shoulder flexion, treating the rotator cuff at the same time. An ultrasound-guided injection into the sheath may give temporary relief. Tenotomy or tenodesis is reserved for persistent pain or instability. Spontaneous proximal rupture in an older adult often relieves the pain and seldom needs repair.
   scaleIds: [sst, uefi-20]
+  exerciseIds: [isometric-elbow-flexion, isometric-shoulder-flexion, band-shoulder-external-rotation, hammer-forearm-rotation, dumbbell-biceps-curl, band-front-raise]
   topicIds: [tendinopathy, shoulder-girdle-and-arm]
 
 - id: acromioclavicular-joint-injury
@@ -163,6 +169,7 @@
   differentials: [Clavicle fracture, Shoulder instability, Rotator cuff tear, Acromioclavicular osteoarthritis]
   treatment: Obtain a radiograph if there is deformity or bony tenderness. Rockwood types I and II need a sling for comfort, early movement and graded scapular and pressing strength, with sport usually resumed within about six weeks. Type III is generally given a trial of rehabilitation first, although the bump remains. Types IV to VI, threatened skin and persistent disability need a surgical opinion.
   scaleIds: [sst, nprs]
+  exerciseIds: [seated-scapular-retraction, table-slide-into-flexion, isometric-low-row, standing-band-row, wall-press-up, scaption-raise, supine-dumbbell-chest-press, press-up]
   topicIds: [shoulder-girdle-and-arm, shoulder-complex-motion]
 
 - id: glenohumeral-osteoarthritis
@@ -187,6 +194,7 @@
   differentials: [Frozen shoulder, Rotator cuff tear, Rheumatoid arthritis, Polymyalgia rheumatica]
   treatment: Offer education, task adaptation, analgesia and exercise that preserves comfortable range and strength; the evidence is largely borrowed from the hip and knee. An injection may settle a flare. When pain dominates sleep and self-care, anatomical replacement is considered if the cuff is intact and reverse replacement if it is deficient, followed by staged rehabilitation.
   scaleIds: [sst, uefi-20]
+  exerciseIds: [shoulder-pendulum, table-slide-into-flexion, supine-external-rotation-with-stick, overhead-pulley-elevation, isometric-shoulder-external-rotation, standing-band-row, short-lever-lateral-raise]
   topicIds: [osteoarthritis, shoulder-complex-motion]
 
 - id: proximal-humeral-fracture
@@ -212,4 +220,5 @@
   differentials: [Shoulder instability, Rotator cuff tear, Clavicle fracture, Bone tumour]
   treatment: Arrange same-day radiographs and check the nerves and pulses. Most fractures, including many displaced surgical neck fractures in older adults, do as well in a sling as with surgery. Move the elbow and hand at once, start pendular and assisted movement within the first weeks, and strengthen once union is progressing. Fracture-dislocations and head-splitting injuries may need fixation or replacement. Assess bone health and falls risk.
   scaleIds: [sst, uefi-20, fes-i]
+  exerciseIds: [full-fist-tendon-glide, active-elbow-flexion-and-extension, shoulder-pendulum, table-slide-into-flexion, self-assisted-shoulder-flexion-in-lying, supine-external-rotation-with-stick, short-lever-shoulder-elevation, band-shoulder-external-rotation]
   topicIds: [fractures-and-their-healing, osteoporosis, falls]
