@@ -145,7 +145,7 @@
   regions: [elbow]
   origin: Lateral epicondyle of the humerus, radial collateral and annular ligaments, and supinator crest of the ulna
   insertion: Posterior, lateral and anterior surfaces of the upper third of the radius
-  innervation: Deep branch of the radial nerve (C6–C7)
+  innervation: Deep branch of the radial nerve (C6–C7; C5–C6 in some sources)
   action: Supinates the forearm at any elbow angle
   description: It wraps around the radius and handles slow, unresisted supination without help from biceps. The deep radial nerve enters under its fibrous upper edge, the arcade of Frohse, where compression can be mistaken for tennis elbow.
 - id: abductor-pollicis-longus

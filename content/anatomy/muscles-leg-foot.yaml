@@ -115,7 +115,7 @@
   regions: [ankle-foot]
   origin: Lower two-thirds of the posterior surface of the fibula and the interosseous membrane
   insertion: Plantar base of the distal phalanx of the great toe
-  innervation: Tibial nerve (L5–S2)
+  innervation: Tibial nerve (L5–S2; S2–S3 in some sources)
   action: Flexes the great toe and assists plantarflexion at push-off
   description: Its tendon runs through a tunnel behind the talus and then under the sustentaculum tali. Repeated pointe work irritates it there, so ballet dancers present with posteromedial ankle pain and sometimes triggering of the great toe.
 - id: flexor-digitorum-longus
@@ -125,7 +125,7 @@
   regions: [ankle-foot]
   origin: Posterior surface of the tibia below the soleal line
   insertion: Plantar bases of the distal phalanges of the lateral four toes
-  innervation: Tibial nerve (L5–S2)
+  innervation: Tibial nerve (L5–S2; S2–S3 in some sources)
   action: Flexes the lateral four toes and assists plantarflexion and inversion
   description: It keeps the toe pads on the ground as weight moves forwards. Spasticity after stroke curls the toes painfully during walking, and surgeons may transfer its tendon to replace a failed tibialis posterior tendon.
 - id: extensor-digitorum-brevis

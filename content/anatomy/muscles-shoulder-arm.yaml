@@ -195,6 +195,6 @@
   regions: [elbow]
   origin: Back of the lateral epicondyle of the humerus
   insertion: Lateral side of the olecranon and upper posterior surface of the ulna
-  innervation: Radial nerve (C6–C8)
+  innervation: Radial nerve (C6–C8; C7–T1 in some sources)
   action: Assists elbow extension and steadies the ulna during pronation
   description: This small triangle adds dynamic support to the posterolateral elbow. It covers the soft spot between the lateral epicondyle, radial head and olecranon, where a joint effusion is most easily seen, felt and aspirated.
