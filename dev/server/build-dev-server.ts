@@ -18,6 +18,7 @@ export async function buildDevServer(
     databaseUrl,
     contentDirectory: CONTENT_OUTPUT_DIRECTORY,
     mail: createSmtpMail(mailCatcher.url, 'Plinth <no-reply@plinth.example>'),
+    sms: { send: async (message) => onMessage(message) },
     receipts: localReceipts,
     logLevel: 'error',
     ...overrides,

@@ -1,5 +1,5 @@
 import { insertUser } from '../../server/src/auth/queries';
-import { recordPurchase } from '../../server/src/billing/queries';
+import { grantPro } from '../../server/src/billing/queries';
 import type { Queryable } from '../../server/src/database/pool';
 import { updateProfile } from '../../server/src/profile/queries';
 
@@ -14,11 +14,6 @@ export async function createTestLogins(database: Queryable): Promise<void> {
     const userId = await insertUser(database, { email, displayName, password: TEST_PASSWORD });
     if (!userId) continue;
     await updateProfile(database, userId, { role, interests: ['knee', 'biomechanics'] });
-    if (isPro) {
-      await recordPurchase(database, userId, {
-        transactionId: userId,
-        expiresAt: new Date('2100'),
-      });
-    }
+    if (isPro) await grantPro(database, userId);
   }
 }

@@ -9,6 +9,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type pg from 'pg';
+import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { authenticateRequest } from './auth/sessions';
 import { billingRoutes } from './billing/routes';
@@ -34,6 +35,7 @@ async function registerAuthenticatedRoutes(server: FastifyInstance): Promise<voi
   server.addHook('onRequest', authenticateRequest);
   await server.register(profileRoutes);
   await server.register(recordRoutes);
+  await server.register(accountRoutes);
   await server.register(billingRoutes);
   await server.register(dailyCaseRoutes);
   await server.register(rankingRoutes);

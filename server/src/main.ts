@@ -1,16 +1,11 @@
 import closeWithGrace from 'close-with-grace';
-import { z } from 'zod';
 import { createChatCompletionsClient } from './ai/chat-completions-client';
 import { buildServer } from './build-server';
 import { migrateDatabase } from './database/migrate';
 import { createSmtpMail } from './mail/smtp-mail';
-import { parseSettings } from './settings';
+import { readSettingsOrExit, settingsSchema } from './settings';
 
-const { data: settings, error } = parseSettings(process.env);
-if (!settings) {
-  console.error(`Missing or invalid settings:\n${z.prettifyError(error)}`);
-  process.exit(1);
-}
+const settings = readSettingsOrExit(settingsSchema);
 
 await migrateDatabase(settings.DATABASE_URL);
 const server = await buildServer({

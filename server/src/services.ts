@@ -4,6 +4,11 @@ export interface Mail {
   send(message: { to: string; subject: string; text: string }): Promise<void>;
 }
 
+export interface Sms {
+  /** `to` is an E.164 number. */
+  send(message: { to: string; text: string }): Promise<void>;
+}
+
 export interface VerifiedPurchase {
   /** Constant across renewals of one subscription. */
   transactionId: string;
@@ -21,6 +26,8 @@ export interface ServerServices {
   /** Output of the pack builder: `pack/` is served, `server/` is read by the server only. */
   contentDirectory: string;
   mail: Mail;
+  /** When absent, the app offers no codes by SMS. */
+  sms?: Sms;
   /** When absent, every receipt is refused. */
   receipts?: Receipts;
   /** When absent, every AI answer comes from the library alone. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:/),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
@@ -14,6 +14,14 @@ const settingsSchema = z.object({
   LANGUAGE_MODEL_API_KEY: z.string().min(1).optional(),
 });
 
-export function parseSettings(environment: NodeJS.ProcessEnv) {
-  return settingsSchema.safeParse(environment);
+/** Parses `process.env`. Exits with code 1 after naming each missing or invalid variable. */
+export function readSettingsOrExit<Settings>(schema: z.ZodType<Settings>): Settings {
+  const result = schema.safeParse(process.env);
+  if (result.success) return result.data;
+
+  for (const { path, message } of result.error.issues) {
+    const name = String(path[0]);
+    console.error(process.env[name] ? `${name} is invalid: ${message}` : `${name} is not set`);
+  }
+  process.exit(1);
 }

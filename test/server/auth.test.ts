@@ -1,4 +1,5 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { takeCode } from '../support/codes';
 import { startFileServer } from '../support/file-server';
 import { PASSWORD } from '../support/test-server';
 
@@ -13,8 +14,7 @@ const confirmReset = (email, code) =>
 
 async function requestResetCode(email: string) {
   await server.request('POST', '/auth/reset', { email });
-  const message = await vi.waitUntil(() => server.messages.find(({ to }) => to === email), 20_000);
-  return message.text.match(/\d{8}/)[0];
+  return takeCode(server, email);
 }
 
 describe('sign-up and sign-in', () => {

@@ -28,6 +28,16 @@ export const codeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code`);
 
+/** Normalises to E.164. "(0)" is a trunk prefix, and a leading "00" stands for "+". */
+export const phoneNumberSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((number) => number.replace(/\(0\)|[\s().\p{Pd}\p{Cf}]/gu, '').replace(/^00/, '+'))
+  .regex(/^\+[1-9]\d{6,14}$/, 'Enter the number with its country code, like +44 7700 900123');
+
+export const codeChannelSchema = z.enum(['email', 'sms']);
+export type CodeChannel = z.infer<typeof codeChannelSchema>;
+
 export const signUpSchema = z.object({
   displayName: displayNameSchema,
   email: emailSchema,
@@ -39,4 +49,20 @@ export const resetConfirmationSchema = z.object({
   email: emailSchema,
   code: codeSchema,
   password: newPasswordSchema,
+});
+
+export const codeRequestSchema = z.object({ email: emailSchema, channel: codeChannelSchema });
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+export const signInCodeConfirmationSchema = z.object({ email: emailSchema, code: codeSchema });
+
+export const passwordConfirmationSchema = z.object({ password: currentPasswordSchema });
+export const passwordChangeSchema = passwordConfirmationSchema.extend({
+  newPassword: newPasswordSchema,
+});
+export const phoneRequestSchema = passwordConfirmationSchema.extend({
+  phoneNumber: phoneNumberSchema,
+});
+export const phoneConfirmationSchema = z.object({
+  phoneNumber: phoneNumberSchema,
+  code: codeSchema,
 });

@@ -9,6 +9,8 @@ export const profileSchema = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),
+  /** The confirmed number for sign-in codes, in E.164. */
+  phoneNumber: z.string().nullable(),
   /** Null until onboarding is complete. */
   role: roleSchema.nullable(),
   /** Region ids and subject ids. */

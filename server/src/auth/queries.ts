@@ -22,19 +22,43 @@ export async function insertUser(
 }
 
 export async function findUserByEmail(database: Queryable, email: string) {
-  const { rows } = await database.query<{ id: string; passwordHash: string }>(
-    'SELECT id, password_hash AS "passwordHash" FROM users WHERE email = $1',
+  const { rows } = await database.query<{
+    id: string;
+    passwordHash: string;
+    phoneNumber: string | null;
+  }>(
+    `SELECT id, password_hash AS "passwordHash", phone_number AS "phoneNumber"
+     FROM users WHERE email = $1`,
     [email],
   );
   return rows[0];
 }
 
-/** Sets the password and revokes all of the user's sessions and codes, atomically. */
-export async function replacePassword(database: Queryable, userId: string, password: string) {
+export async function isCurrentPassword(database: Queryable, userId: string, password: string) {
+  const { rows } = await database.query<{ passwordHash: string }>(
+    'SELECT password_hash AS "passwordHash" FROM users WHERE id = $1',
+    [userId],
+  );
+  return rows[0] ? argon2.verify(rows[0].passwordHash, password) : false;
+}
+
+/** Atomically sets the password and revokes the user's codes and sessions, except `keptTokenHash`. */
+export async function replacePassword(
+  database: Queryable,
+  userId: string,
+  password: string,
+  keptTokenHash?: Buffer,
+) {
   await database.query(
-    `WITH revoked_sessions AS (DELETE FROM auth_sessions WHERE user_id = $1),
+    `WITH revoked_sessions AS (
+            DELETE FROM auth_sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $3),
           revoked_codes AS (DELETE FROM one_time_codes WHERE user_id = $1)
      UPDATE users SET password_hash = $2 WHERE id = $1`,
-    [userId, await hashPassword(password)],
+    [userId, await hashPassword(password), keptTokenHash],
   );
+}
+
+/** Every user-owned table cascades from `users`. */
+export async function deleteUser(database: Queryable, userId: string): Promise<void> {
+  await database.query('DELETE FROM users WHERE id = $1', [userId]);
 }

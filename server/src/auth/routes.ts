@@ -5,8 +5,8 @@ import argon2 from 'argon2';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { HttpError } from '../http/errors';
 import { createRateLimit } from '../http/rate-limit';
+import { codeRoutes } from './code-routes';
 import { findUserByEmail, hashPassword, insertUser } from './queries';
-import { resetRoutes } from './reset-routes';
 import { createSession, revokeSession } from './sessions';
 
 export const authRoutes: FastifyPluginAsyncZod = async (server) => {
@@ -56,5 +56,5 @@ export const authRoutes: FastifyPluginAsyncZod = async (server) => {
     return reply.code(204).send();
   });
 
-  await server.register(resetRoutes);
+  await server.register(codeRoutes);
 };

@@ -15,7 +15,7 @@ declare module 'fastify' {
   }
 }
 
-function getTokenHash(request: FastifyRequest): Buffer {
+export function getTokenHash(request: FastifyRequest): Buffer {
   return hashSecret(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
 }
 

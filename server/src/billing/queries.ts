@@ -15,3 +15,21 @@ export async function recordPurchase(
   );
   return rowCount === 1;
 }
+
+/** Replaces the operator's grant for `userId`. Without `dayCount` it never expires. */
+export async function grantPro(database: Queryable, userId: string, dayCount?: number) {
+  await database.query(
+    `INSERT INTO entitlements (transaction_id, user_id, expires_at)
+     VALUES ($1, $2, coalesce(now() + make_interval(days => $3), 'infinity'))
+     ON CONFLICT (transaction_id) DO UPDATE SET expires_at = excluded.expires_at`,
+    [`operator:${userId}`, userId, dayCount],
+  );
+}
+
+/** Expires all of the user's entitlements. The rows stay, so each purchase keeps its owner. */
+export async function revokePro(database: Queryable, userId: string) {
+  await database.query(
+    'UPDATE entitlements SET expires_at = now() WHERE user_id = $1 AND expires_at > now()',
+    [userId],
+  );
+}

@@ -6,6 +6,9 @@ import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { getProfile } from '../profile/queries';
 
+const manifestRequestSchema = {
+  querystring: z.object({ knownVersion: z.coerce.number().optional() }),
+};
 const fileSchema = { params: z.object({ '*': z.string() }) };
 
 export const packRoutes: FastifyPluginAsyncZod = async (server) => {
@@ -14,9 +17,10 @@ export const packRoutes: FastifyPluginAsyncZod = async (server) => {
   const manifest = manifestSchema.parse(JSON.parse(manifestJson));
   const filesByPath = new Map(manifest.files.map((file) => [file.path, file]));
 
-  server.get('/pack/manifest', (_request, reply) =>
-    reply.type('application/json').send(manifestJson),
-  );
+  server.get('/pack/manifest', { schema: manifestRequestSchema }, ({ query }, reply) => {
+    if (query.knownVersion === manifest.version) return reply.code(204).send();
+    return reply.type('application/json').send(manifestJson);
+  });
 
   server.get('/pack/files/*', { schema: fileSchema }, async (request, reply) => {
     // Only paths in the manifest reach the file system.

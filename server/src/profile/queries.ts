@@ -4,7 +4,7 @@ import { HttpError } from '../http/errors';
 
 export async function getProfile(database: Queryable, userId: string): Promise<Profile> {
   const { rows } = await database.query<Profile>(
-    `SELECT id, email, display_name AS "displayName", role, interests,
+    `SELECT id, email, display_name AS "displayName", phone_number AS "phoneNumber", role, interests,
             get_current_streak(streak, last_case_date, get_local_date(utc_offset_minutes)) AS streak,
             best_streak AS "bestStreak", last_case_date AS "lastCaseDate",
             EXISTS (SELECT FROM entitlements WHERE user_id = $1 AND expires_at > now()) AS "isPro"
@@ -23,5 +23,18 @@ export async function updateProfile(database: Queryable, userId: string, update:
          interests = coalesce($4, interests)
      WHERE id = $1`,
     [userId, update.displayName, update.role, update.interests],
+  );
+}
+
+/** Also revokes the user's sign-in code, which may have been sent to the previous number. */
+export async function setPhoneNumber(
+  database: Queryable,
+  userId: string,
+  phoneNumber: string | null,
+) {
+  await database.query(
+    `WITH revoked AS (DELETE FROM one_time_codes WHERE user_id = $1 AND purpose = 'sign-in')
+     UPDATE users SET phone_number = $2 WHERE id = $1`,
+    [userId, phoneNumber],
   );
 }

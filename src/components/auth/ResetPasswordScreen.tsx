@@ -1,40 +1,9 @@
-import {
-  CODE_LIFETIME_MINUTES,
-  resetConfirmationSchema,
-  resetRequestSchema,
-} from '@plinth/domain/account/credentials';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { resetConfirmationSchema } from '@plinth/domain/account/credentials';
 import { Button, FormField, Notice } from '@/components/ui';
 import { useSession } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { AuthScreen, EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './AuthScreen';
-
-function CodeRequestForm({ email, onSent }: { email: string; onSent(email: string): void }) {
-  const { publicApi } = useSession();
-  const form = useValidatedForm(resetRequestSchema, { email }, async (values) => {
-    await publicApi.post('/auth/reset', values);
-    onSent(values.email);
-  });
-  return (
-    <>
-      <FormField
-        control={form.control}
-        name="email"
-        {...EMAIL_FIELD_PROPS}
-        returnKeyType="send"
-        onSubmitEditing={form.submit}
-      />
-      <Notice tone="danger" message={form.submitError} />
-      <Button
-        testID="submit"
-        label="Send me a code"
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </>
-  );
-}
+import { CodeFlowScreen } from './CodeFlowScreen';
+import { CODE_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './field-props';
 
 function NewPasswordForm({ email }: { email: string }) {
   const session = useSession();
@@ -45,13 +14,7 @@ function NewPasswordForm({ email }: { email: string }) {
   );
   return (
     <>
-      <FormField
-        control={form.control}
-        name="code"
-        label="Code"
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-      />
+      <FormField control={form.control} name="code" {...CODE_FIELD_PROPS} />
       <FormField
         control={form.control}
         name="password"
@@ -72,40 +35,13 @@ function NewPasswordForm({ email }: { email: string }) {
 }
 
 export function ResetPasswordScreen() {
-  const [{ email, isCodeSent }, setRequest] = useState({ email: '', isCodeSent: false });
+  const { publicApi } = useSession();
   return (
-    <AuthScreen
+    <CodeFlowScreen
       title="Reset your password"
-      subtitle={
-        isCodeSent
-          ? `If ${email} has an account, a code is on its way. It works for ${CODE_LIFETIME_MINUTES} minutes.`
-          : 'We will email you a code to choose a new one.'
-      }
-      links={
-        <>
-          {isCodeSent && (
-            <Button
-              variant="plain"
-              label="Get a new code"
-              onPress={() => setRequest({ email, isCodeSent: false })}
-            />
-          )}
-          <Button
-            variant="plain"
-            label="Back to sign in"
-            onPress={() => router.dismissTo('/sign-in')}
-          />
-        </>
-      }
-    >
-      {isCodeSent ? (
-        <NewPasswordForm email={email} />
-      ) : (
-        <CodeRequestForm
-          email={email}
-          onSent={(sentEmail) => setRequest({ email: sentEmail, isCodeSent: true })}
-        />
-      )}
-    </AuthScreen>
+      subtitle="We will email you a code to choose a new one."
+      requestCode={({ email }) => publicApi.post('/auth/reset', { email })}
+      renderCodeForm={(email) => <NewPasswordForm email={email} />}
+    />
   );
 }

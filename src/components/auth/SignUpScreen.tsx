@@ -28,10 +28,7 @@ export function SignUpScreen() {
       <FormField
         control={form.control}
         name="displayName"
-        label="Display name"
-        hint="Other users see it in the ranking"
-        autoComplete="name"
-        autoCapitalize="words"
+        {...DISPLAY_NAME_FIELD_PROPS}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('email')}
       />

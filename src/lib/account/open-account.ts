@@ -2,9 +2,11 @@ import type { Profile } from '@plinth/domain/account/profile';
 import { createApiClient } from '../api/client';
 import { createQueryClient } from '../api/query-client';
 import { createContentStore } from '../content/content-store';
+import { openOfflinePack } from '../content/offline-pack';
 import { createAccountRecords } from '../records/account-records';
 import type { Services } from '../services/types';
 import { openDailyCaseStore } from '../stores/daily-case-store';
+import { openBackgroundSyncStore } from '../stores/background-sync-store';
 import { openFavouritesStore } from '../stores/favourites-store';
 import { openHighlightsStore } from '../stores/highlights-store';
 import { getAccountPrefix, openPersistedStore } from '../stores/persisted-store';
@@ -40,15 +42,23 @@ export async function openAccount({
     openHighlightsStore(prefix),
   ]);
 
+  const isPro = () => profile.getState().isPro;
   const content = createContentStore({
     api,
     files: services.files,
     directory: `${prefix}/content`,
-    isPro: () => profile.getState().isPro,
+    isPro,
     onFilesChanged(paths) {
-      for (const path of paths) void queryClient.invalidateQueries({ queryKey: ['pack', path] });
+      void queryClient.invalidateQueries({
+        queryKey: ['pack'],
+        predicate: ({ queryKey }) => paths.has(String(queryKey[1])),
+      });
     },
   });
+  const [offlinePack, backgroundSync] = await Promise.all([
+    openOfflinePack(prefix, content, isPro),
+    openBackgroundSyncStore(prefix),
+  ]);
 
   return {
     id,

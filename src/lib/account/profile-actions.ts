@@ -14,3 +14,14 @@ export async function updateProfile(
 ): Promise<void> {
   profile.setState(await api.patch<Profile>('/profile', update));
 }
+
+export async function confirmPhoneNumber(
+  { api, profile }: Account,
+  confirmation: { phoneNumber: string; code: string },
+): Promise<void> {
+  profile.setState(await api.post<Profile>('/account/phone/confirm', confirmation));
+}
+
+export async function removePhoneNumber({ api, profile }: Account): Promise<void> {
+  profile.setState(await api.delete<Profile>('/account/phone'));
+}

@@ -1,39 +1,52 @@
-import { manifestSchema, type Manifest, type PackFile } from '@plinth/domain/pack/manifest';
+import type { Manifest, PackFile } from '@plinth/domain/pack/manifest';
 import { CATALOGUE_PATH } from '@plinth/domain/pack/paths';
-import pLimit from 'p-limit';
+import { sumBy } from 'es-toolkit/math';
 import type { ApiClient } from '../api/client';
-import { AppError, hasErrorCode } from '../api/errors';
+import { AppError } from '../api/errors';
 import type { Files } from '../services/types';
 import { createBlobStore } from './blob-store';
 import { createInstalledIndex } from './installed-index';
-
-const DOWNLOAD_CONCURRENCY = 6;
+import { createManifestClient } from './manifest-client';
 
 interface ContentStoreOptions {
   api: ApiClient;
   files: Files;
   directory: string;
   isPro(): boolean;
-  /** Called with the pack paths that a sync replaced or removed. */
-  onFilesChanged(paths: string[]): void;
+  /** Called with the pack paths that were added, replaced or removed, except by a read. */
+  onFilesChanged(paths: Set<string>): void;
 }
+
+export interface SyncProgress {
+  storedBytes: number;
+  totalBytes: number;
+}
+
+interface SyncOptions {
+  /** `installed` is the catalogue and the files that were read before. */
+  scope: 'installed' | 'all';
+  signal?: AbortSignal;
+  onProgress?(progress: SyncProgress): void;
+}
+
+const sumBytes = (packFiles: PackFile[]) => sumBy(packFiles, (file) => file.sizeBytes);
 
 /** The one loader of pack files: from the device when installed, otherwise from the server. */
 export function createContentStore({ api, files, directory, isPro, onFilesChanged }: ContentStoreOptions) {
   const blobs = createBlobStore(api, files, `${directory}/blobs`);
   const index = createInstalledIndex(files, `${directory}/index.json`);
-  const runExclusively = pLimit(1);
-  let cachedManifest: Manifest | undefined;
+  const { fetchManifest, runWithManifest } = createManifestClient(api);
+  const isAccessible = (file: PackFile) => !file.paid || isPro();
 
-  async function fetchManifest(): Promise<Manifest> {
-    cachedManifest = manifestSchema.parse(await api.get('/pack/manifest'));
-    return cachedManifest;
+  function assertAccessible(file: PackFile): void {
+    if (!isAccessible(file)) throw new AppError('pro_required', 'This is part of Plinth Pro.');
   }
 
   async function installFile(path: string, manifest: Manifest): Promise<PackFile> {
     const file = manifest.files.find((candidate) => candidate.path === path);
     if (!file) throw new AppError('not_found', 'This is no longer in Plinth.');
-    await blobs.download(file);
+    assertAccessible(file);
+    if (!(await blobs.has(file))) await blobs.download(file);
     await index.update([file]);
     return file;
   }
@@ -41,45 +54,78 @@ export function createContentStore({ api, files, directory, isPro, onFilesChange
   /** Returns the `Files` path of the pack file `path`, downloading it first if needed. */
   async function locateFile(path: string): Promise<string> {
     const installedFile = (await index.load()).get(path);
-    if (installedFile?.paid && !isPro()) throw new AppError('pro_required', 'This is part of Plinth Pro.');
-    if (installedFile && (await blobs.has(installedFile))) return blobs.getPath(installedFile);
-    try {
-      return blobs.getPath(await installFile(path, cachedManifest ?? (await fetchManifest())));
-    } catch (error) {
-      // Both codes occur when the server's pack is newer than `cachedManifest`.
-      if (!hasErrorCode(error, 'hash_mismatch') && !hasErrorCode(error, 'not_found')) throw error;
-      return blobs.getPath(await installFile(path, await fetchManifest()));
+    if (installedFile && (await blobs.has(installedFile))) {
+      assertAccessible(installedFile);
+      return blobs.getPath(installedFile);
     }
+    return blobs.getPath(await runWithManifest((manifest) => installFile(path, manifest)));
+  }
+
+  async function downloadMissingFiles(targetFiles: PackFile[], { signal, onProgress }: SyncOptions) {
+    const missingFiles = await blobs.listMissing(targetFiles);
+    const totalBytes = sumBytes(targetFiles);
+    let storedBytes = totalBytes - sumBytes(missingFiles);
+
+    function reportDownload(file: PackFile): void {
+      storedBytes += file.sizeBytes;
+      onProgress?.({ storedBytes, totalBytes });
+    }
+
+    onProgress?.({ storedBytes, totalBytes });
+    await blobs.downloadAll(missingFiles, reportDownload, signal);
+  }
+
+  async function replaceFiles(addedFiles: PackFile[], removedFiles: PackFile[]): Promise<void> {
+    await index.update(addedFiles, removedFiles);
+    onFilesChanged(new Set([...addedFiles, ...removedFiles].map((file) => file.path)));
   }
 
   /** Downloads every changed file before it replaces any, so old files serve until then. */
-  async function syncInstalledFiles(): Promise<void> {
-    const [manifest, installed] = await Promise.all([fetchManifest(), index.load()]);
-    const accessibleFiles = manifest.files.filter((file) => !file.paid || isPro());
-    const hashByPath = new Map(accessibleFiles.map((file) => [file.path, file.sha256]));
-    const staleFiles = [...installed.values()].filter((file) => hashByPath.get(file.path) !== file.sha256);
-    const newFiles = accessibleFiles
-      .filter((file) => installed.has(file.path) || file.path === CATALOGUE_PATH)
-      .filter((file) => installed.get(file.path)?.sha256 !== file.sha256);
-    if (newFiles.length + staleFiles.length === 0) return;
+  async function installManifest(manifest: Manifest, options: SyncOptions): Promise<Manifest> {
+    const installed = await index.load();
+    const accessibleFiles = manifest.files.filter(isAccessible);
+    const targetFiles = accessibleFiles.filter(
+      (file) => options.scope === 'all' || installed.has(file.path) || file.path === CATALOGUE_PATH,
+    );
+    const targetPaths = new Set(targetFiles.map((file) => file.path));
+    const removedFiles = [...installed.values()].filter((file) => !targetPaths.has(file.path));
+    const changedFiles = targetFiles.filter(({ path, sha256, paid }) => {
+      const installedFile = installed.get(path);
+      return installedFile?.sha256 !== sha256 || installedFile.paid !== paid;
+    });
+    if (changedFiles.length + removedFiles.length === 0) return manifest;
 
-    const limit = pLimit(DOWNLOAD_CONCURRENCY);
-    await Promise.all(newFiles.map((file) => limit(blobs.download, file))).finally(limit.clearQueue);
-    await index.update(newFiles, staleFiles);
-    onFilesChanged(staleFiles.map((file) => file.path));
-
-    const hashesInUse = new Set([...installed.values()].map((file) => file.sha256));
-    await Promise.all(staleFiles.filter((file) => !hashesInUse.has(file.sha256)).map(blobs.remove));
+    await downloadMissingFiles(targetFiles, options);
+    await replaceFiles(changedFiles, removedFiles);
+    // Blobs of an unfinished download are not installed yet, and must stay for it to resume.
+    await blobs.removeAllExcept(accessibleFiles);
+    return manifest;
   }
 
   return {
-    sync: () => runExclusively(syncInstalledFiles),
+    fetchManifest,
+    locateFile,
+    /** Calls of `sync` and `clear` must not overlap. The offline pack serialises them. */
+    async sync(options: SyncOptions): Promise<Manifest> {
+      await fetchManifest();
+      return runWithManifest((manifest) => installManifest(manifest, options));
+    },
+    /** Removes every file except the catalogue, which the lists need offline. */
+    async clear(): Promise<void> {
+      const installedFiles = [...(await index.load()).values()];
+      const retainedFiles = installedFiles.filter((file) => file.path === CATALOGUE_PATH);
+      // In this order, a full disk is not written to and a crash leaves no entry without its blob.
+      await index.clear();
+      await blobs.removeAllExcept(retainedFiles);
+      await replaceFiles(retainedFiles, installedFiles);
+    },
     async readJson<Value>(path: string): Promise<Value> {
       return JSON.parse((await files.readText(await locateFile(path))) ?? '');
     },
     async getUri(path: string): Promise<string> {
       return files.getUri(await locateFile(path));
     },
-    locateFile,
   };
 }
+
+export type ContentStore = ReturnType<typeof createContentStore>;

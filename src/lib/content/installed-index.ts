@@ -1,5 +1,7 @@
 import type { PackFile } from '@plinth/domain/pack/manifest';
+import pLimit from 'p-limit';
 import type { Files } from '../services/types';
+import { writeFile } from './write-file';
 
 interface StoredIndex {
   formatVersion: 1;
@@ -8,10 +10,10 @@ interface StoredIndex {
 
 /** Records which version of each pack file is on the device. */
 export function createInstalledIndex(files: Files, indexPath: string) {
-  let filesByPath: Map<string, PackFile> | undefined;
+  const runExclusively = pLimit(1);
+  let filesByPath: ReadonlyMap<string, PackFile> | undefined;
 
-  /** Returns the live map: `update` mutates it. */
-  async function load(): Promise<Map<string, PackFile>> {
+  async function load(): Promise<ReadonlyMap<string, PackFile>> {
     if (filesByPath) return filesByPath;
     const json = await files.readText(indexPath);
     const storedFiles = json ? (JSON.parse(json) as StoredIndex).files : [];
@@ -20,13 +22,24 @@ export function createInstalledIndex(files: Files, indexPath: string) {
     return filesByPath;
   }
 
-  async function update(addedFiles: PackFile[], removedFiles: PackFile[] = []): Promise<void> {
-    const installed = await load();
-    for (const file of removedFiles) installed.delete(file.path);
-    for (const file of addedFiles) installed.set(file.path, file);
-    const storedIndex: StoredIndex = { formatVersion: 1, files: [...installed.values()] };
-    await files.write(indexPath, JSON.stringify(storedIndex));
+  /** Atomic: when the write fails, the index is unchanged on disk and in memory. */
+  function update(addedFiles: PackFile[], removedFiles: PackFile[] = []): Promise<void> {
+    return runExclusively(async () => {
+      const updatedFiles = new Map(await load());
+      for (const file of removedFiles) updatedFiles.delete(file.path);
+      for (const file of addedFiles) updatedFiles.set(file.path, file);
+      const storedIndex: StoredIndex = { formatVersion: 1, files: [...updatedFiles.values()] };
+      await writeFile(files, indexPath, JSON.stringify(storedIndex));
+      filesByPath = updatedFiles;
+    });
   }
 
-  return { load, update };
+  function clear(): Promise<void> {
+    return runExclusively(async () => {
+      await files.remove(indexPath);
+      filesByPath = new Map();
+    });
+  }
+
+  return { load, update, clear };
 }

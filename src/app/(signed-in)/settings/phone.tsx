@@ -1,0 +1,1 @@
+export { PhoneNumberScreen as default } from '@/components/account/PhoneNumberScreen';
