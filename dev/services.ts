@@ -1,12 +1,16 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { phoneBackgroundSync } from '@/lib/services/phone-background-sync';
 import { phoneFiles } from '@/lib/services/phone-files';
 import { phoneSecrets } from '@/lib/services/phone-secrets';
+import { phoneSharing } from '@/lib/services/phone-sharing';
 import type { Services } from '@/lib/services/types';
 import { blankAds } from './stand-ins/blank-ads';
 import { browserFiles } from './stand-ins/browser-files';
 import { browserSecrets } from './stand-ins/browser-secrets';
+import { browserSharing } from './stand-ins/browser-sharing';
 import { localBilling } from './stand-ins/local-billing';
+import { timerBackgroundSync } from './stand-ins/timer-background-sync';
 
 declare global {
   /** Set in the page by dev/server/web-build.ts. */
@@ -22,6 +26,8 @@ export const devServices: Services = {
   apiUrl: `http://${apiHost}:${apiPort}`,
   secrets: isBrowser ? browserSecrets : phoneSecrets,
   files: isBrowser ? browserFiles : phoneFiles,
+  backgroundSync: isBrowser ? timerBackgroundSync : phoneBackgroundSync,
+  sharing: isBrowser ? browserSharing : phoneSharing,
   billing: localBilling,
   ads: blankAds,
 };

@@ -5,3 +5,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }
+
+export function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(1)} MB`;
+}

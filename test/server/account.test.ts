@@ -129,7 +129,9 @@ describe('export and deletion', () => {
     const user = await createUserWithPage('first page');
     await createUserWithPage('second page');
 
-    expect((await exportData(user)).notebook_pages).toEqual([{ body: 'first page' }]);
+    expect((await exportData(user)).notebook_pages).toEqual([
+      { notebook_id: expect.any(Number), body: 'first page' },
+    ]);
   });
 
   test('exports no password, token or code hash', async () => {

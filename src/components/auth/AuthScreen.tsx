@@ -3,21 +3,6 @@ import { View } from 'react-native';
 import { ScreenFrame, ScreenScroll } from '@/components/shell/Screen';
 import { BrandMark, Card, Heading, Text } from '@/components/ui';
 
-export const EMAIL_FIELD_PROPS = {
-  label: 'Email',
-  keyboardType: 'email-address',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
-
-export const NEW_PASSWORD_FIELD_PROPS = {
-  hint: 'At least 8 characters',
-  secureTextEntry: true,
-  autoComplete: 'new-password',
-  autoCapitalize: 'none',
-} as const;
-
 interface AuthScreenProps extends PropsWithChildren {
   title: string;
   subtitle: string;

@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { Button, FormField, Notice } from '@/components/ui';
 import { useSession } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { AuthScreen, EMAIL_FIELD_PROPS } from './AuthScreen';
+import { AuthScreen } from './AuthScreen';
+import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from './field-props';
 
 export function SignInScreen() {
   const session = useSession();
@@ -23,6 +24,11 @@ export function SignInScreen() {
             variant="secondary"
             label="Create an account"
             onPress={() => router.replace('/sign-up')}
+          />
+          <Button
+            variant="plain"
+            label="Use a one-time code"
+            onPress={() => router.push('/sign-in-code')}
           />
           <Button
             variant="plain"
@@ -46,9 +52,7 @@ export function SignInScreen() {
         control={form.control}
         name="password"
         label="Password"
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />

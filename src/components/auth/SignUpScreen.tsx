@@ -3,7 +3,12 @@ import { router } from 'expo-router';
 import { Button, FormField, Notice } from '@/components/ui';
 import { useSession } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { AuthScreen, EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './AuthScreen';
+import { AuthScreen } from './AuthScreen';
+import {
+  DISPLAY_NAME_FIELD_PROPS,
+  EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+} from './field-props';
 
 export function SignUpScreen() {
   const session = useSession();

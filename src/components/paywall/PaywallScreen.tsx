@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { Screen, ScreenScroll } from '@/components/shell/Screen';
-import { Heading, HeroCard, Icon, Notice, Text } from '@/components/ui';
+import { Button, Heading, HeroCard, Icon, Notice, Text } from '@/components/ui';
 import { useProfile, useServices } from '@/lib/account/context';
 import { PlanPicker } from './PlanPicker';
 
@@ -29,6 +30,13 @@ export function PaywallScreen({ lockedTitle }: { lockedTitle?: string }) {
           </View>
         </HeroCard>
         {isPro && <Notice tone="success" message="Pro is active on this account." />}
+        {isPro && (
+          <Button
+            variant="secondary"
+            label="Offline settings"
+            onPress={() => router.dismissTo('/settings/offline')}
+          />
+        )}
         {!isPro && billing && <PlanPicker billing={billing} />}
         {!isPro && !billing && (
           <Notice message="Purchases are not available yet. The sample topics of every subject stay free." />

@@ -2,7 +2,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { SessionContext, useServices } from '@/lib/account/context';
-import { openSession, type Session } from '@/lib/account/session';
+import { getSharedSession, type Session } from '@/lib/account/session';
 import { connectDeviceState } from '@/lib/api/query-client';
 import { FONT_ASSETS } from '@/lib/theme/fonts';
 
@@ -15,7 +15,8 @@ export function SessionLoader({ children }: PropsWithChildren) {
 
   useEffect(() => {
     connectDeviceState(services.apiUrl);
-    Promise.all([openSession(services), loadFonts(FONT_ASSETS)])
+    void services.sharing.removeSharedFiles();
+    Promise.all([getSharedSession(services), loadFonts(FONT_ASSETS)])
       .then(([session]) => setResult({ session }))
       .catch((error: unknown) => setResult({ error }))
       .finally(SplashScreen.hide);

@@ -1,10 +1,12 @@
 import { Stack } from 'expo-router';
 import { useAccount } from '@/lib/account/context';
 import { useAccountRefresh } from '@/lib/account/use-account-refresh';
+import { useSyncSchedule } from '@/lib/account/use-sync-schedule';
 import { useRecordSync } from '@/lib/records/use-record-sync';
 import { usePalette } from '@/lib/theme/ThemeScope';
 
 export function SignedInNavigator() {
+  useSyncSchedule();
   useAccountRefresh(useAccount());
   useRecordSync();
   const palette = usePalette();

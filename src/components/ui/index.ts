@@ -23,5 +23,6 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './SlidePanel';
 export * from './Slider';
+export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';

@@ -28,7 +28,10 @@ async function readPersistedStores(account: Account): Promise<Record<string, unk
 export async function exportAccountData(account: Account, password: string): Promise<void> {
   const exportedAt = new Date();
   const server = await postWithPassword(account, '/account/export', password);
-  const device = { stores: await readPersistedStores(account) };
+  const device = {
+    stores: await readPersistedStores(account),
+    unsentRecordWrites: await account.records.listUnsentWrites(),
+  };
   await account.services.sharing.shareJson(
     `plinth-export-${lightFormat(exportedAt, 'yyyy-MM-dd')}.json`,
     JSON.stringify({ formatVersion: 1, exportedAt, server, device }, null, 2),
@@ -38,6 +41,7 @@ export async function exportAccountData(account: Account, password: string): Pro
 async function eraseDeviceData(account: Account): Promise<void> {
   const { files, sharing } = account.services;
   const prefix = getAccountPrefix(account.id);
+  await account.records.erase();
   // A running download would otherwise recreate the directory.
   await account.offlinePack.pauseDownload();
   await AsyncStorage.multiRemove(await listStorageKeys(prefix));

@@ -33,7 +33,7 @@ export async function runBackgroundSync(services: Services): Promise<void> {
   if (!isSyncDue(account)) return;
   account.backgroundSync.setState({ lastStartedAt: new Date().toISOString() });
 
-  const steps = [refreshAccount(account)];
+  const steps = [account.records.sync(), refreshAccount(account)];
   // The system can suspend the app once this function settles, so no step may still be running.
   await Promise.allSettled(steps);
   await Promise.all(steps);

@@ -65,6 +65,8 @@ export async function openAccount({
     services,
     api,
     queryClient,
+    offlinePack,
+    backgroundSync,
     content,
     records: createAccountRecords(id, services, api, queryClient),
     profile,

@@ -71,3 +71,19 @@ export async function openSession(services: Services) {
 }
 
 export type Session = Awaited<ReturnType<typeof openSession>>;
+
+const sessionByServices = new WeakMap<Services, Promise<Session>>();
+
+/**
+ * Returns the one session of this JavaScript runtime. The screens and the background task must
+ * share it, because two copies of a store would overwrite each other's writes.
+ */
+export function getSharedSession(services: Services): Promise<Session> {
+  let session = sessionByServices.get(services);
+  if (!session) {
+    session = openSession(services);
+    sessionByServices.set(services, session);
+    session.catch(() => sessionByServices.delete(services));
+  }
+  return session;
+}

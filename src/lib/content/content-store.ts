@@ -1,5 +1,6 @@
 import type { Manifest, PackFile } from '@plinth/domain/pack/manifest';
 import { CATALOGUE_PATH } from '@plinth/domain/pack/paths';
+import { compact } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { ApiClient } from '../api/client';
 import { AppError } from '../api/errors';
@@ -75,9 +76,13 @@ export function createContentStore({ api, files, directory, isPro, onFilesChange
     await blobs.downloadAll(missingFiles, reportDownload, signal);
   }
 
-  async function replaceFiles(addedFiles: PackFile[], removedFiles: PackFile[]): Promise<void> {
-    await index.update(addedFiles, removedFiles);
-    onFilesChanged(new Set([...addedFiles, ...removedFiles].map((file) => file.path)));
+  /** Runs `updateIndex`, then reports the paths whose installed hash it changed. */
+  async function commitChanges(updateIndex: () => Promise<void>): Promise<void> {
+    const before = await index.load();
+    await updateIndex();
+    const after = await index.load();
+    const paths = [...before.keys(), ...after.keys()];
+    onFilesChanged(new Set(paths.filter((path) => before.get(path)?.sha256 !== after.get(path)?.sha256)));
   }
 
   /** Downloads every changed file before it replaces any, so old files serve until then. */
@@ -96,10 +101,19 @@ export function createContentStore({ api, files, directory, isPro, onFilesChange
     if (changedFiles.length + removedFiles.length === 0) return manifest;
 
     await downloadMissingFiles(targetFiles, options);
-    await replaceFiles(changedFiles, removedFiles);
+    await commitChanges(() => index.update(changedFiles, removedFiles));
     // Blobs of an unfinished download are not installed yet, and must stay for it to resume.
     await blobs.removeAllExcept(accessibleFiles);
     return manifest;
+  }
+
+  /** The lists need the catalogue offline. */
+  async function removeAllExceptCatalogue(): Promise<void> {
+    const retainedFiles = compact([(await index.load()).get(CATALOGUE_PATH)]);
+    // In this order, a full disk is not written to and a crash leaves no entry without its blob.
+    await index.clear();
+    await blobs.removeAllExcept(retainedFiles);
+    await index.update(retainedFiles);
   }
 
   return {
@@ -110,15 +124,7 @@ export function createContentStore({ api, files, directory, isPro, onFilesChange
       await fetchManifest();
       return runWithManifest((manifest) => installManifest(manifest, options));
     },
-    /** Removes every file except the catalogue, which the lists need offline. */
-    async clear(): Promise<void> {
-      const installedFiles = [...(await index.load()).values()];
-      const retainedFiles = installedFiles.filter((file) => file.path === CATALOGUE_PATH);
-      // In this order, a full disk is not written to and a crash leaves no entry without its blob.
-      await index.clear();
-      await blobs.removeAllExcept(retainedFiles);
-      await replaceFiles(retainedFiles, installedFiles);
-    },
+    clear: () => commitChanges(removeAllExceptCatalogue),
     async readJson<Value>(path: string): Promise<Value> {
       return JSON.parse((await files.readText(await locateFile(path))) ?? '');
     },

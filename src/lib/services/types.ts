@@ -22,6 +22,21 @@ export interface Files {
   getUri(path: string): Promise<string>;
 }
 
+export interface BackgroundSync {
+  /** Call it at the entry's module scope: the system can start the app without rendering it. */
+  defineTask(task: () => Promise<void>): void;
+  /** The system chooses when to run the task, at least `intervalMinutes` after the previous run. */
+  schedule(intervalMinutes: number): Promise<void>;
+  cancel(): Promise<void>;
+}
+
+export interface Sharing {
+  /** Writes `json` to a temporary file and opens the share sheet for it. */
+  shareJson(fileName: string, json: string): Promise<void>;
+  /** Removes the temporary files, which are not encrypted. */
+  removeSharedFiles(): Promise<void>;
+}
+
 export interface Plan {
   id: string;
   title: string;
@@ -51,6 +66,8 @@ export interface Services {
   apiUrl: string;
   secrets: Secrets;
   files: Files;
+  backgroundSync: BackgroundSync;
+  sharing: Sharing;
   billing?: Billing;
   ads?: Ads;
 }

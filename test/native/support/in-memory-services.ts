@@ -35,5 +35,11 @@ export function createInMemoryServices(): Services {
     apiUrl: 'http://localhost',
     secrets: createInMemorySecrets(),
     files: createInMemoryFiles(),
+    backgroundSync: {
+      defineTask: jest.fn(),
+      schedule: jest.fn(async () => {}),
+      cancel: jest.fn(async () => {}),
+    },
+    sharing: { shareJson: jest.fn(async () => {}), removeSharedFiles: jest.fn(async () => {}) },
   };
 }

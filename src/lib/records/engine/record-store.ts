@@ -95,6 +95,10 @@ export function createRecordStore(options: RecordStoreOptions) {
     return bytes;
   }
 
+  async function listUnsentWrites() {
+    return (await openLocal()).queue.listEntries();
+  }
+
   async function discardUnreadableWrites(): Promise<void> {
     const { queue } = await openLocal();
     await queue.removeEntries(status.getState().unreadableNames);
@@ -115,6 +119,7 @@ export function createRecordStore(options: RecordStoreOptions) {
     listPatients,
     getChart,
     loadAudio,
+    listUnsentWrites,
     discardUnreadableWrites,
     erase,
   };
