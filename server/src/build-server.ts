@@ -32,6 +32,9 @@ declare module 'fastify' {
 }
 
 async function registerAuthenticatedRoutes(server: FastifyInstance): Promise<void> {
+  server.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ sessionToken: [] }] };
+  });
   server.addHook('onRequest', authenticateRequest);
   await server.register(profileRoutes);
   await server.register(recordRoutes);
@@ -73,7 +76,10 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   // Any origin is allowed because authentication is a bearer header and never a cookie.
   await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await server.register(swagger, {
-    openapi: { info: { title: 'Plinth API', version: '1.0.0' } },
+    openapi: {
+      info: { title: 'Plinth API', version: '1.0.0' },
+      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+    },
     transform: jsonSchemaTransform,
   });
 

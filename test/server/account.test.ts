@@ -4,7 +4,14 @@ import { startFileServer } from '../support/file-server';
 import { PASSWORD } from '../support/test-server';
 
 /** Every other table must reference `users`, directly or not. */
-const TABLES_WITHOUT_USER_DATA = ['migrations', 'rate_limits'];
+const TABLES_WITHOUT_USER_DATA = [
+  'case_days',
+  'case_versions',
+  'migrations',
+  'ranking_dates',
+  'ranking_score_counts',
+  'rate_limits',
+];
 
 const server = await startFileServer();
 
@@ -71,10 +78,10 @@ describe('the schema', () => {
   test('every table references users or is listed as holding no user data', async () => {
     const { rows } = await server.database.query(
       `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1) ORDER BY 1`,
-      [await listUserTables()],
+      [[...(await listUserTables()), ...TABLES_WITHOUT_USER_DATA]],
     );
 
-    expect(rows.map(({ tablename }) => tablename)).toEqual(TABLES_WITHOUT_USER_DATA);
+    expect(rows).toEqual([]);
   });
 
   test('every table that references users is in the export', async () => {

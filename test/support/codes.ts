@@ -4,7 +4,10 @@ import type { TestServer } from './test-server';
 const TIMEOUT_MS = 20_000;
 
 /** Waits for a mail or SMS to `recipient`, removes it from the inbox and returns its code. */
-export async function takeCode({ messages }: TestServer, recipient: string): Promise<string> {
+export async function takeCode(
+  { messages }: Pick<TestServer, 'messages'>,
+  recipient: string,
+): Promise<string> {
   const deadline = Date.now() + TIMEOUT_MS;
   while (Date.now() < deadline) {
     const index = messages.findIndex(({ to }) => to === recipient);
