@@ -29,7 +29,7 @@ export function DeleteAccountScreen() {
     >
       <Text variant="strong">This cannot be undone.</Text>
       <Text>
-        The account {email} is removed from Plinth and from this phone, with all its patients,
+        The account {email} will be removed from Plinth and from this phone, with all its patients,
         notes, recordings and progress. Export your data first if you need a copy.
       </Text>
       {isPro && (

@@ -59,7 +59,7 @@ export function PackCard() {
       <Text variant="small" color="muted">
         {completePack && state !== 'ready'
           ? 'This is an update. What you have keeps working until it has finished.'
-          : 'Topics, pictures, the Library, games and daily cases. AI, the ranking and search by meaning always need a connection.'}
+          : 'Includes every topic, picture, Library entry, game and daily case. Only AI, the ranking and search by meaning need a connection.'}
       </Text>
       <DownloadProgress />
       {state === 'failed' && <ErrorNotice error={error} />}

@@ -1,5 +1,6 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Services } from '../services/types';
+import { waitForAll } from '../wait-for-all';
 import type { Account } from './open-account';
 import { refreshAccount } from './refresh-account';
 import { getSharedSession } from './session';
@@ -33,8 +34,6 @@ export async function runBackgroundSync(services: Services): Promise<void> {
   if (!isSyncDue(account)) return;
   account.backgroundSync.setState({ lastStartedAt: new Date().toISOString() });
 
-  const steps = [account.records.sync(), refreshAccount(account)];
   // The system can suspend the app once this function settles, so no step may still be running.
-  await Promise.allSettled(steps);
-  await Promise.all(steps);
+  await waitForAll([account.records.sync(), refreshAccount(account)]);
 }

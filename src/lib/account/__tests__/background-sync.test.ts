@@ -36,6 +36,16 @@ test('sends queued patient records', async () => {
   expect(listRequests('/patients/sync')[0].data).toContain('Queued patient');
 });
 
+test('sends queued case answers', async () => {
+  const { services, account, listRequests } = await setUp({ 'POST /case/answer': {} });
+  const answer = { date: '2027-01-08', versionId: 'case-version', chosenIndex: 2 };
+  account.dailyCase.setState({ queuedAnswers: [answer] });
+
+  await runBackgroundSync(services);
+
+  expect(JSON.parse(listRequests('/case/answer')[0].data)).toMatchObject(answer);
+});
+
 test('finishes the content sync when the record sync fails', async () => {
   const { services, listRequests } = await setUp({ 'POST /patients/sync': undefined });
 
