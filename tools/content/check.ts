@@ -1,5 +1,6 @@
 // Usage: npm run content:check -- [path...]. With paths, only errors below them are reported.
 import path from 'node:path';
+import { checkPoses } from './check-poses';
 import { checkQuality } from './check-quality';
 import { checkReferences } from './check-references';
 import { loadContent } from './load-content';
@@ -7,9 +8,10 @@ import { formatContentError } from './source-reader';
 
 const prefixes = process.argv.slice(2).map((argument) => path.resolve(argument));
 const { content, errors: schemaErrors } = loadContent(path.resolve('content'));
-const errors = [...schemaErrors, ...checkReferences(content), ...checkQuality(content)].filter(
-  ({ file }) => prefixes.length === 0 || prefixes.some((prefix) => file.startsWith(prefix)),
-);
+const isSelected = ({ file }: { file: string }) => prefixes.length === 0 || prefixes.some((prefix) => file.startsWith(prefix));
+const errors = [...schemaErrors, ...checkReferences(content), ...checkQuality(content),
+  // Solving a pose is slow, so only the selected exercises are solved.
+  ...checkPoses(content.exercises.filter(isSelected))].filter(isSelected);
 
 for (const error of errors) console.error(formatContentError(error));
 console.log(`Content check: ${errors.length} errors`);

@@ -26,16 +26,17 @@ export async function buildPack(
   }
 
   const figures = await buildFigures(content, path.join(CACHE_DIRECTORY, 'figures'));
-  const curriculum = buildCurriculum(content, (source) => {
+  const library = await buildLibrary(content, path.join(CACHE_DIRECTORY, 'exercises'));
+  const curriculum = buildCurriculum({ ...content, topics: library.linkedTopics }, (source) => {
     const figure = figures.get(source);
     return figure ? { path: figure.path, aspectRatio: figure.aspectRatio } : null;
   });
-  const library = await buildLibrary(content, path.join(CACHE_DIRECTORY, 'exercises'));
   const catalogue: Catalogue = {
     subjects: curriculum.subjects,
     topics: curriculum.topics,
     library: library.summaries,
     symptoms: library.symptoms,
+    entriesByTopicId: library.entriesByTopicId,
   };
 
   return writePack(

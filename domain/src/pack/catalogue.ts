@@ -1,4 +1,5 @@
 import type { Subject, TopicFrontMatter } from '../content/curriculum';
+import type { ItemReference } from '../content/vocabulary';
 import type { LibrarySummary, SymptomEntry } from './library';
 
 export interface TopicSummary extends TopicFrontMatter {
@@ -16,4 +17,6 @@ export interface Catalogue {
   /** Every Library entry, sorted by title. */
   library: LibrarySummary[];
   symptoms: SymptomEntry[];
+  /** The entries that a topic is about: those that its title names, and those that list it. */
+  entriesByTopicId: Record<string, ItemReference[]>;
 }

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import type { Query } from 'minisearch';
-import { isStopWord, normalizeWord, tokenizeText } from './terms';
+import { isStopWord, isStopWordPrefix, normalizeWord, tokenizeText } from './terms';
 import type { Vocabulary } from './vocabulary';
 
 export const MAX_QUERY_LENGTH = 200;
@@ -20,10 +20,16 @@ function createWordQuery(word: string, isLastWord: boolean, vocabulary: Vocabula
   return { queries: vocabulary.findClosestTerms(term), combineWith: 'OR' };
 }
 
+function removeStopWords(words: string[]): string[] {
+  // A lone stop word is the start of another word: "an" on the way to "ankle".
+  if (words.length === 1) return words;
+  const isHalfTypedStopWord = (word: string) =>
+    word.length <= MIN_FULL_PREFIX_LENGTH && isStopWordPrefix(word);
+  return words.filter((word) => !isStopWord(word) && !isHalfTypedStopWord(word));
+}
+
 /** Returns one subquery for each word of `text` that is not a stop word. */
 export function parseQuery(text: string, vocabulary: Vocabulary): Query[] {
-  const allWords = uniq(tokenizeText(text.slice(0, MAX_QUERY_LENGTH)));
-  // A lone stop word is the start of another word: "an" on the way to "ankle".
-  const words = allWords.length === 1 ? allWords : allWords.filter((word) => !isStopWord(word));
+  const words = removeStopWords(uniq(tokenizeText(text.slice(0, MAX_QUERY_LENGTH))));
   return words.map((word, index) => createWordQuery(word, index === words.length - 1, vocabulary));
 }

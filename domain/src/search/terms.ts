@@ -38,6 +38,10 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
+export function isStopWordPrefix(prefix: string): boolean {
+  return [...STOP_WORDS].some((stopWord) => stopWord.startsWith(prefix));
+}
+
 /** Maps the singular, plural, British and American forms of a tokenised `word` to one term. */
 export function normalizeWord(word: string): string {
   return SPELLING_RULES.reduce(

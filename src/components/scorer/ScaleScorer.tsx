@@ -12,6 +12,7 @@ import { Button, ConfirmSheet, Heading, Text } from '@/components/ui';
 import { ScaleItemCard } from './ScaleItemCard';
 import { ScoreCard } from './ScoreCard';
 import { ScorerBar } from './ScorerBar';
+import { UnfinishedScaleGuard } from './UnfinishedScaleGuard';
 
 export interface ScaleScorerProps {
   scale: Scale;
@@ -30,6 +31,7 @@ export function ScaleScorer({ scale, renderResultActions }: ScaleScorerProps) {
   const resultRef = useRef<View>(null);
 
   const answers: ScaleAnswers = scale.items.map((_, index) => optionIndexByItem[index] ?? null);
+  const hasAnswers = answers.some((answer) => answer !== null);
   const score = scoreScale(scale, answers);
 
   const setAnswer = useCallback((itemIndex: number, optionIndex: number) => {
@@ -86,7 +88,7 @@ export function ScaleScorer({ scale, renderResultActions }: ScaleScorerProps) {
               {renderResultActions?.(score)}
             </View>
           )}
-          {answers.some((answer) => answer !== null) && (
+          {hasAnswers && (
             <Button
               variant="plain"
               label="Start again"
@@ -101,6 +103,7 @@ export function ScaleScorer({ scale, renderResultActions }: ScaleScorerProps) {
         onShowFirstUnanswered={showFirstUnanswered}
         onShowResult={() => scrollToView(resultRef.current)}
       />
+      <UnfinishedScaleGuard isActive={hasAnswers && !score} />
       <ConfirmSheet
         title="Start again?"
         message="Every answer on this scale will be cleared."
