@@ -40,7 +40,7 @@ export function LibraryTabs({ selectedTab, onSelect }: LibraryTabsProps) {
                 onLayout={({ nativeEvent: { layout } }) =>
                   setOffsetByTab((offsets) => ({ ...offsets, [tab]: layout.x }))
                 }
-                className={`min-h-11 justify-center border-b-[3px] px-3 active:opacity-70 ${isSelected ? 'border-accent' : 'border-page'}`}
+                className={`min-h-11 justify-center border-b-[3px] px-3.5 active:opacity-70 ${isSelected ? 'border-accent' : 'border-page'}`}
               >
                 <Text variant="label" color={isSelected ? 'accent' : 'muted'}>
                   {LIBRARY_TABS[tab].label}

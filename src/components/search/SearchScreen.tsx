@@ -48,7 +48,7 @@ function SearchPanel({ initialQuery }: { initialQuery: string }) {
 
   return (
     <View className="flex-1">
-      <View className="gap-2.5 px-gutter pb-2.5">
+      <View className="gap-2.5 px-gutter pb-2.5 pt-1.5">
         <SearchField
           label="Search or ask a question"
           value={query}

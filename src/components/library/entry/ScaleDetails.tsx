@@ -32,7 +32,7 @@ export function ScaleDetails({ entry: scale }: { entry: ScaleEntry }) {
         stats={[
           { label: itemCount === 1 ? 'Item' : 'Items', value: String(itemCount) },
           { label: 'Range', value: formatTotalRange(scale, getTotalRange(scale.items)) },
-          { label: 'Rated by', value: RATERS[scale.rater].label },
+          { label: 'Rater', value: RATERS[scale.rater].label },
         ]}
       />
       <Button
