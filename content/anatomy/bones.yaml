@@ -135,7 +135,7 @@
   otherNames: [Lesser multangular]
   type: bone
   regions: [wrist-hand]
-  description: The smallest bone of the distal row is wedged tightly behind the second metacarpal, giving the index finger a rigid base for pinch. Its sheltered position makes it the carpal bone least likely to be fractured.
+  description: The smallest bone of the distal row is wedged tightly at the base of the second metacarpal, giving the index finger a rigid base for pinch. Its sheltered position makes it the carpal bone least likely to be fractured.
 - id: capitate
   name: Capitate
   otherNames: [Os magnum]

@@ -141,13 +141,13 @@
   otherNames: [ACL]
   type: ligament
   regions: [knee]
-  description: It runs up, back and laterally from the front of the tibial plateau to the inner wall of the lateral femoral condyle, resisting forward slide and medial rotation of the tibia. Rupture typically follows a non-contact pivot, with a pop and rapid swelling.
+  description: It runs up, back and laterally from the front of the tibial plateau to the medial, notch-facing surface of the lateral femoral condyle, resisting forward slide and medial rotation of the tibia. Rupture typically follows a non-contact pivot, with a pop and rapid swelling.
 - id: posterior-cruciate-ligament
   name: Posterior cruciate ligament
   otherNames: [PCL]
   type: ligament
   regions: [knee]
-  description: The thicker cruciate passes from the back of the tibia to the inner wall of the medial femoral condyle and stops the tibia sliding backwards. A blow to the front of the bent knee tears it, leaving a posterior sag.
+  description: The thicker cruciate passes from the back of the tibia to the lateral, notch-facing surface of the medial femoral condyle and stops the tibia sliding backwards. A blow to the front of the bent knee tears it, leaving a posterior sag.
 - id: medial-collateral-ligament
   name: Medial collateral ligament
   otherNames: [MCL, Tibial collateral ligament]

@@ -106,7 +106,7 @@
   origin: Lateral epicondyle of the humerus by the common extensor tendon
   insertion: Dorsal base of the third metacarpal
   innervation: Deep branch of the radial nerve (C7–C8)
-  action: Extends the wrist and holds it steady during grip
+  action: Extends the wrist, assists radial deviation and holds the wrist steady during grip
   description: It contracts whenever the hand grips, preventing the finger flexors from bending the wrist. That constant demand explains why its origin is the usual site of tennis elbow, and why pain-free grip strength is a useful outcome measure.
 - id: extensor-digitorum
   name: Extensor digitorum

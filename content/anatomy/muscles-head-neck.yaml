@@ -1,6 +1,6 @@
 - id: masseter
   name: Masseter
-  otherNames: [Cheek muscle]
+  otherNames: [Jaw muscle]
   type: muscle
   regions: [head]
   origin: Zygomatic arch of the skull

@@ -194,7 +194,7 @@
   type: muscle
   regions: [hip]
   origin: Inferior ramus of the pubis, ramus of the ischium and ischial tuberosity
-  insertion: Linea aspera, medial supracondylar line and adductor tubercle of the femur
+  insertion: Medial margin of the gluteal tuberosity, linea aspera, medial supracondylar line and adductor tubercle of the femur
   innervation: Obturator nerve (L2–L4) to the adductor part; tibial division of the sciatic nerve (L4) to the hamstring part
   action: Adducts the hip; the hamstring part extends it
   description: This huge triangular sheet is a major hip extensor from deep flexion, which explains inner thigh soreness after squats and lunges. The femoral vessels pass through a gap in its insertion to reach the back of the knee.

@@ -96,7 +96,7 @@
   origin: Lateral surface of the lateral condyle of the femur, and the lateral meniscus
   insertion: Posterior surface of the tibia above the soleal line
   innervation: Tibial nerve (L4–S1)
-  action: Unlocks the extended knee by rotating the tibia medially, or the femur laterally when the foot is fixed
+  action: Unlocks the extended knee by rotating the tibia medially, or the femur laterally when the foot is fixed; weakly flexes the knee
   description: Its tendon begins inside the joint capsule and forms part of the posterolateral corner, resisting lateral rotation of the tibia. Downhill running can overload it, causing pain just in front of or behind the lateral collateral ligament.
 - id: tibialis-posterior
   name: Tibialis posterior
@@ -136,7 +136,7 @@
   origin: Upper lateral surface of the front of the calcaneus
   insertion: Long extensor tendons over the proximal phalanges of the second to fourth toes
   innervation: Deep fibular nerve (L5–S1)
-  action: Extends the second to fourth toes
+  action: Extends the second to fourth toes; its medial slip, extensor hallucis brevis, extends the great toe
   description: Its soft belly in front of the lateral malleolus is easily mistaken for swelling after a sprain. It is the recording site in fibular nerve conduction studies, and wastes early in peripheral neuropathy and L5 radiculopathy.
 - id: abductor-hallucis
   name: Abductor hallucis
@@ -165,7 +165,7 @@
   regions: [ankle-foot]
   origin: Plantar surfaces of the cuboid and lateral cuneiform, and the tibialis posterior tendon
   insertion: Both sides of the base of the proximal phalanx of the great toe
-  innervation: Medial plantar nerve (S1–S2)
+  innervation: Medial plantar nerve (S1–S2; S2–S3 in some sources)
   action: Flexes the first metatarsophalangeal joint
   description: Each of its two tendons contains a sesamoid bone that takes weight beneath the first metatarsal head. Sesamoiditis and turf toe both involve this apparatus, and both make rising on to the toes painful.
 - id: abductor-digiti-minimi-of-the-foot

@@ -37,7 +37,7 @@
   insertion: Medial border of the scapula from the root of the spine to the inferior angle
   innervation: Dorsal scapular nerve (C4–C5)
   action: Retracts the scapula, rotates it downwards and holds it against the chest wall
-  description: It lies under trapezius and works in every rowing or pulling movement. Its nerve leaves the C5 root before the brachial plexus forms, so paralysis after a traction injury points to damage very close to the spinal cord.
+  description: It lies under trapezius and works in every rowing or pulling movement. Its nerve leaves the C5 root before the trunks of the brachial plexus form, so paralysis after a traction injury points to damage very close to the spinal cord.
 - id: rhomboid-minor
   name: Rhomboid minor
   otherNames: [Rhomboideus minor]
@@ -135,7 +135,7 @@
   regions: [shoulder]
   origin: Back of the inferior angle of the scapula
   insertion: Medial lip of the intertubercular groove of the humerus
-  innervation: Lower subscapular nerve (C5–C7)
+  innervation: Lower subscapular nerve (C5–C6; some sources add C7)
   action: Adducts, extends and medially rotates the shoulder
   description: It joins latissimus dorsi in the posterior axillary fold and is not part of the rotator cuff. When short or spastic, it drags the inferior angle of the scapula outwards early as the arm is raised.
 - id: subscapularis

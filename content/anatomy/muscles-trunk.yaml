@@ -103,7 +103,7 @@
   otherNames: [Thoracic diaphragm, Breathing muscle]
   type: muscle
   regions: [thorax]
-  origin: Xiphoid process of the sternum, inner surfaces of ribs 7–12 and their cartilages, and bodies of L1–L3 by two crura
+  origin: Xiphoid process of the sternum, inner surfaces of ribs 7–12 and their cartilages, the arcuate ligaments, and bodies of L1–L3 by two crura
   insertion: Central tendon
   innervation: Phrenic nerve (C3–C5)
   action: Descends and widens the lower rib cage to produce inspiration; raises intra-abdominal pressure
