@@ -17,6 +17,7 @@ test.each([
   ['/library/glossary/abduction', /the middle finger/],
   ['/library/test/unknown', 'There is nothing here'],
   ['/library/unknown/lachman', 'There is nothing here'],
+  ['/anatomy', 'Schematic'],
   ['/symptom/night-pain', 'Seen in'],
   ['/scorer/gcs', 'Eye opening'],
   ['/scorer/nprs', 'Tap or drag to answer'],

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AnatomyBanner } from '@/components/anatomy/AnatomyBanner';
 import { SavedButton } from '@/components/saved/SavedButton';
 import { AdSlot } from '@/components/shell/AdSlot';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -37,6 +38,7 @@ function TabContent({ tab }: { tab: LibraryTab }) {
             catalogue={catalogue}
             tab={tab}
             query={query}
+            banner={tab === 'anatomy' && <AnatomyBanner />}
             filters={filtersByTab[tab] ?? NO_FILTERS}
             onChangeFilters={(filters) => setFiltersByTab({ ...filtersByTab, [tab]: filters })}
           />

@@ -12,7 +12,12 @@ export function SignedInNavigator() {
   const palette = usePalette();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+      screenOptions={{
+        headerShown: false,
+        // iOS 26 would otherwise take any drag to the right, such as a flashcard swipe, as "back".
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: palette.page },
+      }}
     />
   );
 }

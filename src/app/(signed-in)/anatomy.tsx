@@ -1,0 +1,1 @@
+export { AnatomyScreen as default } from '@/components/anatomy/AnatomyScreen';
