@@ -29,7 +29,7 @@ export function CasePresentation({ dailyCase }: { dailyCase: DailyCase }) {
         <Heading testID="case-title" variant="title">
           {title}
         </Heading>
-        <View testID="case-badges" className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Badge tone="info" label={CLINICAL_AREA_LABELS[area]} />
           <StreakBadge today={date} />
         </View>

@@ -6,6 +6,7 @@ import { Heading } from '@/components/ui';
 import { useProfile } from '@/lib/account/context';
 import { DailyCaseCard } from './DailyCaseCard';
 import { ReadingCard } from './ReadingCard';
+import { StudyPathCard } from './StudyPathCard';
 
 function getGreeting(hour: number): string {
   if (hour >= 5 && hour < 12) return 'Good morning';
@@ -23,6 +24,7 @@ export function HomeScreen() {
         <ReadingCard />
         <SearchLauncher />
         <DailyCaseCard />
+        <StudyPathCard />
       </ScreenScroll>
     </TabScreen>
   );

@@ -1,10 +1,10 @@
+import type { QuizAnswer } from '@plinth/domain/study/round';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { ScreenScroll } from '@/components/shell/Screen';
 import { Card, Heading, HeroCard, Section, Text } from '@/components/ui';
 import { formatCount, formatPercent } from '@/lib/format';
 import { openPassage } from './PassageLink';
-import type { QuizAnswer } from './QuizRound';
 
 /** The score and the missed items. `children` are the actions that follow the round. */
 export function QuizResult({ answers, children }: PropsWithChildren<{ answers: QuizAnswer[] }>) {

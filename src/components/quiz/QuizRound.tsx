@@ -1,81 +1,67 @@
 import type { QuizItem } from '@plinth/domain/pack/quiz';
-import { useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
-import { ScreenScroll } from '@/components/shell/Screen';
-import { Button, Card, Heading, ProgressBar, Text } from '@/components/ui';
-import { AnswerOptions } from './AnswerOptions';
-import { PassageLink } from './PassageLink';
+import {
+  advanceRound,
+  listFirstAttempts,
+  type QuizAnswer,
+  type Round,
+} from '@plinth/domain/study/round';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ProgressBar, Text } from '@/components/ui';
+import { useAccount } from '@/lib/account/context';
+import { FlashcardStep } from './FlashcardStep';
+import { QuestionStep } from './QuestionStep';
 
-export interface QuizAnswer {
-  item: QuizItem;
-  chosenIndex: number;
-  isCorrect: boolean;
-}
+const TYPE_LABELS = { mcq: 'Multiple choice', tf: 'True or false', card: 'Flashcard' };
 
 interface QuizRoundProps {
   items: QuizItem[];
+  /** Receives the first attempt at each item. */
   onFinish(answers: QuizAnswer[]): void;
 }
 
-/** Asks `items` one at a time and explains each answer. */
+/** Asks `items` one at a time, and records each answer in the statistics and review schedule. */
 export function QuizRound({ items, onFinish }: QuizRoundProps) {
-  const [itemIndex, setItemIndex] = useState(0);
-  const [answers, setAnswers] = useState<QuizAnswer[]>([]);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const item = items[itemIndex];
-  const answer = answers[itemIndex];
-  const isLastItem = itemIndex === items.length - 1;
+  const { recordAnswer } = useAccount().study;
+  const [round, setRound] = useState<Round>({ queue: items, answers: [] });
+  const [item] = round.queue;
   if (!item) return null;
+  const completedCount = items.length - round.queue.length;
+
+  function showNextItem(answer: QuizAnswer): void {
+    const nextRound = advanceRound(round, answer);
+    if (nextRound.queue.length === 0) onFinish(listFirstAttempts(nextRound));
+    else setRound(nextRound);
+  }
+
+  function answerCard(answer: QuizAnswer): void {
+    recordAnswer(answer);
+    showNextItem(answer);
+  }
 
   return (
     <>
       <View className="gap-2 px-gutter pb-2">
         <View className="flex-row justify-between">
           <Text variant="overline" color="info">
-            {item.type === 'tf' ? 'True or false' : 'Multiple choice'}
+            {TYPE_LABELS[item.type]}
           </Text>
-          <Text variant="caption" color="muted">
-            {itemIndex + 1} of {items.length}
+          <Text testID="round-progress" variant="caption" color="muted">
+            {completedCount + 1} of {items.length}
           </Text>
         </View>
-        <ProgressBar label="Quiz progress" fraction={answers.length / items.length} />
+        <ProgressBar label="Quiz progress" fraction={completedCount / items.length} />
       </View>
-      <ScreenScroll key={item.id} ref={scrollViewRef}>
-        <Heading testID="question-prompt" className="py-1">
-          {item.prompt}
-        </Heading>
-        <AnswerOptions
-          options={item.options}
-          correctIndex={item.answerIndex}
-          chosenIndex={answer?.chosenIndex ?? null}
-          onChoose={(chosenIndex) =>
-            setAnswers([
-              ...answers,
-              { item, chosenIndex, isCorrect: chosenIndex === item.answerIndex },
-            ])
-          }
+      {item.type === 'card' ? (
+        <FlashcardStep key={round.answers.length} item={item} onAnswer={answerCard} />
+      ) : (
+        <QuestionStep
+          key={round.answers.length}
+          item={item}
+          isLastItem={round.queue.length === 1}
+          onAnswer={recordAnswer}
+          onContinue={showNextItem}
         />
-        {answer && (
-          <Card
-            aria-live="polite"
-            className="gap-2.5"
-            onLayout={() => scrollViewRef.current?.scrollToEnd()}
-          >
-            <Text variant="heading" color={answer.isCorrect ? 'success' : 'danger'}>
-              {answer.isCorrect ? 'Correct' : 'Not quite'}
-            </Text>
-            <Text>{item.explanation}</Text>
-            <PassageLink item={item} />
-          </Card>
-        )}
-      </ScreenScroll>
-      {answer && (
-        <View className="border-t border-line p-gutter">
-          <Button
-            label={isLastItem ? 'See my score' : 'Next question'}
-            onPress={() => (isLastItem ? onFinish(answers) : setItemIndex(itemIndex + 1))}
-          />
-        </View>
       )}
     </>
   );

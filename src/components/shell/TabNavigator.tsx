@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ const TABS = [
   { name: 'index', title: 'Home', icon: House },
   { name: 'summaries', title: 'Summaries', icon: BookOpen },
   { name: 'library', title: 'Library', icon: LibraryBig },
+  { name: 'study', title: 'Study', icon: Layers },
 ];
 
 function TabIcon({ icon, isFocused }: { icon: IconComponent; isFocused: boolean }) {

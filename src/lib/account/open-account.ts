@@ -12,6 +12,8 @@ import { openHighlightsStore } from '../stores/highlights-store';
 import { getAccountPrefix, openPersistedStore } from '../stores/persisted-store';
 import { openPreferencesStore } from '../stores/preferences-store';
 import { openReadingStore } from '../stores/reading-store';
+import { openStudyStores } from '../stores/study-stores';
+import { trackReading } from '../study/track-reading';
 
 interface AccountOptions {
   services: Services;
@@ -33,14 +35,16 @@ export async function openAccount({
   const api = createApiClient(services.apiUrl, { token, onUnauthorized });
   const queryClient = createQueryClient();
 
-  const [profile, preferences, reading, dailyCase, favourites, highlights] = await Promise.all([
-    openPersistedStore({ name: `${prefix}/profile`, version: 1 }, initialProfile),
-    openPreferencesStore(prefix),
-    openReadingStore(prefix),
-    openDailyCaseStore(prefix),
-    openFavouritesStore(prefix),
-    openHighlightsStore(prefix),
-  ]);
+  const [profile, preferences, reading, dailyCase, study, favourites, highlights] =
+    await Promise.all([
+      openPersistedStore({ name: `${prefix}/profile`, version: 1 }, initialProfile),
+      openPreferencesStore(prefix),
+      openReadingStore(prefix),
+      openDailyCaseStore(prefix),
+      openStudyStores(prefix),
+      openFavouritesStore(prefix),
+      openHighlightsStore(prefix),
+    ]);
 
   const isPro = () => profile.getState().isPro;
   const content = createContentStore({
@@ -60,6 +64,8 @@ export async function openAccount({
     openBackgroundSyncStore(prefix),
   ]);
 
+  trackReading(reading, study.path);
+
   return {
     id,
     services,
@@ -73,6 +79,7 @@ export async function openAccount({
     preferences,
     reading,
     dailyCase,
+    study,
     favourites,
     highlights,
   };

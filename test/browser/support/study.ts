@@ -1,0 +1,43 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect, type Page } from '@playwright/test';
+import type { QuizItem } from '@plinth/domain/pack/quiz';
+import { CONTENT_OUTPUT_DIRECTORY } from '../../../tools/directories';
+
+const QUIZ_DIRECTORY = path.join(CONTENT_OUTPUT_DIRECTORY, 'pack/quizzes');
+
+export const QUIZ_ITEMS: QuizItem[] = readdirSync(QUIZ_DIRECTORY).flatMap((fileName) =>
+  JSON.parse(readFileSync(path.join(QUIZ_DIRECTORY, fileName), 'utf8')),
+);
+
+/** Returns the item on screen. Prompts are not unique, so the options must match too. */
+export async function getShownItem(page: Page): Promise<QuizItem> {
+  const prompt = await page.getByTestId('question-prompt').textContent();
+  const options = await page.getByTestId('answer-option').allTextContents();
+  return QUIZ_ITEMS.find(
+    (item) =>
+      item.prompt === prompt &&
+      item.options.length === options.length &&
+      item.options.every((option) => options.includes(option)),
+  );
+}
+
+/** Answers the item on screen, continues to the next one, and returns the answered item. */
+export async function answerItem(page: Page, { isCorrect = true } = {}): Promise<QuizItem> {
+  const tapButton = (name) => page.getByRole('button', { name, exact: true }).click();
+  const item = await getShownItem(page);
+  if (item.type === 'card') {
+    await tapButton(isCorrect ? 'I know it' : 'Review');
+  } else {
+    await tapButton(item.options[(item.answerIndex + (isCorrect ? 0 : 1)) % item.options.length]);
+    await tapButton(/Next question|See my score/);
+  }
+  await expect(page.getByTestId('question-prompt').filter({ hasText: item.prompt })).toBeHidden();
+  return item;
+}
+
+export async function answerItems(page: Page, itemCount: number): Promise<QuizItem[]> {
+  const items = [];
+  while (items.length < itemCount) items.push(await answerItem(page));
+  return items;
+}
