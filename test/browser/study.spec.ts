@@ -33,7 +33,7 @@ test('a right swipe is recorded as correct', async ({ page, app }) => {
 
   await swipe(page, CARD_LEFT, CARD_RIGHT);
 
-  await expect(page.getByTestId('round-progress')).toHaveText('2 of 10');
+  await expect(page.getByTestId('round-progress')).toHaveText('9 to go');
   await app.relaunch('/statistics');
   await expect(page.getByTestId('answer-totals')).toHaveText('1 of 1 answer');
 });
@@ -112,13 +112,34 @@ test('a free user offline plays the subjects that are on the device', async ({ p
 
 test('a game with no quiz file on the device shows the offline message', async ({ page, app }) => {
   await app.signIn();
-  await page.goto('/study');
-  await app.waitForInstalledFile('catalogue.json');
+  await page.goto('/');
+  await page.getByTestId('study-path').waitFor();
   await app.setAirplaneMode(true);
 
-  await app.tapButton(/^Quiz/);
+  await app.tapButton(/^Play flashcards/);
 
   await expect(page.getByText(/not on your phone yet/)).toBeVisible();
+});
+
+test('the empty review screen leads to the Study tab', async ({ page, app }) => {
+  await app.signIn();
+  await page.goto('/review');
+  await expect(page.getByText('Nothing is due today')).toBeVisible();
+  await inspectScreen(page, 'review-empty');
+
+  await app.tapButton('Choose a game');
+
+  await expect(page.getByText('Start a round')).toBeVisible();
+});
+
+test('a new round starts from the result screen', async ({ page, app }) => {
+  await app.signIn();
+  await page.goto('/game/true-or-false');
+  await answerItems(page, 10);
+
+  await app.tapButton('Next round');
+
+  await expect(page.getByTestId('round-progress')).toHaveText('1 of 10');
 });
 
 test('Statistics links to the ranking', async ({ page, app }) => {

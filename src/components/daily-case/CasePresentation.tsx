@@ -1,5 +1,5 @@
 import { CLINICAL_AREA_LABELS } from '@plinth/domain/content/vocabulary';
-import type { DailyCase } from '@plinth/domain/daily-case/daily-case';
+import { isAnswered, type DailyCase } from '@plinth/domain/daily-case/daily-case';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
@@ -30,8 +30,9 @@ export function CasePresentation({ dailyCase }: { dailyCase: DailyCase }) {
           {title}
         </Heading>
         <View className="flex-row flex-wrap gap-2">
-          <Badge tone="info" label={CLINICAL_AREA_LABELS[area]} />
           <StreakBadge today={date} />
+          {/* An area such as "Medical and urgent" would reveal the answer. */}
+          {isAnswered(dailyCase) && <Badge label={CLINICAL_AREA_LABELS[area]} />}
         </View>
       </View>
       <Card className="gap-3">

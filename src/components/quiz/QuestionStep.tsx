@@ -42,6 +42,7 @@ export function QuestionStep({ item, isLastItem, onAnswer, onContinue }: Questio
         />
         {chosenIndex !== null && (
           <Card
+            testID="answer-explanation"
             aria-live="polite"
             className="gap-2.5"
             onLayout={() => scrollViewRef.current?.scrollToEnd()}

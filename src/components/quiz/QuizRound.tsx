@@ -27,6 +27,11 @@ export function QuizRound({ items, onFinish }: QuizRoundProps) {
   const [item] = round.queue;
   if (!item) return null;
   const completedCount = items.length - round.queue.length;
+  // A re-queued card has no fixed index, so cards show the remaining count.
+  const progressLabel =
+    item.type === 'card'
+      ? `${round.queue.length} to go`
+      : `${completedCount + 1} of ${items.length}`;
 
   function showNextItem(answer: QuizAnswer): void {
     const nextRound = advanceRound(round, answer);
@@ -47,7 +52,7 @@ export function QuizRound({ items, onFinish }: QuizRoundProps) {
             {TYPE_LABELS[item.type]}
           </Text>
           <Text testID="round-progress" variant="caption" color="muted">
-            {completedCount + 1} of {items.length}
+            {progressLabel}
           </Text>
         </View>
         <ProgressBar label="Quiz progress" fraction={completedCount / items.length} />

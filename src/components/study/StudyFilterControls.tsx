@@ -19,7 +19,7 @@ import { useCatalogue } from '@/lib/content/queries';
 const ALL_SUBJECTS = { id: undefined, name: 'All subjects' };
 const ANY_DIFFICULTY = 'any';
 const DIFFICULTY_OPTIONS = [
-  { value: ANY_DIFFICULTY, label: 'Any' },
+  { value: ANY_DIFFICULTY, label: 'Mixed' },
   ...Object.entries(DIFFICULTY_LABELS).map(([value, label]) => ({ value, label })),
 ];
 
@@ -55,18 +55,13 @@ export function StudyFilterControls() {
           trailing={<Icon icon={ChevronDown} color="muted" size={18} />}
           onPress={() => setIsSheetOpen(true)}
         />
-        <View className="gap-2 border-t border-line px-gutter py-3">
-          <Text variant="small" color="muted">
-            Difficulty
-          </Text>
-          <SegmentedControl
-            label="Difficulty"
-            options={DIFFICULTY_OPTIONS}
-            value={String(difficulty ?? ANY_DIFFICULTY)}
-            onChange={selectDifficulty}
-          />
-        </View>
       </Card>
+      <SegmentedControl
+        label="Difficulty"
+        options={DIFFICULTY_OPTIONS}
+        value={String(difficulty ?? ANY_DIFFICULTY)}
+        onChange={selectDifficulty}
+      />
       <Sheet title="Subject" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <QueryState query={catalogueQuery} className="">
           {({ subjects }) => (

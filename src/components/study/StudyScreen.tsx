@@ -23,7 +23,7 @@ import { DueReviewCard } from './DueReviewCard';
 import { StudyFilterControls } from './StudyFilterControls';
 
 const GAME_ROWS = {
-  flashcards: { icon: Layers, tone: 'info', detail: 'Recall the answer, then swipe' },
+  flashcards: { icon: Layers, tone: 'info', detail: 'Recall, then swipe' },
   quiz: { icon: ListChecks, tone: 'success', detail: 'Multiple choice, explained' },
   'true-or-false': { icon: Scale, tone: 'warning', detail: 'Quick checks of key facts' },
 } as const;
