@@ -38,7 +38,7 @@ export function DailyCaseScreen({ initialTab }: { initialTab: (typeof TABS)[numb
   const today = useToday();
   return (
     <Screen title="Daily case">
-      <View className="px-gutter pb-2">
+      <View className="px-gutter py-2">
         <SegmentedControl label="Daily case" options={TABS} value={tab} onChange={setTab} />
       </View>
       <QueueStatus />

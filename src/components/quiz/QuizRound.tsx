@@ -46,7 +46,7 @@ export function QuizRound({ items, onFinish }: QuizRoundProps) {
 
   return (
     <>
-      <View className="gap-2 px-gutter pb-2">
+      <View className="gap-2 px-gutter py-2">
         <View className="flex-row justify-between">
           <Text variant="overline" color="info">
             {TYPE_LABELS[item.type]}
