@@ -50,6 +50,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   const server = Fastify({
     logger: createLoggerOptions(services.logLevel),
     trustProxy: services.trustedProxies,
+    frameworkErrors: handleError,
   });
   const database = createPool(services.databaseUrl, (err) =>
     server.log.warn({ err }, 'Database connection lost'),
@@ -58,6 +59,10 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   server.decorate('services', services);
   server.decorateRequest('userId', '');
   server.addHook('onClose', () => database.end());
+  // A keep-alive connection that was busy when shutdown began would otherwise delay it.
+  server.addHook('onResponse', async () => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+  });
 
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
