@@ -24,11 +24,19 @@ export function listFieldPaths(value: unknown, path: string[] = []): string[][] 
 
 /** Returns one template for each malformed value at `fieldPath`. */
 export function buildMalformedTemplates(route, input: object, fieldPath: string[]) {
-  const { url, payload } = buildTemplate(route, set(structuredClone(input), fieldPath, MARKER));
-  const values = fieldPath[0] === 'body' ? MALFORMED_JSON : MALFORMED_URL_VALUES;
-  return Object.entries(values).map(([valueName, value]) => ({
-    label: `${valueName} in ${fieldPath.join('.')}`,
-    url: url.replace(MARKER, () => value),
-    payload: payload?.replace(`"${MARKER}"`, () => value),
+  const template = buildTemplate(route, set(structuredClone(input), fieldPath, MARKER));
+  const getLabel = (valueName: string) => `${valueName} in ${fieldPath.join('.')}`;
+
+  if (fieldPath[0] === 'body') {
+    return Object.entries(MALFORMED_JSON).map(([valueName, json]) => ({
+      ...template,
+      label: getLabel(valueName),
+      payload: template.payload.replace(`"${MARKER}"`, () => json),
+    }));
+  }
+  return Object.entries(MALFORMED_URL_VALUES).map(([valueName, value]) => ({
+    ...template,
+    label: getLabel(valueName),
+    url: template.url.replace(MARKER, () => value),
   }));
 }
