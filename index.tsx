@@ -3,8 +3,10 @@ import { registerRootComponent } from 'expo';
 import { runBackgroundSync } from '@/lib/account/background-sync';
 import { phoneBackgroundSync } from '@/lib/services/phone-background-sync';
 import { phoneFiles } from '@/lib/services/phone-files';
+import { phonePrinter } from '@/lib/services/phone-printer';
 import { phoneSecrets } from '@/lib/services/phone-secrets';
 import { phoneSharing } from '@/lib/services/phone-sharing';
+import { phoneTemporaryFiles } from '@/lib/services/phone-temporary-files';
 import type { Services } from '@/lib/services/types';
 import { Root } from '@/Root';
 
@@ -17,6 +19,8 @@ const services: Services = {
   files: phoneFiles,
   backgroundSync: phoneBackgroundSync,
   sharing: phoneSharing,
+  temporaryFiles: phoneTemporaryFiles,
+  printer: phonePrinter,
 };
 
 services.backgroundSync.defineTask(() => runBackgroundSync(services));

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { getErrorMessage } from './api/errors';
 
 export interface ToastAction {
   label: string;
@@ -14,4 +15,8 @@ export function showToast(message: string, action?: ToastAction): void {
     visibilityTime: action ? 5000 : 3500,
   });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error));
 }

@@ -39,3 +39,13 @@ export function listAudioParts(chart: PatientChart, sessionId: string): RecordOf
 export function sumDurationMs(parts: RecordOf<'audioPart'>[]): number {
   return sumBy(parts, (part) => part.fields.durationMs);
 }
+
+/** Returns the part that plays at `positionMs`, or null past the end of the recording. */
+export function findPartAt(parts: RecordOf<'audioPart'>[], positionMs: number) {
+  let startMs = 0;
+  for (const part of parts) {
+    if (positionMs < startMs + part.fields.durationMs) return { part, startMs };
+    startMs += part.fields.durationMs;
+  }
+  return null;
+}

@@ -31,8 +31,8 @@ export const timestampSchema = z.iso
 /** Null means not recorded. */
 const painSchema = createIntegerSchema(PAIN_RANGE.min, PAIN_RANGE.max).nullable();
 
-export const listItemSchema = createTextSchema(200).trim().min(1, 'Type something to add');
-const listSchema = z.array(listItemSchema).max(40, 'Keep this list to 40 entries');
+export const listItemSchema = createTextSchema(200).trim();
+const listSchema = z.array(listItemSchema.min(1)).max(40, 'Keep this list to 40 entries');
 
 const BIRTH_YEAR_MESSAGE = `Enter a year from ${MIN_BIRTH_YEAR} to this year`;
 

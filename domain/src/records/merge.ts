@@ -3,7 +3,13 @@ import { pick, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { FIELD_SCHEMAS } from './fields';
 import type { UpdateOperation } from './operations';
-import { getRecordKey, type Fields, type FieldValue, type StoredRecord } from './record';
+import {
+  getRecordKey,
+  type Conflict,
+  type Fields,
+  type FieldValue,
+  type StoredRecord,
+} from './record';
 
 /** Users do not type these, so the last write wins. */
 const CONFLICT_FREE_FIELDS = ['isDraft', 'summary', 'summaryStatus'];
@@ -81,4 +87,17 @@ export function combineUpdates(
     base: { ...second.base, ...first.base },
     resolvedConflictIds: union(first.resolvedConflictIds, second.resolvedConflictIds),
   };
+}
+
+/** Returns both texts of `conflict` as one value, or null when the field cannot hold that value. */
+export function joinConflictValues(
+  record: StoredRecord,
+  { field, value }: Conflict,
+): string | null {
+  const values = [value, record.fields[field]];
+  if (field === 'name' || !values.every((text) => typeof text === 'string' && text !== ''))
+    return null;
+  const joinedValue = values.join('\n\n');
+  const { success } = FIELD_SCHEMAS[record.kind].partial().safeParse({ [field]: joinedValue });
+  return success ? joinedValue : null;
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useAccount } from '@/lib/account/context';
 import { useAccountRefresh } from '@/lib/account/use-account-refresh';
 import { useSyncSchedule } from '@/lib/account/use-sync-schedule';
+import { useRecordPrivacy } from '@/lib/records/use-record-privacy';
 import { useRecordSync } from '@/lib/records/use-record-sync';
 import { usePalette } from '@/lib/theme/ThemeScope';
 
@@ -9,6 +10,7 @@ export function SignedInNavigator() {
   useSyncSchedule();
   useAccountRefresh(useAccount());
   useRecordSync();
+  useRecordPrivacy();
   const palette = usePalette();
   return (
     <Stack

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from '@/components/ui';
@@ -16,6 +17,7 @@ const TABS = [
   { name: 'summaries', title: 'Summaries', icon: BookOpen },
   { name: 'library', title: 'Library', icon: LibraryBig },
   { name: 'study', title: 'Study', icon: Layers },
+  { name: 'patients', title: 'Patients', icon: Users },
 ];
 
 function TabIcon({ icon, isFocused }: { icon: IconComponent; isFocused: boolean }) {

@@ -4,6 +4,7 @@ import { createQueryClient } from '../api/query-client';
 import { createContentStore } from '../content/content-store';
 import { openOfflinePack } from '../content/offline-pack';
 import { createAccountRecords } from '../records/account-records';
+import { openPatientLock } from '../records/patient-lock';
 import type { Services } from '../services/types';
 import { openDailyCaseStore } from '../stores/daily-case-store';
 import { openBackgroundSyncStore } from '../stores/background-sync-store';
@@ -35,9 +36,10 @@ export async function openAccount({
   const api = createApiClient(services.apiUrl, { token, onUnauthorized });
   const queryClient = createQueryClient();
 
-  const [profile, preferences, reading, dailyCase, study, favourites, highlights] =
+  const [profile, patientLock, preferences, reading, dailyCase, study, favourites, highlights] =
     await Promise.all([
       openPersistedStore({ name: `${prefix}/profile`, version: 1 }, initialProfile),
+      openPatientLock(prefix),
       openPreferencesStore(prefix),
       openReadingStore(prefix),
       openDailyCaseStore(prefix),
@@ -75,6 +77,7 @@ export async function openAccount({
     backgroundSync,
     content,
     records: createAccountRecords(id, services, api, queryClient),
+    patientLock,
     profile,
     preferences,
     reading,

@@ -37,6 +37,19 @@ export interface Sharing {
   removeSharedFiles(): Promise<void>;
 }
 
+/** The unencrypted files that the recorder and the printer write outside `Files`. */
+export interface TemporaryFiles {
+  readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  remove(uri: string): Promise<void>;
+  removeAll(): Promise<void>;
+}
+
+export interface Printer {
+  print(html: string): Promise<void>;
+  /** `title` is also the file's name. */
+  sharePdf(html: string, title: string): Promise<void>;
+}
+
 export interface Plan {
   id: string;
   title: string;
@@ -68,6 +81,8 @@ export interface Services {
   files: Files;
   backgroundSync: BackgroundSync;
   sharing: Sharing;
+  temporaryFiles: TemporaryFiles;
+  printer: Printer;
   billing?: Billing;
   ads?: Ads;
 }

@@ -41,5 +41,11 @@ export function createInMemoryServices(): Services {
       cancel: jest.fn(async () => {}),
     },
     sharing: { shareJson: jest.fn(async () => {}), removeSharedFiles: jest.fn(async () => {}) },
+    temporaryFiles: {
+      readBytes: async () => new Uint8Array(),
+      remove: async () => {},
+      removeAll: async () => {},
+    },
+    printer: { print: async () => {}, sharePdf: async () => {} },
   };
 }

@@ -17,3 +17,4 @@ jest.mock('expo-crypto', () => {
 jest.mock('@/lib/records/aes-cipher', () => ({
   aesCipher: jest.requireActual('../../support/node-cipher').nodeCipher,
 }));
+jest.mock('expo-audio', () => jest.requireActual('./fake-audio'));

@@ -11,8 +11,8 @@ import { uploadAudio, type RecordApi } from './audio-transfer';
 import type { LocalStore } from './local-store';
 import type { QueueEntry } from './write-queue';
 
-/** In UTF-16 code units. It keeps a request below the server's 1 MB body limit. */
-const MAX_BATCH_LENGTH = 150_000;
+/** In UTF-16 code units. It lets a request finish within its timeout on a slow connection. */
+const MAX_BATCH_LENGTH = 50_000;
 /** The statuses that blame the write itself, so that repeating it cannot succeed. */
 const REFUSAL_STATUSES = [400, 403, 404, 409, 410, 413, 415, 422];
 

@@ -1,0 +1,1 @@
+export { PatientNavigator as default } from '@/components/patients/PatientNavigator';
