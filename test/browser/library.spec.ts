@@ -82,6 +82,25 @@ test('lists the stretches by region with time and repetitions', async ({ page })
   await inspectScreen(page, 'library-stretches');
 });
 
+test('lists the anatomy with thumbnails', async ({ page }) => {
+  await page.goto('/library?tab=anatomy');
+
+  await expect(page.getByTestId('entry-row').first().locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
+  await inspectScreen(page, 'library-anatomy');
+});
+
+test('counts the entries of each filter option', async ({ page, app }) => {
+  await page.goto('/library?tab=scales');
+
+  await app.tapButton('Category: any');
+
+  await expect(page.getByRole('radio', { name: 'Any 48' })).toBeChecked();
+  await inspectScreen(page, 'library-filter-sheet');
+});
+
 test('browses the glossary by letter', async ({ page }) => {
   await page.goto('/library?tab=glossary');
   await expect(page.getByText('Abduction')).toBeVisible();

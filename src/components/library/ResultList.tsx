@@ -4,6 +4,8 @@ import { Keyboard } from 'react-native';
 import { GUTTER } from '@/constants/theme';
 
 const CONTENT_STYLE = { paddingBottom: GUTTER };
+/** About one row. Every mounted row renders again on a keystroke, so few are kept off screen. */
+const DRAW_DISTANCE = 120;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ResultListProps<Item> extends FlashListProps<Item> {
@@ -22,6 +24,7 @@ export function ResultList<Item>({ criteriaKey, ...props }: ResultListProps<Item
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

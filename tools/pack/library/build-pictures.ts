@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { getItemKey, type ItemReference } from '@plinth/domain/content/vocabulary';
 import type { Content } from '../../content/load-content';
@@ -30,7 +30,6 @@ export async function buildPictures(content: Content, cacheDirectory: string): P
 
   for (const { id } of content.anatomy.map(({ entry }) => entry)) {
     const sourceFile = path.join(content.directory, 'anatomy', 'pictures', `${id}.webp`);
-    if (!existsSync(sourceFile)) continue;
     const file = readPicture(sourceFile, `anatomy/${id}.webp`);
     filesByKey.set(getItemKey({ type: 'anatomy', id }), [file]);
   }

@@ -1,3 +1,4 @@
+import { ATTACHMENT_COLOURS } from '@plinth/domain/anatomy/picture';
 import { PICTURE_ASPECT_RATIO, type AnatomyEntry } from '@plinth/domain/pack/library';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { View } from 'react-native';
@@ -16,6 +17,15 @@ export function MuscleFacts({ muscle }: { muscle: Extract<AnatomyEntry, { type: 
   );
 }
 
+function LegendKey({ label, color }: { label: string; color: string }) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className="h-3 w-3 rounded-full" style={{ backgroundColor: color }} />
+      <Text variant="caption">{label}</Text>
+    </View>
+  );
+}
+
 export function AnatomyDetails({ entry }: { entry: AnatomyEntry }) {
   return (
     <>
@@ -26,9 +36,17 @@ export function AnatomyDetails({ entry }: { entry: AnatomyEntry }) {
             aspectRatio={PICTURE_ASPECT_RATIO}
             label={`Drawing: ${entry.name}`}
           />
-          <Text variant="caption" color="muted">
-            Schematic drawing
-          </Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text variant="caption" color="muted" className="grow">
+              Schematic
+            </Text>
+            {entry.type === 'muscle' && (
+              <>
+                <LegendKey label="Origin" color={ATTACHMENT_COLOURS.origin} />
+                <LegendKey label="Insertion" color={ATTACHMENT_COLOURS.insertion} />
+              </>
+            )}
+          </View>
         </Card>
       ))}
       {entry.type === 'muscle' && (
