@@ -9,13 +9,18 @@ export function UnfinishedScaleGuard({ isActive }: { isActive: boolean }) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
 
+  function leaveScreen(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
   return (
     <ConfirmSheet
       title="Leave this scale?"
       message="It is not finished, and the answers so far will be lost."
       confirmLabel="Leave"
       isOpen={blockedAction !== null}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={leaveScreen}
       onClose={() => setBlockedAction(null)}
     />
   );
