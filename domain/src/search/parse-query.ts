@@ -21,11 +21,11 @@ function createWordQuery(word: string, isLastWord: boolean, vocabulary: Vocabula
 }
 
 function removeStopWords(words: string[]): string[] {
-  // A lone stop word is the start of another word: "an" on the way to "ankle".
-  if (words.length === 1) return words;
   const isHalfTypedStopWord = (word: string) =>
     word.length <= MIN_FULL_PREFIX_LENGTH && isStopWordPrefix(word);
-  return words.filter((word) => !isStopWord(word) && !isHalfTypedStopWord(word));
+  const contentWords = words.filter((word) => !isStopWord(word) && !isHalfTypedStopWord(word));
+  // With nothing else to match, the last word is taken as a prefix: "an" of "ankle".
+  return contentWords.length > 0 ? contentWords : words.slice(-1);
 }
 
 /** Returns one subquery for each word of `text` that is not a stop word. */

@@ -2,7 +2,7 @@ import { foldText } from '../text/normalize';
 
 const STOP_WORDS = new Set(
   `a about an and are as at be by do does for from how i in is it its me my of on or should that
-  the their this to what when where which who why with`.split(/\s+/),
+  the this to what when where which who why with`.split(/\s+/),
 );
 
 /** Applied in order. A result need not be a word, only equal for all spellings of one. */
