@@ -79,7 +79,7 @@ test('asks before leaving an unfinished scale', async ({ page, app }) => {
   await selectOption(page, 0, 0);
 
   await app.tapButton('Back');
-  await app.tapButton('Leave');
+  await app.tapButton('Discard changes');
 
   await expect(page.getByRole('button', { name: 'Score this scale' })).toBeVisible();
 });

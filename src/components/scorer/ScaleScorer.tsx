@@ -7,12 +7,12 @@ import {
 } from '@plinth/domain/scales/scoring';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
+import { LeaveGuard } from '@/components/patients/forms/LeaveGuard';
 import { ScreenScroll } from '@/components/shell/Screen';
 import { Button, ConfirmSheet, Heading, Text } from '@/components/ui';
 import { ScaleItemCard } from './ScaleItemCard';
 import { ScoreCard } from './ScoreCard';
 import { ScorerBar } from './ScorerBar';
-import { UnfinishedScaleGuard } from './UnfinishedScaleGuard';
 
 export interface ScaleScorerProps {
   scale: Scale;
@@ -103,7 +103,7 @@ export function ScaleScorer({ scale, renderResultActions }: ScaleScorerProps) {
         onShowFirstUnanswered={showFirstUnanswered}
         onShowResult={() => scrollToView(resultRef.current)}
       />
-      <UnfinishedScaleGuard isActive={hasAnswers && !score} />
+      <LeaveGuard hasUnsavedWork={hasAnswers && !score} />
       <ConfirmSheet
         title="Start again?"
         message="Every answer on this scale will be cleared."
