@@ -34,6 +34,16 @@ test('saves the display name, role and interests', async ({ page, app }) => {
   await inspectScreen(page, 'profile');
 });
 
+test('asks before discarding an edited profile', async ({ page, app }) => {
+  await app.signIn();
+  await page.goto('/settings/profile');
+  await page.getByLabel('Display name').fill('Another name');
+
+  await app.tapButton('Back');
+
+  await expect(page.getByRole('heading', { name: 'Leave without saving?' })).toBeVisible();
+});
+
 test('keeps the chosen theme after a relaunch', async ({ page, app }) => {
   await app.signIn();
   await page.goto('/profile');

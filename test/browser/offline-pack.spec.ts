@@ -107,3 +107,18 @@ test('a free user can download after buying Pro from Offline settings', async ({
 
   await expect(page.getByRole('button', { name: DOWNLOAD_BUTTON })).toBeVisible();
 });
+
+test('a free user offline is told that an unopened topic is not on the phone', async ({
+  page,
+  app,
+}) => {
+  await app.signIn();
+  await page.goto('/profile');
+  await expect(page.getByRole('heading', { name: 'Theme' })).toBeVisible();
+  await app.waitForInstalledFile('catalogue.json');
+  await app.setAirplaneMode(true);
+
+  await app.relaunch('/topic/inflammation');
+
+  await expect(page.getByText('This topic is not on your phone yet')).toBeVisible();
+});

@@ -3,12 +3,11 @@ import {
   CURRENT_PASSWORD_FIELD_PROPS,
   NEW_PASSWORD_FIELD_PROPS,
 } from '@/components/auth/field-props';
+import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { FormField, Text } from '@/components/ui';
 import { useAccount } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
-import { FormScreen } from './FormScreen';
 
 export function ChangePasswordScreen() {
   const { api } = useAccount();
@@ -18,12 +17,11 @@ export function ChangePasswordScreen() {
     async (values) => {
       await api.post('/account/password', values);
       showToast('Password changed');
-      navigateBack();
     },
   );
 
   return (
-    <FormScreen title="Change password" submitLabel="Save password" form={form}>
+    <GuardedFormScreen title="Change password" submitLabel="Save password" form={form}>
       <Text color="muted">
         You stay signed in on this phone. Your other devices are signed out.
       </Text>
@@ -43,6 +41,6 @@ export function ChangePasswordScreen() {
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-    </FormScreen>
+    </GuardedFormScreen>
   );
 }

@@ -1,11 +1,11 @@
 import { passwordConfirmationSchema } from '@plinth/domain/account/credentials';
 import { CURRENT_PASSWORD_FIELD_PROPS } from '@/components/auth/field-props';
+import { FormScreen } from '@/components/shell/FormScreen';
 import { FormField, Notice, Text } from '@/components/ui';
 import { deleteAccount } from '@/lib/account/account-data';
 import { useAccount, useProfile, useSession } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { showToast } from '@/lib/toast';
-import { FormScreen } from './FormScreen';
 
 export function DeleteAccountScreen() {
   const account = useAccount();

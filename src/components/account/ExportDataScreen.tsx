@@ -1,20 +1,19 @@
 import { passwordConfirmationSchema } from '@plinth/domain/account/credentials';
 import { CURRENT_PASSWORD_FIELD_PROPS } from '@/components/auth/field-props';
+import { FormScreen } from '@/components/shell/FormScreen';
 import { FormField, Notice, Text } from '@/components/ui';
 import { exportAccountData } from '@/lib/account/account-data';
 import { useAccount } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { navigateBack } from '@/lib/navigation';
-import { FormScreen } from './FormScreen';
 
 export function ExportDataScreen() {
   const account = useAccount();
   const form = useValidatedForm(
     passwordConfirmationSchema,
     { password: '' },
-    async ({ password }) => {
+    async ({ password }): Promise<void> => {
       await exportAccountData(account, password);
-      navigateBack();
+      form.resetField('password');
     },
   );
 

@@ -6,12 +6,12 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { CODE_FIELD_PROPS, CURRENT_PASSWORD_FIELD_PROPS } from '@/components/auth/field-props';
+import { FormScreen } from '@/components/shell/FormScreen';
 import { Screen, ScreenScroll } from '@/components/shell/Screen';
 import { Button, ErrorNotice, FormField, Notice, Text } from '@/components/ui';
 import { useAccount, useProfile } from '@/lib/account/context';
 import { confirmPhoneNumber, removePhoneNumber } from '@/lib/account/profile-actions';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { FormScreen } from './FormScreen';
 
 const TITLE = 'Phone number';
 

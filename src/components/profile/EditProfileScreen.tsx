@@ -1,12 +1,11 @@
 import { profileUpdateSchema } from '@plinth/domain/account/profile';
 import { Controller } from 'react-hook-form';
-import { FormScreen } from '@/components/account/FormScreen';
 import { DISPLAY_NAME_FIELD_PROPS } from '@/components/auth/field-props';
+import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { FormField, Section } from '@/components/ui';
 import { useAccount, useProfile } from '@/lib/account/context';
 import { updateProfile } from '@/lib/account/profile-actions';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import { InterestPicker } from './InterestPicker';
 import { RolePicker } from './RolePicker';
@@ -22,12 +21,11 @@ export function EditProfileScreen() {
     async (values) => {
       await updateProfile(account, values);
       showToast('Profile saved');
-      navigateBack();
     },
   );
 
   return (
-    <FormScreen title="Edit profile" submitLabel="Save" form={form}>
+    <GuardedFormScreen title="Edit profile" submitLabel="Save" form={form}>
       <FormField control={form.control} name="displayName" {...DISPLAY_NAME_FIELD_PROPS} />
       <Section title="Role">
         <Controller
@@ -45,6 +43,6 @@ export function EditProfileScreen() {
           <InterestPicker interests={value} onChange={onChange} />
         )}
       />
-    </FormScreen>
+    </GuardedFormScreen>
   );
 }

@@ -7,7 +7,7 @@ import {
 } from '@plinth/domain/scales/scoring';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
-import { LeaveGuard } from '@/components/patients/forms/LeaveGuard';
+import { LeaveGuard } from '@/components/shell/LeaveGuard';
 import { ScreenScroll } from '@/components/shell/Screen';
 import { Button, ConfirmSheet, Heading, Text } from '@/components/ui';
 import { ScaleItemCard } from './ScaleItemCard';

@@ -15,7 +15,6 @@ export function SessionLoader({ children }: PropsWithChildren) {
 
   useEffect(() => {
     connectDeviceState(services.apiUrl);
-    void services.sharing.removeSharedFiles();
     Promise.all([getSharedSession(services), loadFonts(FONT_ASSETS)])
       .then(([session]) => setResult({ session }))
       .catch((error: unknown) => setResult({ error }))

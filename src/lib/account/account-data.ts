@@ -39,14 +39,14 @@ export async function exportAccountData(account: Account, password: string): Pro
 }
 
 async function eraseDeviceData(account: Account): Promise<void> {
-  const { files, sharing } = account.services;
+  const { files, temporaryFiles } = account.services;
   const prefix = getAccountPrefix(account.id);
   await account.records.erase();
   // A running download would otherwise recreate the directory.
   await account.offlinePack.pauseDownload();
   await AsyncStorage.multiRemove(await listStorageKeys(prefix));
   await files.remove(prefix);
-  await sharing.removeSharedFiles();
+  await temporaryFiles.removeAll();
 }
 
 /** Nothing is removed from the device unless the server has deleted the account. */

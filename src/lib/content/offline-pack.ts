@@ -76,6 +76,8 @@ export async function openOfflinePack(prefix: string, content: ContentStore, isP
   /** Starts or resumes the download. Never rejects: a failure is reported through `transfer`. */
   async function startDownload(): Promise<void> {
     settings.setState({ mode: 'on' });
+    // Set here too, because this sync can be queued behind another.
+    transfer.setState({ isActive: true });
     await Promise.allSettled([sync()]);
   }
 

@@ -1,20 +1,14 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { SHARING_DIRECTORY } from './phone-temporary-files';
 import type { Sharing } from './types';
-
-// The cache directory is excluded from backups.
-const getShareDirectory = () => new Directory(Paths.cache, 'outgoing');
 
 export const phoneSharing: Sharing = {
   async shareJson(fileName, json) {
-    const file = new File(getShareDirectory(), fileName);
+    const file = new File(Paths.cache, SHARING_DIRECTORY, fileName);
     file.create({ intermediates: true, overwrite: true });
     file.write(json);
     // The file must outlive this call: on Android the receiving app can read it later.
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
-  },
-  async removeSharedFiles() {
-    const directory = getShareDirectory();
-    if (directory.exists) directory.delete();
   },
 };

@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { TemporaryFiles } from './types';
 
-/** Where expo-audio records on iOS and on Android, and where expo-print writes a PDF. */
-const CACHE_DIRECTORIES = ['ExpoAudio', 'Audio', 'Print'];
+export const SHARING_DIRECTORY = 'Sharing';
+/** The first three are those of expo-audio on iOS and on Android, and of expo-print. */
+const CACHE_DIRECTORIES = ['ExpoAudio', 'Audio', 'Print', SHARING_DIRECTORY];
 
 export const phoneTemporaryFiles: TemporaryFiles = {
   readBytes: (uri) => new File(uri).bytes(),

@@ -33,11 +33,9 @@ export interface BackgroundSync {
 export interface Sharing {
   /** Writes `json` to a temporary file and opens the share sheet for it. */
   shareJson(fileName: string, json: string): Promise<void>;
-  /** Removes the temporary files, which are not encrypted. */
-  removeSharedFiles(): Promise<void>;
 }
 
-/** The unencrypted files that the recorder and the printer write outside `Files`. */
+/** The unencrypted files that the recorder, `Printer` and `Sharing` write outside `Files`. */
 export interface TemporaryFiles {
   readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   remove(uri: string): Promise<void>;

@@ -40,7 +40,7 @@ export function createInMemoryServices(): Services {
       schedule: jest.fn(async () => {}),
       cancel: jest.fn(async () => {}),
     },
-    sharing: { shareJson: jest.fn(async () => {}), removeSharedFiles: jest.fn(async () => {}) },
+    sharing: { shareJson: jest.fn(async () => {}) },
     temporaryFiles: {
       readBytes: async () => new Uint8Array(),
       remove: async () => {},

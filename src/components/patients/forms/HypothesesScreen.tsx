@@ -1,9 +1,9 @@
 import { hypothesesFormSchema } from '@plinth/domain/records/forms';
 import type { RecordOf } from '@plinth/domain/records/record';
+import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { Card, FormField } from '@/components/ui';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { useRecordUpdate } from '@/lib/records/use-record-update';
-import { FormScreen } from './FormScreen';
 
 export function HypothesesScreen({ patient }: { patient: RecordOf<'patient'> }) {
   const form = useValidatedForm(
@@ -12,7 +12,7 @@ export function HypothesesScreen({ patient }: { patient: RecordOf<'patient'> }) 
     useRecordUpdate(patient),
   );
   return (
-    <FormScreen title="Hypotheses" submitLabel="Save hypotheses" form={form}>
+    <GuardedFormScreen title="Hypotheses" submitLabel="Save hypotheses" form={form}>
       <Card>
         <FormField
           control={form.control}
@@ -23,6 +23,6 @@ export function HypothesesScreen({ patient }: { patient: RecordOf<'patient'> }) 
           autoFocus
         />
       </Card>
-    </FormScreen>
+    </GuardedFormScreen>
   );
 }

@@ -7,11 +7,11 @@ import {
 import { FIELD_LABELS } from '@plinth/domain/records/labels';
 import type { RecordOf } from '@plinth/domain/records/record';
 import { useState } from 'react';
+import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { Card, FormField } from '@/components/ui';
 import { useAccount } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { useRecordUpdate } from '@/lib/records/use-record-update';
-import { FormScreen } from './FormScreen';
 import { HistoryFields } from './HistoryFields';
 
 interface PatientFormProps {
@@ -25,7 +25,7 @@ function PatientForm({ initialFields, onSubmit, ...screenProps }: PatientFormPro
   const form = useValidatedForm(patientFormSchema, toPatientFormInput(initialFields), onSubmit);
   const { control } = form;
   return (
-    <FormScreen form={form} submitLabel="Save patient" {...screenProps}>
+    <GuardedFormScreen form={form} submitLabel="Save patient" {...screenProps}>
       <Card className="gap-4">
         <FormField
           control={control}
@@ -53,7 +53,7 @@ function PatientForm({ initialFields, onSubmit, ...screenProps }: PatientFormPro
         />
       </Card>
       <HistoryFields control={control} />
-    </FormScreen>
+    </GuardedFormScreen>
   );
 }
 

@@ -4,6 +4,7 @@ import { FIELD_LABELS } from '@plinth/domain/records/labels';
 import { createDefaultPrescription } from '@plinth/domain/records/prescription';
 import type { RecordOf } from '@plinth/domain/records/record';
 import { View } from 'react-native';
+import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { NotFoundState } from '@/components/shell/NotFound';
 import { Screen } from '@/components/shell/Screen';
 import { Card, FormField, Heading, QueryState } from '@/components/ui';
@@ -14,7 +15,6 @@ import { findSummary } from '@/lib/library/catalogue-lookup';
 import { navigateToPatient } from '@/lib/records/navigation';
 import { useRecordUpdate } from '@/lib/records/use-record-update';
 import { ExercisePreview } from '../library/ExercisePreview';
-import { FormScreen } from './FormScreen';
 
 interface DoseFormProps {
   title: string;
@@ -27,7 +27,7 @@ function DoseForm({ prescription, onSubmit, ...screenProps }: DoseFormProps) {
   const form = useValidatedForm(doseFormSchema, toDoseFormInput(prescription), onSubmit);
   const { control } = form;
   return (
-    <FormScreen submitLabel="Save exercise" form={form} {...screenProps}>
+    <GuardedFormScreen submitLabel="Save exercise" form={form} {...screenProps}>
       <Heading variant="title">{prescription.exerciseName}</Heading>
       <Card className="gap-4">
         <View className="flex-row gap-3">
@@ -58,7 +58,7 @@ function DoseForm({ prescription, onSubmit, ...screenProps }: DoseFormProps) {
         />
       </Card>
       <ExercisePreview exerciseId={prescription.exerciseId} />
-    </FormScreen>
+    </GuardedFormScreen>
   );
 }
 

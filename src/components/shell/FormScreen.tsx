@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Screen, ScreenScroll } from '@/components/shell/Screen';
 import { Button, Notice } from '@/components/ui';
 
-interface FormScreenProps extends PropsWithChildren {
+export interface FormScreenProps extends PropsWithChildren {
   title: string;
   submitLabel: string;
   submitVariant?: 'primary' | 'danger';
