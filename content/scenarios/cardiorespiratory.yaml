@@ -99,6 +99,7 @@
     cough: I have a dry one at night, with nothing coming up.
     steroids-osteoporosis: Only that old brown inhaler, never the tablets.
     skin-change: The creases of my elbows are itchy again.
+    night-pain: It's the tightness that wakes me, never a pain.
   teachingPoint: Variable wheeze with triggers, night waking and reliever use on most days means uncontrolled asthma, and breathing exercises are no substitute for medication. Ask what is really taken as well as what is prescribed. He needs a medical review within days to restart inhaled corticosteroid, and a written action plan.
 
 - id: embarrassed-at-the-theatre
@@ -150,6 +151,7 @@
     breathlessness: Only steep hills wind me, as they long have.
     bladder-bowel: Since you ask, I've leaked a little with every coughing fit for years.
     infection-risk: The most recent chest infection cleared two months ago, and my immunity tested normal.
+    abdominal-symptoms: I have my familiar heartburn, but no nausea.
   teachingPoint: Record the daily volume and colour of sputum, any blood and the number of exacerbations. Reflux argues against head-down drainage, and cough-related leakage is common but rarely volunteered. Teach a daily clearance routine together with pelvic floor bracing.
 
 - id: tired-at-the-exercise-class
@@ -204,7 +206,8 @@
     clot-risk: It was three hours each way on the coach, and I've never had a leg clot.
     abdominal-symptoms: My belly's tight and full, but I've not been sick.
     bladder-bowel: I'm passing a lot less water than I usually do.
-  presentRedFlags: [breathlessness, calf-swelling, cough]
+    night-pain: It's my breathing that wakes me, not any pain.
+  presentRedFlags: [breathlessness, calf-swelling, cough, weight-loss]
   teachingPoint: Rapid weight gain, more pillows and waking breathless mean fluid overload, which rules out exercise. Ask about missed diuretics, as people often stop them to travel. He needs medical assessment today, and is more likely to accept it if care for his wife is arranged.
 
 - id: muscle-that-never-heals

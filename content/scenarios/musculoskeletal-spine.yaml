@@ -150,6 +150,7 @@
     fever: I haven't been hot or fluey at all.
     cancer-history: I've never had anything like that, thank goodness.
     night-pain: It carries on through the night whichever way I lie.
+    calf-swelling: The pain runs through both calves, but they aren't swollen or hot.
   presentRedFlags: [bladder-bowel, saddle-numbness, gait-coordination]
   teachingPoint: Sciatica that turns bilateral, with altered urinary and perineal sensation, is cauda equina syndrome until emergency MRI shows otherwise. Codeine can cause retention but not a numb perineum. Ask in plain words, note when each symptom began and send her to hospital now.
 
@@ -354,8 +355,9 @@
     weight-loss: Five kilos have gone since the summer without my trying.
     gait-coordination: For five days I've walked as though tipsy, which is why I was late.
     bladder-bowel: Both are behaving themselves so far.
-    saddle-numbness: I haven't noticed that part being any different from the rest of my lower half.
+    saddle-numbness: That part still has its feeling, unlike the rest of my lower half.
     fever: I feel washed out, but the thermometer reads normal.
+    chest-pain: Only that tight belt round the ribs, which has nothing to do with effort.
   presentRedFlags: [cancer-history, night-pain, weight-loss, gait-coordination]
   teachingPoint: Ask about cancer by name, because people who feel cured leave it out. Band-like thoracic pain with new gait change after breast cancer is an oncological emergency, needing immediate referral and whole-spine MRI within 24 hours. Normal bladder function is no reason to wait.
 

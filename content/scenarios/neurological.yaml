@@ -414,4 +414,5 @@
     gait-coordination: The leg drags behind me like a sack, yet I can go backwards quite well.
     trauma: There was only that trivial jolt at the start, and no falls.
     severe-headache: I get my usual migraine every couple of months, with no new features.
+    abdominal-symptoms: My irritable bowel cramps now and then, the same as before.
   teachingPoint: Weakness that worsens with attention and improves in automatic movement is typical of functional neurological disorder, which is diagnosed by positive signs such as Hoover's. It is real and need not follow stress. Find out what she understood, then retrain movement with attention directed away from the leg.

@@ -46,7 +46,7 @@
     abdominal-symptoms: He possets a little, with no real vomiting or arching.
     weight-loss: He's climbing along his line in the red book.
     trauma: He's never been dropped or bumped.
-  teachingPoint: A constant tilt from the first weeks, with rotation to the opposite side and a nodule in the muscle, is muscular torticollis. Late, intermittent or painful tilt, vomiting or abnormal eye movements need medical review. Check the hips, advise against pillows and start positioning and stretches early.
+  teachingPoint: A constant tilt from the first weeks, with rotation to the opposite side and a nodule in the muscle, is muscular torticollis. Late, intermittent or painful tilt, vomiting or abnormal eye movements need medical review. Check the hips and ask for a hip ultrasound, advise against pillows and start positioning and stretches early.
 
 - id: young-footballer-sore-knee
   title: A young footballer on the bench
@@ -168,7 +168,7 @@
     daily-pattern: She's flatter in the morning and on tiptoe by home time.
     aggravating: Running, excitement and cold weather.
     relieving: She's much looser after a warm bath.
-    progression: The tightness has crept up, but she hasn't lost any skills and has just learnt to jump.
+    progression: The tightness has crept up, but she hasn't lost any skills and has just managed her first tiny jump.
     associated-symptoms: Her right foot judders sometimes, and she never complains of her hips.
     numbness-weakness: She feels every tickle, but pulling her toes up has always been hard.
     previous-episodes: The same happened with a growth spurt at four.

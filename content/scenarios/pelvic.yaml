@@ -94,6 +94,7 @@
     abdominal-symptoms: I'm not bloated or sore, and I don't fill up quickly at meals.
     fever: I've had no chills or feeling fluey.
     saddle-numbness: Nothing's lost its feeling underneath.
+    night-pain: It's the need to go that wakes me, and nothing hurts.
   teachingPoint: Urgency with frequent small voids and no leakage on effort suggests overactive bladder. In a woman over 50, ask about haematuria and persistent bloating, as bladder and ovarian cancer can present this way. Start a bladder diary, reduce caffeine and offer at least six weeks of bladder training.
 
 - id: heaviness-by-evening
@@ -249,6 +250,7 @@
     weight-loss: My weight's constant to within a kilo.
     self-harm: I've felt desperate, but have never considered harming myself.
     abdominal-symptoms: There's a low ache on bad days, without any nausea.
+    severe-headache: Only my usual tension ones, at the usual frequency.
   teachingPoint: Perineal pain that varies with sitting and stress, with negative investigations, suggests chronic pelvic pain syndrome. Ask plainly about urinary, bowel and sexual function and about mood. An overactive pelvic floor needs relaxation and an explanation of the pain, and more squeezing tends to aggravate it.
 
 - id: not-leaving-the-house-since-the-birth

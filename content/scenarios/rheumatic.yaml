@@ -201,7 +201,7 @@
     trauma: Come to think of it, nobody saw me knock it or fall.
     night-pain: The first three nights were torture, and there's been none this week.
     skin-change: The skin's peeling over the joint, like after sunburn.
-  teachingPoint: Attacks that peak within a day, affect the great toe and resolve fully within two weeks suggest gout. Diuretics, beer and kidney disease all raise urate. He needs a medical review for urate-lowering treatment and advice about ibuprofen; a hot joint with fever would be an emergency.
+  teachingPoint: Attacks that peak within a day, affect the great toe and resolve fully within two weeks suggest gout. Diuretics, beer and kidney disease all raise urate. He needs a medical review for urate-lowering treatment, and should avoid ibuprofen until then because of his kidneys and diuretic; a hot joint with fever would be an emergency.
 
 - id: hurting-everywhere
   title: Hurting everywhere
@@ -357,4 +357,5 @@
     night-pain: It flares whenever the duvet touches it.
     gait-coordination: That hand is hopelessly clumsy, while the other one and my legs are fine.
     steroids-osteoporosis: I've not had steroids, and I'm waiting for a bone density scan.
+    severe-headache: Just the occasional migraine that I've always had.
   teachingPoint: The Budapest criteria ask about sensory, vasomotor, sudomotor and motor or trophic change in a limb with disproportionate pain. Feeling that the limb is foreign is common, and patients are relieved to hear so. Exclude infection, then begin desensitisation and graded use with early pain team support.
