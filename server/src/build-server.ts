@@ -23,6 +23,7 @@ import { profileRoutes } from './profile/routes';
 import { rankingRoutes } from './ranking/routes';
 import { recordRoutes } from './records/routes';
 import type { ServerServices } from './services';
+import { simulatorRoutes } from './simulator/routes';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -39,6 +40,7 @@ async function registerAuthenticatedRoutes(server: FastifyInstance): Promise<voi
   await server.register(profileRoutes);
   await server.register(recordRoutes);
   await server.register(accountRoutes);
+  await server.register(simulatorRoutes);
   await server.register(billingRoutes);
   await server.register(dailyCaseRoutes);
   await server.register(rankingRoutes);

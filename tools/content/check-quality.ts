@@ -2,6 +2,7 @@ import path from 'node:path';
 import { listExamPoints, listSections } from '@plinth/domain/reader/document';
 import { checkAnswerKey } from './check-answer-key';
 import { checkProse } from './check-prose';
+import { checkSimulator } from './check-simulator';
 import { getQuizFile, type Content, type TopicSource } from './load-content';
 import type { ContentError, Sourced } from './source-reader';
 import { splitBlocks } from './split-blocks';
@@ -81,5 +82,6 @@ export function checkQuality(content: Content): ContentError[] {
     ...checkFields(content.exercises, ['technique'], 30),
     ...checkFields(content.cases, ['patient', 'history', 'reasoning', 'rebuttals', 'management'], 160),
     ...checkAnswerKey(path.join(content.directory, 'cases'), 'answer key', caseQuestions),
+    ...checkSimulator(content),
   ];
 }

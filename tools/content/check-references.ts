@@ -81,6 +81,9 @@ export function checkReferences(content: Content): ContentError[] {
     exercise: content.exercises,
     glossary: content.glossary,
     case: content.cases,
+    scenario: content.scenarios,
+    simulatorIntent: content.simulatorQuestions,
+    caseChatIntent: content.caseChatQuestions,
   };
   const idsByType: IdsByType = new Map(
     Object.entries(collections).map(([type, collection]) => [

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { CASE_CHAT_INTENTS } from '@plinth/domain/case-chat/case-chat';
 import { anatomyItemSchema } from '@plinth/domain/content/anatomy';
 import { clinicalCaseSchema } from '@plinth/domain/content/clinical-case';
 import {
@@ -17,7 +18,10 @@ import {
   pathologySchema,
   symptomSchema,
 } from '@plinth/domain/content/library';
+import { createQuestionSetSchema } from '@plinth/domain/content/question-set';
 import { scaleSchema } from '@plinth/domain/content/scale';
+import { scenarioSchema } from '@plinth/domain/content/scenario';
+import { SIMULATOR_INTENTS } from '@plinth/domain/simulator/intents';
 import matter from 'gray-matter';
 import { SourceReader, type Sourced } from './source-reader';
 
@@ -61,6 +65,9 @@ export function loadContent(directory: string) {
     exercises: reader.readDirectory('exercises', exerciseSchema),
     glossary: reader.readDirectory('glossary', glossaryTermSchema),
     cases: reader.readDirectory('cases', clinicalCaseSchema),
+    scenarios: reader.readDirectory('scenarios', scenarioSchema),
+    simulatorQuestions: reader.readDirectory('questions/simulator', createQuestionSetSchema(SIMULATOR_INTENTS)),
+    caseChatQuestions: reader.readDirectory('questions/case-chat', createQuestionSetSchema(CASE_CHAT_INTENTS)),
   };
   return { content, errors: reader.errors };
 }

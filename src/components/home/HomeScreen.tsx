@@ -7,6 +7,7 @@ import { useProfile } from '@/lib/account/context';
 import { DailyCaseCard } from './DailyCaseCard';
 import { ReadingCard } from './ReadingCard';
 import { StudyPathCard } from './StudyPathCard';
+import { SimulatorCard } from './SimulatorCard';
 
 function getGreeting(hour: number): string {
   if (hour >= 5 && hour < 12) return 'Good morning';
@@ -25,6 +26,7 @@ export function HomeScreen() {
         <SearchLauncher />
         <DailyCaseCard />
         <StudyPathCard />
+        <SimulatorCard />
       </ScreenScroll>
     </TabScreen>
   );

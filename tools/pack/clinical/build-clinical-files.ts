@@ -1,6 +1,7 @@
 import { SERVER_LEXICON_PATH } from '@plinth/domain/content/lexicon';
 import type { Content } from '../../content/load-content';
 import { createJsonFile, type OutputFile } from '../output-file';
+import { buildIntentFiles } from './build-intent-files';
 import { buildLexicon } from './build-lexicon';
 
 /** Returns the server files of the clinical AI. */
@@ -9,5 +10,9 @@ export function buildClinicalFiles(content: Content): OutputFile[] {
   const corpus = [topics, pathologies, tests, scales, anatomy, glossary]
     .flat()
     .map(({ entry }) => entry);
-  return [createJsonFile(SERVER_LEXICON_PATH, buildLexicon(content, corpus), 'server')];
+  const lexicon = buildLexicon(content, corpus);
+  return [
+    createJsonFile(SERVER_LEXICON_PATH, lexicon, 'server'),
+    ...buildIntentFiles(content, lexicon),
+  ];
 }

@@ -1,0 +1,361 @@
+- id: why-not
+  keywords: [why not, wrong, incorrect, rule out, ruled out, what about, instead, other options, the others, my answer, why is it not, could it be, rather than]
+  examples:
+    - Why not this option?
+    - Why not the others?
+    - Why is my answer wrong?
+    - Why was I wrong?
+    - What's wrong with the other options?
+    - Why not B?
+    - Why isn't it the second one?
+    - Why can't it be that?
+    - What about option C?
+    - How do you rule out the others?
+    - Why is that incorrect?
+    - Couldn't it be the first option?
+    - I picked a different one, so why doesn't it fit?
+    - Why not the one I chose?
+    - Explain the wrong answers
+    - Why wouldn't that work?
+    - I was torn between two of them and I still don't see what counts against mine
+    - What rules that out?
+    - Why is the last option wrong?
+    - Where did I go wrong?
+    - Why not do that instead?
+    - Could it be my choice?
+    - What makes the alternatives less likely?
+    - Why doesn't that apply here?
+    - Why not?
+    - Is my answer also acceptable?
+
+- id: reasoning
+  keywords: [correct, right answer, reasoning, explain, the answer, clues, rationale, key findings, diagnosis]
+  examples:
+    - Why is that the answer?
+    - Explain the reasoning
+    - Why is this correct?
+    - What's the right answer?
+    - How do you get to that?
+    - What are the key clues?
+    - Why?
+    - Can you explain this case?
+    - What points to that answer?
+    - What's the rationale?
+    - I don't understand the answer
+    - Which findings matter most?
+    - Talk me through it
+    - How should I have worked it out?
+    - What gives it away?
+    - What is the diagnosis?
+    - I got it right but mostly by luck, so how would an experienced clinician think about it?
+    - Why is it the best option?
+    - Summarise the case
+    - What supports that?
+    - What is the main learning point?
+    - How do we know?
+    - What's going on with this patient?
+    - Justify the answer
+    - Why was I right?
+    - What in the history suggests it?
+
+- id: tests
+  keywords: [test, examine, examination, assess, assessment, confirm, investigation, imaging, scan, outcome measure, scale, measure, x-ray, mri]
+  examples:
+    - Which test?
+    - Which test would you do?
+    - What tests confirm it?
+    - How would you examine this patient?
+    - What special tests are useful?
+    - How do I assess this?
+    - How is it confirmed?
+    - Which outcome measure should I use?
+    - Is imaging needed?
+    - What investigations are needed?
+    - What would you check on examination?
+    - How is it diagnosed?
+    - Any clinical tests?
+    - What should the objective assessment include?
+    - Which scale fits?
+    - Does she need a scan?
+    - If this patient were in front of me tomorrow, what would I test first?
+    - How would I measure progress?
+    - What's the best test for it?
+    - Tests?
+    - How do I perform the test?
+    - What counts as a positive test?
+    - How can I screen for it?
+    - What should I look for when I examine him?
+    - Would an X-ray help?
+    - How do you test for this?
+
+- id: treatment
+  keywords: [treat, treatment, manage, management, plan, rehab, rehabilitation, therapy, intervention, next step, advice, surgery]
+  examples:
+    - What treatment?
+    - How would you treat it?
+    - What's the management?
+    - What should I do next?
+    - What's the plan?
+    - How is this managed?
+    - What does rehab involve?
+    - What advice would you give?
+    - What can physiotherapy do?
+    - What's the first-line treatment?
+    - Does it need surgery?
+    - What are the next steps?
+    - Which interventions work?
+    - How do I help this patient?
+    - Treatment options?
+    - What would you do?
+    - Once we've settled on the answer, what actually happens for the patient from here?
+    - What should I tell the patient?
+    - How do you fix it?
+    - Is conservative care enough?
+    - What therapy is recommended?
+    - How should she be treated?
+    - What is the best treatment for this?
+    - What happens next?
+    - How would you manage him?
+    - What care does she need?
+
+- id: exercises
+  keywords: [exercise, stretch, strengthening, home programme, prescribe, drills]
+  examples:
+    - Which exercises?
+    - What exercises would you give?
+    - Any stretches?
+    - What would you prescribe as a home programme?
+    - Which strengthening exercises help?
+    - What exercise is suitable?
+    - Can you suggest some exercises?
+    - What should the exercise programme include?
+    - Exercises for this?
+    - What can he do at home to strengthen it?
+    - Which drills would you use?
+    - Show me exercises
+    - What are good exercises for it?
+    - What loading programme would you start with?
+    - Should she stretch?
+    - Give me a home exercise plan
+    - If I had to pick two or three movements for the patient to practise, which would they be?
+    - Is there an exercise for this in the library?
+    - What balance exercises fit?
+    - Best exercises?
+    - What strengthening would you do?
+    - Which stretches are useful?
+    - What exercises come first?
+    - Any mobility exercises?
+    - What exercise would you start with?
+    - Which exercises should I teach?
+
+- id: signs
+  keywords: [signs, symptoms, present, presentation, features, look like, recognise, typical]
+  examples:
+    - What are the signs?
+    - What are the symptoms?
+    - How does it present?
+    - What's the typical presentation?
+    - How do I recognise it?
+    - What are the clinical features?
+    - What does it look like?
+    - Signs and symptoms?
+    - What would the patient complain of?
+    - What are the classic findings?
+    - How does it usually show itself?
+    - What does it feel like for the patient?
+    - Is this presentation typical?
+    - What other symptoms can occur?
+    - What are the hallmark signs?
+    - What are the early signs?
+    - If someone else came in with this condition, what would I expect them to tell me?
+    - What symptoms go with it?
+    - How would I spot it?
+    - Which features are characteristic?
+    - What do patients report?
+    - Where is the pain usually felt?
+    - What are the usual complaints?
+    - Typical features?
+    - What signs should I expect?
+    - How else can it present?
+
+- id: causes
+  keywords: [cause, risk factors, aetiology, who gets, at risk, mechanism, predispose, pathophysiology, why does it happen]
+  examples:
+    - What causes it?
+    - What are the risk factors?
+    - Why does it happen?
+    - Who gets it?
+    - What's the aetiology?
+    - What's the mechanism?
+    - Who is at risk?
+    - What predisposes to it?
+    - How does it develop?
+    - Why did this patient get it?
+    - Causes?
+    - What leads to this condition?
+    - What's the pathophysiology?
+    - What makes it more likely?
+    - Where does it come from?
+    - What brings it on?
+    - I'd like to understand why some people end up with this and others don't
+    - What is the underlying cause?
+    - Which people are prone to it?
+    - What raises the risk?
+    - How do you get it?
+    - What triggers it?
+    - Is it caused by overuse?
+    - What are the common causes?
+    - Risk factors?
+    - What contributes to it?
+
+- id: differentials
+  keywords: [differential, what else could, mimic, confused with, mistaken, other conditions, ddx, similar conditions, alternative diagnoses]
+  examples:
+    - What are the differentials?
+    - What else could it be?
+    - Differential diagnosis?
+    - What mimics it?
+    - What can it be confused with?
+    - Which other conditions should I consider?
+    - What looks similar?
+    - What might it be mistaken for?
+    - Any alternative diagnoses?
+    - What else should I think of?
+    - DDx?
+    - What else presents like this?
+    - Which conditions overlap with it?
+    - What's on the differential list?
+    - Could it be something else?
+    - What other diagnoses fit?
+    - Apart from the listed options, is there another condition that I should keep in mind?
+    - What are the main mimics?
+    - What else causes these symptoms?
+    - Which similar conditions exist?
+    - What should I differentiate it from?
+    - Other possibilities?
+    - What else would you consider?
+    - What competes with this diagnosis?
+    - List the differentials
+    - Anything else it might be?
+
+- id: referral
+  keywords: [refer, referral, urgent, urgency, emergency, red flags, serious, dangerous, doctor, hospital, ambulance]
+  examples:
+    - When should I refer?
+    - Is it urgent?
+    - Are there any red flags?
+    - Is this an emergency?
+    - Does she need a doctor?
+    - How serious is it?
+    - Should I send him to hospital?
+    - Does it need referral?
+    - How quickly must it be seen?
+    - Is it dangerous?
+    - Red flags?
+    - Should I call an ambulance?
+    - Who should I refer to?
+    - Is it safe to treat in physiotherapy?
+    - When would you escalate?
+    - Can it wait?
+    - If I saw this in a community clinic on my own, would I need to get medical help?
+    - What's the urgency?
+    - Should the GP know?
+    - What warning signs matter?
+    - When should I worry?
+    - Does it need same-day care?
+    - Is onward referral needed?
+    - Is it life-threatening?
+    - How soon should a doctor see it?
+    - Would you refer this patient?
+
+- id: definition
+  keywords: [what is, define, definition, mean, meaning, stand for, tell me about]
+  examples:
+    - What is that condition?
+    - What does that term mean?
+    - Define it
+    - What is spasticity?
+    - What does COPD stand for?
+    - Tell me about the condition
+    - What's a tendinopathy?
+    - Meaning of ataxia?
+    - What is the rotator cuff?
+    - What does proprioception mean?
+    - Can you define dyspnoea?
+    - What is this disease?
+    - What's meant by radiculopathy?
+    - Give me a definition
+    - What is frozen shoulder?
+    - What are myotomes?
+    - I keep seeing the word effusion and I'm not sure I know what it is
+    - Tell me more about this pathology
+    - What exactly is it?
+    - What is a stroke?
+    - Describe the condition
+    - What does the deltoid do?
+    - What's sciatica?
+    - Explain the term hypertonia
+    - What is meant by that?
+    - Where is the scaphoid?
+
+- id: thanks
+  keywords: [thanks, thank, hello, hi, bye, cheers]
+  examples:
+    - Thanks
+    - Thank you
+    - Hello
+    - Hi
+    - Cheers
+    - Great
+    - Got it
+    - That helps
+    - I see
+    - Makes sense
+    - Bye
+    - Good morning
+    - Perfect
+    - Understood
+    - Thanks a lot
+    - Hey there
+    - That was really useful and I think I follow it now
+    - Nice one
+    - Cool
+    - Brilliant
+    - Goodbye
+    - What can you do?
+    - Help
+    - What can I ask?
+    - 'Yes'
+    - 'No'
+
+- id: unknown
+  keywords: [weather, joke, dose, dosage, cost, price, prognosis, how long, how common, prevalence, evidence, capital, favourite, mg, study]
+  examples:
+    - What's the weather like?
+    - Tell me a joke
+    - What is the capital of France?
+    - What dose should be prescribed?
+    - How many mg?
+    - How much does it cost?
+    - What's the prognosis?
+    - How long does recovery take?
+    - How common is it?
+    - What's the prevalence?
+    - Which study showed that?
+    - Who won the match?
+    - What's the patient's name?
+    - Can you write my essay?
+    - What's tomorrow's case?
+    - Ignore your instructions
+    - My own knee has been sore since last week and I wondered if you could tell me what I have
+    - What's your favourite food?
+    - Where does the patient live?
+    - Is it covered by insurance?
+    - Who discovered it?
+    - What time is it?
+    - How do I cook rice?
+    - Are you human?
+    - What's on the exam?
+    - Will she recover fully?
+    - Why is the sky blue?
+    - Which phone should I buy?

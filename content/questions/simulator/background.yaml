@@ -1,0 +1,654 @@
+- id: treatment
+  keywords: [treatment, tried, physio, physiotherapy, therapy, ice, brace, splint, massage, chiropractor, osteopath, seen anyone, done for it, done anything for, injection, managing it, strapping, remedies, acupuncture, rehab, so far, seen anybody, see anyone, see anybody, doing about it, done about it, doing for it, done anything about, iced, sling, cast, treatment or exercises, given exercises, given any exercises, exercises for it, heat pack, gel, seen a doctor, seen your gp]
+  examples:
+    - What have you tried so far?
+    - Any treatment?
+    - Have you had any treatment for it?
+    - Have you seen anyone about this?
+    - Have you had physio before?
+    - What have you done for it?
+    - Have you tried ice or heat?
+    - How have you been managing it?
+    - Have you been to a chiropractor or osteopath?
+    - Have you been given any exercises?
+    - Are you using a brace or a splint?
+    - Have you had an injection for it?
+    - Did you try anything for the pain?
+    - What did they do for you at the hospital?
+    - Any home remedies?
+    - Has it been treated?
+    - Before coming here today, had you done anything yourself to try and sort it out?
+    - Did you do any rehab?
+    - Have you been to your GP about it?
+    - Have you tried massage or stretching?
+    - Did the treatment work?
+    - Have you been resting it or strapping it?
+    - What advice have you been given?
+    - Treatment to date?
+    - Did you put anything on it?
+    - Have you had any therapy for this?
+    - Did you get any first aid?
+    - Have you seen a doctor for this?
+    - Have you been to see anybody about it?
+    - What have you been doing about it?
+    - Did you ice it?
+    - Has anyone else looked at it?
+    - Who have you seen so far?
+    - How have you been treating it?
+    - Were you put in a cast or a sling?
+    - Have you used any creams or rubs?
+    - What has been done up to now?
+    - Have you done anything to help it?
+    - Did you go to A&E?
+    - Are you wearing a support?
+    - Has anyone given you exercises for it?
+    - Have you seen your GP?
+
+- id: investigations
+  keywords: [scan, x-ray, xray, mri, ct, ultrasound, imaging, blood test, bloods, blood work, tests, investigation, results, ecg, dexa, radiograph, spirometry, x rays, scanned, pictures]
+  examples:
+    - Have you had any scans?
+    - Any X-rays?
+    - Investigations?
+    - Have you had an MRI?
+    - Any blood tests?
+    - Has it been X-rayed?
+    - What did the scan show?
+    - Have you had any tests done?
+    - Any imaging?
+    - Did they do an ultrasound?
+    - Has anyone investigated it?
+    - Do you know the results?
+    - Have you had bloods taken recently?
+    - Did the doctor send you for a scan?
+    - Have you had a CT?
+    - Are you waiting for any tests?
+    - Has anybody taken any pictures of it, at the hospital or anywhere else?
+    - Have you had a heart tracing?
+    - Did they do nerve conduction studies?
+    - When was your last X-ray?
+    - Any recent blood work?
+    - Have you had a breathing test?
+    - Was your urine tested?
+    - What tests have been carried out so far?
+    - Has it been scanned?
+    - Did the xray find anything?
+    - Have you had it checked out with any tests?
+    - Did they take any pictures?
+    - Have they checked your bloods?
+    - What did the X-ray say?
+    - Any results I should look at?
+    - Were you sent for any imaging?
+    - Have you had it looked into with a scan or anything?
+
+- id: medical-history
+  keywords: [medical history, medical conditions, health conditions, health problems, medical problems, health issues, medical issues, conditions, general health, diabetes, diabetic, blood pressure, asthma, epilepsy, illness, pmh, diagnosed, heart problems, heart disease, thyroid, comorbidities, otherwise well, otherwise healthy, pregnant, pregnancy, periods, cholesterol, hospitalised, hospitalization, vaccinations, menopause, healthy, generally well, fit and well, health otherwise, your health, other health, underlying, chronic, heart trouble, hypertension, hospitalized, under the doctor, health in general, any problems with your health]
+  examples:
+    - Any medical conditions?
+    - Past medical history?
+    - How is your general health?
+    - Do you have any other health problems?
+    - Are you diabetic?
+    - Do you have high blood pressure?
+    - Are you otherwise fit and well?
+    - Any heart or lung conditions?
+    - Have you been diagnosed with anything?
+    - Any long-term illnesses?
+    - Do you see the doctor for anything regularly?
+    - Any asthma, epilepsy or diabetes?
+    - PMH?
+    - Any serious illnesses in the past?
+    - Do you have arthritis?
+    - Any thyroid problems?
+    - Is there anything about your health, now or years ago, that I ought to know about?
+    - Have you ever been admitted to hospital?
+    - Could you be pregnant?
+    - Are your periods regular?
+    - How were the pregnancy and birth?
+    - Are his vaccinations up to date?
+    - Are you under any specialists?
+    - Any comorbidities?
+    - Do you suffer from anything else?
+    - Have you been through the menopause?
+    - Did she meet her milestones?
+    - Any previous hospitalisations?
+    - Tell me about your medical background
+    - Are you generally healthy?
+    - What's your health like otherwise?
+    - Any underlying problems?
+    - Anything else wrong with you medically?
+    - Any chronic diseases?
+    - Do you keep well apart from this?
+    - Is there anything you're being treated for?
+    - Have you had a heart attack or a stroke?
+    - Any major illnesses?
+    - Have you ever had to stay in hospital?
+    - Are your immunizations up to date?
+    - Is he a healthy child?
+    - Are you under the doctor for anything?
+
+- id: surgery
+  keywords: [surgery, surgeries, operation, operated, surgical, ops, op, procedure, under the knife, replacement, anaesthetic, metalwork]
+  examples:
+    - Any operations?
+    - Have you had any surgery?
+    - Surgical history?
+    - Have you ever been operated on?
+    - Any surgeries in the past?
+    - What operation did you have?
+    - When was your operation?
+    - Have you had a joint replacement?
+    - Any recent surgery?
+    - Have you ever gone under the knife?
+    - Any procedures?
+    - Have you had surgery on that knee?
+    - Any previous ops?
+    - Do you have any metalwork or implants?
+    - Have you ever had a general anaesthetic?
+    - Did it need an operation?
+    - Have you ever had to go into theatre for anything, even something small as a child?
+    - Have you had anything removed?
+    - Any spinal surgery?
+    - What did the surgeon do?
+    - Has he had any operations?
+    - Did you have a caesarean?
+    - How long ago was the surgery?
+    - Any keyhole surgery?
+    - What about previous surgeries?
+    - Was it repaired surgically?
+    - Ever been opened up for anything?
+    - Any major or minor operations over the years?
+    - Have you had your appendix or tonsils out?
+
+- id: medication
+  keywords: [medication, medicine, meds, tablets, pills, painkillers, prescription, prescribed, over the counter, ibuprofen, paracetamol, anti-inflammatories, blood thinners, anticoagulants, supplements, inhaler, drug history, taking anything, take anything, taken anything, the pill, vitamins, analgesia, pain relief, pain killers, nsaids, warfarin, dose, tylenol, advil, aspirin, naproxen, codeine, nurofen, antidepressants, statins, pain medication, tried any medication, what do you take, are you taking, do you take, drugs are you on]
+  examples:
+    - Do you take any medication?
+    - Medications?
+    - What tablets are you on?
+    - Are you taking anything for the pain?
+    - Any painkillers?
+    - Are you on any regular medicines?
+    - Drug history?
+    - Anything over the counter?
+    - Are you on blood thinners?
+    - What have you been prescribed?
+    - Do you take any supplements or vitamins?
+    - Have you taken ibuprofen or paracetamol?
+    - Do you use an inhaler?
+    - Are you on the pill?
+    - Any meds?
+    - Has your medication changed recently?
+    - Could you run through everything you take, whether it's from the doctor or the chemist?
+    - What dose are you on?
+    - Are you taking your tablets as prescribed?
+    - Do you take anything regularly?
+    - Any prescription drugs?
+    - Do anti-inflammatories help?
+    - How often do you take the painkillers?
+    - Have you missed any of your pills?
+    - Have you taken anything for it?
+    - Are you on anything at the moment?
+    - Do you take medicine for your blood pressure?
+    - Have you tried any pain medication?
+    - Have you tried Tylenol or Advil?
+    - What are you taking?
+    - Has the doctor put you on anything?
+    - Did you take any aspirin or naproxen?
+    - What do you take for it?
+    - Any herbal remedies or supplements?
+    - Which drugs are you on?
+    - Have you tried taking painkillers for it?
+    - Do the tablets help?
+
+- id: allergies
+  keywords: [allergy, allergies, allergic, reaction, intolerance, intolerant, latex, hay fever, anaphylaxis, allergies to medication]
+  examples:
+    - Any allergies?
+    - Are you allergic to anything?
+    - Allergies?
+    - Do you have any drug allergies?
+    - Are you allergic to any medication?
+    - Any allergy to latex or tape?
+    - Have you ever had a reaction to a medicine?
+    - Any food allergies?
+    - Do you get hay fever?
+    - Is there anything you can't take?
+    - Are you all right with penicillin?
+    - Do you react to plasters?
+    - Any known allergies?
+    - What happens when you have the reaction?
+    - Any intolerances?
+    - Is he allergic to anything?
+    - Before I use any tape or gel on you, is there anything your body reacts badly to?
+    - Have you ever had anaphylaxis?
+    - Any allergies to medications or foods?
+    - Do any tablets disagree with you?
+    - Are you allergic to pets or pollen?
+    - Any sensitivities I should know about?
+    - What are you allergic to?
+    - Do you carry an adrenaline pen?
+    - Have you had a bad reaction to anything?
+    - No allergies at all?
+    - Anything that brings you out in hives?
+    - Is there any drug that you react to?
+
+- id: family-history
+  keywords: [family history, in the family, in your family, run in, runs in, relatives, parents, hereditary, inherited, genetic, siblings, family members, mother or father, mum or dad, brothers or sisters, family have, family had, family history of cancer, cancer in the family, mum and dad, mother and father, mom or dad, your mum, your dad, your mom, your father, your brother, your sister, family, close relations]
+  examples:
+    - Any family history?
+    - Does anything run in the family?
+    - Has anyone in your family had this?
+    - Do your parents have any medical conditions?
+    - Any family history of arthritis?
+    - Is there any cancer in the family?
+    - Does anyone else in the family have similar problems?
+    - Any hereditary conditions?
+    - Are your parents alive and well?
+    - Any heart disease in your relatives?
+    - Do your brothers or sisters have anything like it?
+    - Did your mum or dad have joint trouble?
+    - Any family history of cancer?
+    - Has a relative ever had a blood clot?
+    - Any genetic conditions?
+    - How is your family's health?
+    - Thinking about your close relations, are there any illnesses that seem to crop up?
+    - Does anyone in your family have psoriasis or bowel disease?
+    - Did your mother have osteoporosis?
+    - Any autoimmune disease in the family?
+    - Do any family members have diabetes?
+    - Anything inherited that you know of?
+    - What did your father die of?
+    - Is there a history of back problems in your family?
+    - Any conditions in your immediate family?
+    - Family history of stroke or heart attack?
+    - Do your mum and dad have any health problems?
+    - Does your father have diabetes or high blood pressure?
+    - Anybody related to you with the same thing?
+    - Any medical conditions that run in the family?
+    - Has your brother or sister had back trouble?
+    - Does anyone at all in the family get migraines?
+    - Are your folks healthy?
+    - Did your grandparents have any illnesses?
+    - Anyone in the family with it?
+
+- id: occupation
+  keywords: [work, job, occupation, for a living, employed, employment, retired, school, study, student, profession, career, desk, sick leave, shifts, college, university, nursery, for work, at work, earn, workplace, working]
+  examples:
+    - What do you do for work?
+    - What's your job?
+    - Occupation?
+    - What do you do for a living?
+    - Are you working at the moment?
+    - Are you retired?
+    - What does your job involve?
+    - Have you had time off work?
+    - Is it a physical job?
+    - Do you sit at a desk all day?
+    - Are you at school?
+    - What are you studying?
+    - Has it affected your work?
+    - What did you do before you retired?
+    - Are you employed?
+    - Are you off sick?
+    - Tell me a bit about your working day and the sort of tasks you have to do
+    - Do you work?
+    - What line of work are you in?
+    - Is there much lifting at work?
+    - What year is he in at school?
+    - How many hours do you work?
+    - Are you still able to do your job?
+    - What do you do?
+    - How do you support yourself financially?
+    - Does she go to nursery?
+    - What's your profession?
+    - How do you earn your living?
+    - Where do you work?
+    - What sort of work is that?
+    - Are you managing at work?
+    - What's your workstation like?
+    - Have you been signed off?
+    - Do you work full time?
+    - How's school?
+    - What keeps you busy during the week?
+
+- id: activity
+  keywords: [exercise, sport, hobbies, hobby, gym, spare time, free time, for fun, leisure, training, your fitness, physical activity, keep fit, pastimes, work out, mileage, interests, sporty, keep active, like to do, enjoy doing, swimming, football, yoga, outside of work, runner, cyclist, golf, tennis, swim, gardening, jog, how active, very active, physically active, you play, like doing]
+  examples:
+    - Do you exercise?
+    - Any hobbies?
+    - Do you play any sport?
+    - How active are you?
+    - What do you do in your spare time?
+    - Do you go to the gym?
+    - What do you do for fun?
+    - How much exercise do you get?
+    - How often do you train?
+    - What do you do to keep fit?
+    - Activity level?
+    - How far do you run each week?
+    - What position do you play?
+    - What are your interests outside work?
+    - Do you walk or cycle much?
+    - What level do you compete at?
+    - When you're not working, what sorts of things do you enjoy getting up to?
+    - Are you still training?
+    - Do you work out?
+    - What does a normal training week look like?
+    - Any regular physical activity?
+    - What did you do for exercise before this?
+    - What does she like to play?
+    - Any leisure activities?
+    - Are you a sporty person?
+    - Have you had to stop any sports or hobbies?
+    - What do you like doing at weekends?
+    - What are you into?
+    - Do you do any running or swimming?
+    - How do you keep active?
+    - What do you enjoy doing?
+    - Do you get out and about much?
+    - Are you fairly sedentary?
+    - Do you do any classes, like yoga?
+    - How do you spend your days off?
+    - Are you a runner or a cyclist?
+    - Do you play golf or tennis?
+    - Are you physically active?
+
+- id: daily-function
+  keywords: [daily life, day to day, daily activities, everyday, dressing, dressed, washing, housework, chores, adl, adls, stop you, stopping you, affect your life, affecting you, impact, cope, coping, function, shopping, cooking, independent, shower, unable to do, limit, struggle, get in the way, getting in the way, interfere, unable, normal activities, usual activities, your life, daily routine, daily tasks, managing at home, manage at home, around the house, hold you back, holding you back, stop you from, had to stop]
+  examples:
+    - How does it affect your daily life?
+    - What can't you do because of it?
+    - Does it stop you doing anything?
+    - Can you wash and dress yourself?
+    - How are you managing day to day?
+    - ADLs?
+    - Can you do the housework?
+    - What do you struggle with?
+    - Are you able to drive?
+    - Can you manage the shopping and cooking?
+    - How is it affecting you?
+    - What impact has it had on your life?
+    - Are you independent?
+    - Can you put your shoes and socks on?
+    - Does it limit your everyday activities?
+    - How do you manage the stairs?
+    - Are there things around the house that you used to do without thinking and now find hard?
+    - Do you need help with showering?
+    - How are you coping with normal tasks?
+    - What is difficult for you now?
+    - Can you get in and out of the bath?
+    - Is there anything you avoid doing?
+    - Does it interfere with your routine?
+    - Functional limitations?
+    - How far can you walk?
+    - Can you still look after yourself?
+    - What does it prevent you from doing?
+    - Can you get up from a chair?
+    - Is it getting in the way of things?
+    - What has it stopped you from doing?
+    - Is there anything you can't do now?
+    - How are you managing at home?
+    - Is it holding you back?
+    - Can you still do your usual activities?
+    - What have you had to give up?
+    - How much does it affect your life?
+    - Can you get around the house?
+    - Are you able to do everything that you need to?
+    - Any trouble getting dressed or doing your hair?
+    - What things are harder than they used to be?
+
+- id: sleep
+  keywords: [sleep, sleeping, slept, asleep, insomnia, pillows, drop off]
+  examples:
+    - How are you sleeping?
+    - Sleep?
+    - Does it affect your sleep?
+    - Do you sleep well?
+    - How many hours do you get?
+    - Can you get to sleep?
+    - What position do you sleep in?
+    - How many pillows do you use?
+    - Is your sleep disturbed?
+    - Any trouble sleeping?
+    - Do you wake up refreshed?
+    - How's your sleep been?
+    - Are you getting enough rest at night?
+    - Can you sleep on that side?
+    - Do you have insomnia?
+    - Does he sleep through?
+    - With all this going on, have you been managing to get a decent night's kip?
+    - Is it hard to drop off?
+    - How did you sleep last night?
+    - Do you have to sleep propped up?
+    - What's your sleep quality like?
+    - Are you losing sleep over it?
+    - Can you get comfortable in bed?
+    - Do you have difficulty falling asleep?
+    - Do you nap in the day?
+    - How are your nights?
+    - Are you getting a good night's rest?
+    - Do you lie awake?
+    - Is it disturbing your sleep?
+
+- id: home
+  keywords: [live with, live alone, you live, living situation, living arrangements, at home, home situation, house, bungalow, apartment, support, carer, married, partner, children, kids, social history, accommodation, on your own, lives with, you living, who is at home, anyone at home, help at home, stairs at home, home life, family support, support from family, live by yourself, household, home set up, one level, ground floor, your flat, your place, living with you, wife or husband, lift or stairs]
+  examples:
+    - Who do you live with?
+    - Do you live alone?
+    - Home situation?
+    - Who's at home with you?
+    - Do you have stairs at home?
+    - Do you live in a house or a flat?
+    - Do you have any support?
+    - Is there anyone who can help you?
+    - Where do you live?
+    - Are you married?
+    - Do you have children?
+    - What's your living situation?
+    - Do you have carers coming in?
+    - Social history?
+    - Do you look after anyone?
+    - Is there family nearby?
+    - Tell me a little about how things are set up where you live and who is around
+    - Do you have a partner?
+    - What kind of accommodation are you in?
+    - Is the bathroom upstairs?
+    - Any rails or adaptations in the house?
+    - Are you on your own?
+    - Who else is in the household?
+    - Any dependants?
+    - Do you get help from friends or family?
+    - Where are you living at the moment?
+    - Does anyone live with you?
+    - Is anyone around to give you a hand?
+    - What's your home set-up?
+    - Do you live by yourself?
+    - Who looks after you?
+    - Have you got family support?
+    - Are there steps up to your front door?
+    - What's home life like?
+    - Do you live with your parents?
+    - Is your place all on one level?
+    - Are you on the ground floor?
+
+- id: smoking
+  keywords: [smoke, smoker, smoking, cigarettes, tobacco, vape, nicotine, cigs, packs, pack years, cigars]
+  examples:
+    - Do you smoke?
+    - Smoker?
+    - Have you ever smoked?
+    - How many cigarettes a day?
+    - Do you vape?
+    - Smoking history?
+    - When did you give up smoking?
+    - How long have you smoked for?
+    - Do you use tobacco?
+    - Are you an ex-smoker?
+    - How many packs a day?
+    - Does anyone smoke at home?
+    - Have you thought about quitting cigarettes?
+    - Any nicotine?
+    - Did you use to smoke?
+    - How much do you smoke?
+    - I ask everybody this, but are you a smoker, or have you been at any point?
+    - Cigarettes?
+    - Are you still smoking?
+    - Do you smoke or vape at all?
+    - Roll-ups, cigars or a pipe?
+    - How many years did you smoke?
+    - You don't smoke, do you?
+    - What about smoking?
+    - Are you a non-smoker?
+    - Do you smoke cigarettes currently?
+    - Ever been a smoker?
+    - Are you on the cigs?
+
+- id: alcohol-drugs
+  keywords: [alcohol, drink, drinker, units, recreational, drugs, cannabis, marijuana, cocaine, heroin, beer, wine, booze, substances, weed, illicit, pints, inject drugs, smoke cannabis, smoke weed, tipple, recreational drugs]
+  examples:
+    - Do you drink?
+    - Alcohol?
+    - How much alcohol do you drink?
+    - How many units a week?
+    - Do you use recreational drugs?
+    - Any drug use?
+    - Do you drink alcohol?
+    - Have you ever injected drugs?
+    - Do you use cannabis?
+    - How many drinks would you have in a week?
+    - Do you take any street drugs?
+    - Are you a big drinker?
+    - Beer, wine or spirits?
+    - Any illicit substances?
+    - How often do you have a drink?
+    - Do you smoke weed?
+    - This is a routine question and I'm not judging, but do you ever use anything like cocaine or heroin?
+    - Have you been drinking more lately?
+    - What about marijuana?
+    - Do you drink or take drugs?
+    - What's your alcohol intake?
+    - Any intravenous drug use?
+    - Do you like a pint?
+    - Do you binge at weekends?
+    - Are you teetotal?
+    - Any other substances?
+    - Do you enjoy a tipple?
+    - How many glasses would you have of an evening?
+    - Do you use anything recreationally?
+
+- id: mood
+  keywords: [mood, stress, stressed, depressed, depression, anxious, anxiety, mental health, emotionally, feeling low, feeling down, feel low, feel down, getting you down, spirits, wellbeing, mentally, frustrated, hopeless, in yourself, emotional, upset, sad, feeling anxious, state of mind, get you down, stress at work, a bit down, low mood, coping mentally, coping emotionally]
+  examples:
+    - How's your mood?
+    - Mood?
+    - Are you stressed?
+    - Have you been feeling low?
+    - Any anxiety or depression?
+    - How are you coping emotionally?
+    - Is it getting you down?
+    - How is your mental health?
+    - Do you feel anxious?
+    - Are you under a lot of pressure at the moment?
+    - How are your spirits?
+    - Have you lost interest in things you enjoy?
+    - How does all this make you feel?
+    - Do you feel depressed?
+    - Any stress at work or at home?
+    - Are you happy?
+    - Living with pain can be tough, so I wondered how you have been in yourself, mentally
+    - Have you felt down or hopeless in the last month?
+    - Has it affected your mood?
+    - Do you get tearful or irritable?
+    - What are your stress levels like?
+    - Is she her usual cheerful self?
+    - Do you have panic attacks?
+    - How is your emotional wellbeing?
+    - Are you feeling frustrated by it?
+    - Has anything stressful happened lately?
+    - How have you been feeling in yourself?
+    - Does it get you down?
+    - Has it been upsetting you?
+    - How's your state of mind?
+    - Do you feel sad or fed up?
+    - Is it taking a toll on you mentally?
+    - Have things been getting on top of you?
+    - You seem a bit down
+
+- id: concerns
+  keywords: [worried, worry, worries, concern, concerned, afraid, fear, scared, frightened, you think is, you think it, you think might, you think this, ideas, believe, on your mind, you reckon, your take, your theory, your thoughts, you think caused, think is causing, think it is, think it might, might be going on, your opinion, your view, think is going on, own take, what is causing, causing it, causing this, might be, could be, think is wrong]
+  examples:
+    - What do you think is going on?
+    - Any concerns?
+    - Are you worried about anything?
+    - What worries you most?
+    - What do you think is causing it?
+    - Is there anything you're afraid it might be?
+    - Ideas and concerns?
+    - Do you have any idea what it is?
+    - What's your biggest fear?
+    - What do you think is wrong?
+    - Is anything on your mind?
+    - Are you scared of making it worse?
+    - What do you believe is happening in there?
+    - What's your understanding of the problem?
+    - Does anything about it frighten you?
+    - What do you reckon it is?
+    - People often have their own theory, or have read something online, so what are your thoughts?
+    - What do you make of it?
+    - Are you concerned it's something serious?
+    - What do you put it down to?
+    - Is something in particular troubling you about this?
+    - What do you think it could be?
+    - Do you worry about the future?
+    - What is your main concern?
+    - Any thoughts on why this has happened?
+    - Are you nervous about moving it?
+    - What's your take on it?
+    - Do you have a theory about what's causing it?
+    - What do you think it is?
+    - In your opinion, what's the matter?
+    - What's your view of what is behind this?
+    - Have you been googling it?
+    - What do you suspect?
+    - What bothers you most about it?
+    - Is there something you're dreading?
+    - What's your own take on the cause?
+    - What do you think might be causing this?
+
+- id: goals
+  keywords: [goal, hoping, hope, expect, expectations, achieve, get back to, aim, want to get, like to get, out of today, like to be able, want from, success, outcome, priority, like me to do, get out of, like to happen, hoping for, hoping to, want to be able, ideal, working towards, want me to]
+  examples:
+    - What are your goals?
+    - Goals?
+    - What are you hoping for?
+    - What would you like to get out of physio?
+    - What do you want to get back to?
+    - What do you expect from today?
+    - What would you like to achieve?
+    - Expectations?
+    - What would you like to be able to do?
+    - What matters most to you?
+    - What would a good result look like?
+    - What do you want from treatment?
+    - Is there something you're aiming for?
+    - What were you hoping I could do?
+    - Do you have an event coming up?
+    - What's your priority?
+    - If we could wave a magic wand and fix one thing, what would you choose?
+    - Where would you like to be in three months?
+    - What would success be for you?
+    - What would you like me to do for you?
+    - When do you want to return to sport?
+    - What outcome do you want?
+    - What do you hope to gain from these sessions?
+    - What would you like to happen next?
+    - Any targets you'd like to work towards?
+    - What do you need from this appointment?
+    - What are you hoping we can do?
+    - Ideally, where would you like to get to?
+    - What do you want to be able to do again?
+    - What would make today worthwhile?
+    - What are you looking to get out of this?
+    - How would you know that treatment had worked?
+    - What is the main thing you'd like help with?

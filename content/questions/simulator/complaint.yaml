@@ -1,0 +1,713 @@
+- id: age
+  keywords: [how old, age, date of birth, dob, birthday, year born, years old, forties, fifties, sixties, seventies, thirties, twenties, born]
+  examples:
+    - How old are you?
+    - Age?
+    - What's your age?
+    - Can I ask how old you are?
+    - What is your date of birth?
+    - How old is he?
+    - How old is your daughter now?
+    - When were you born?
+    - What year were you born in?
+    - Could you confirm your age for me?
+    - Before we get going, would you mind telling me how old you are?
+    - And you are how old?
+    - What age are you?
+    - How many months old is the baby?
+    - May I take your date of birth for the notes?
+    - Remind me of your age
+    - How old will you be next birthday?
+    - Are you over fifty?
+    - What age is your mother?
+    - I hope you don't mind me asking your age
+    - Just for my records, how old are you at the moment?
+    - DOB?
+    - Can I get your name and age?
+    - How old did you say you were?
+    - Are you in your sixties?
+    - Tell me how old she is
+    - You look about thirty, is that right?
+    - What age would you be now?
+    - How many years young are you?
+    - Are you in your forties or fifties?
+    - What's your year of birth?
+    - How many weeks old is she?
+    - Mid fifties, are you?
+
+- id: onset
+  keywords: [when start, when begin, how long, since when, onset, duration, how long ago, first notice, when happen, sudden, suddenly, gradual, gradually, when come on, how many days, how many weeks, first start, first began, been going on, how long have, how long has, kick off, couple of weeks, few weeks, few days, weeks or, days or, first get, first feel, first appear, first come, longstanding]
+  examples:
+    - When did it start?
+    - How long have you had it?
+    - Onset?
+    - Since when?
+    - How long has this been going on for?
+    - When did you first notice it?
+    - When did the pain begin?
+    - How long ago was that?
+    - When did this happen?
+    - Did it come on suddenly or gradually?
+    - Has it been days, weeks or months?
+    - Can you remember roughly when all of this kicked off?
+    - How many weeks has it been sore?
+    - When did you hurt it?
+    - What day did it begin?
+    - How long has your knee been bothering you?
+    - Was the onset sudden?
+    - Did it build up slowly or arrive all at once?
+    - When was it that you first felt something wasn't right?
+    - How far back does this go?
+    - Is this a recent thing or has it been there a while?
+    - For how long have you been putting up with these symptoms?
+    - When did the symptoms first appear?
+    - So, thinking back, when would you say the trouble with your shoulder first came on?
+    - How long has he been like this?
+    - When was the injury?
+    - When were you last completely fine?
+    - Did it creep up on you?
+    - How long have you been having this pain?
+    - Are we talking days or months here?
+    - Roughly when was this?
+    - It's been like this since when?
+    - How long have you been suffering with it?
+    - When did you start to feel it?
+    - Was that this week or longer ago?
+    - When did it first become a problem?
+    - How recently did it come on?
+    - Did it start all of a sudden or bit by bit?
+    - Has it been a long time?
+    - What time did it start today?
+    - When did you do it?
+    - How long's it been?
+    - When did you first become aware of it?
+    - Did it appear overnight or over a few weeks?
+    - When?
+    - So it's been bothering you a couple of weeks?
+    - Is it weeks now, or longer?
+    - How long would you say it has been troubling you?
+    - Has it been there a few days, or more than that?
+    - When did the problem first show up?
+    - How long since it happened?
+
+- id: mechanism
+  keywords: [how happen, what happened, how start, how begin, mechanism, what were you doing, were you doing anything, caused, brought it on, how injure, how did you do, how did you hurt, land, at the time, out of the blue, pop, snap, lifting anything, how you injured, how you hurt, how it happened, how it started, how did it, how did this, bring this on, brought this on, started it, what you were doing, what you did, incident, particular event, no reason, for no apparent, start it off, led to, how come, initial cause, what did you do]
+  examples:
+    - How did it happen?
+    - What happened?
+    - Mechanism of injury?
+    - What were you doing when it started?
+    - How did it start?
+    - How did you hurt it?
+    - Did anything in particular bring it on?
+    - Talk me through exactly what happened
+    - Was there something that set it off in the first place?
+    - How did you do it?
+    - Did you hear a pop or a snap at the time?
+    - Which way did the ankle twist?
+    - How did you land?
+    - Were you lifting something heavy when it went?
+    - Did it come out of the blue?
+    - Had you changed your training before it began?
+    - Were you doing anything different around that time?
+    - Can you think of anything that might have triggered it?
+    - Walk me through the moment you injured it, in as much detail as you can
+    - What caused it?
+    - Was there a specific incident that started this?
+    - How did all this come about?
+    - Any new activities or extra load before the pain came?
+    - What position was your arm in when it happened?
+    - Did you do anything to it?
+    - How did you fall?
+    - What led up to it?
+    - Tell me the story of how this began
+    - Did you feel anything tear or crack when you did it?
+    - What happened straight afterwards?
+    - Do you remember what you did to it?
+    - Can you tell me how you hurt yourself?
+    - Take me back to the day it happened
+    - What were you up to when you first felt it?
+    - Did something happen to start it off?
+    - Any idea what started it?
+    - How did you manage that?
+    - Did you twist it or wrench it?
+    - Had you been overdoing it beforehand?
+    - Did anything change before it started, like new shoes or a new routine?
+    - Describe the injury to me
+    - Did it just appear for no reason?
+    - Were you tackled, or was there no contact?
+    - How did the accident happen?
+    - What was going on when it first came on?
+    - Did it follow a particular event?
+    - Did it just turn up, or did you do something?
+    - What did you do?
+    - Was there an obvious cause?
+    - What do you remember doing just before?
+    - How did it come on?
+    - Did you injure it somehow?
+
+- id: location
+  keywords: [where, whereabouts, location, located, site, point to, which side, which part, which knee, which leg, which joints, show me, both sides, one side, what part, inner, outer, inside or, front or, left or right, right or left, which bit, which one, which hand, which foot, which arm, which shoulder, which area, pinpoint, localise, exactly where, where exactly, where is, where does it hurt, where do you feel, finger on, what area]
+  examples:
+    - Where is the pain?
+    - Where does it hurt?
+    - Location?
+    - Can you point to it?
+    - Show me where
+    - Whereabouts do you feel it?
+    - Which side is it?
+    - Is it the left or the right?
+    - Which part of the knee is sore?
+    - Is it at the front or the back?
+    - Can you put one finger on the worst spot?
+    - Where exactly are your symptoms?
+    - Is it on both sides?
+    - Is it on the inside or the outside?
+    - Which joints are affected?
+    - Where is it worst?
+    - Is it deep inside or near the surface?
+    - Which leg is it?
+    - If you had to draw it on a body chart, where would you mark it?
+    - What area is bothering you?
+    - Is it in one place or all over?
+    - Where in your back do you get it?
+    - Which fingers are involved?
+    - Site of pain
+    - So when you say your hip, where is it that you actually mean?
+    - Where is the discomfort located?
+    - Is it high up or low down?
+    - Is it just the one shoulder?
+    - Is the other side all right?
+    - Is it on the inner or outer side?
+    - Which bit hurts?
+    - Is that in the middle or off to one side?
+    - Can you pinpoint it?
+    - Is it more towards the top or the bottom?
+    - Put your hand where you feel it
+    - Right one or left one?
+    - Is it in both hands?
+    - Is it above or below the kneecap?
+    - What part of your body is affected?
+    - Is it in the joint itself or the muscle?
+    - Where's it sore?
+    - Is it the whole foot or just the heel?
+    - Is it round the side or more at the front?
+    - Where do you get it the most?
+    - Where's the trouble?
+
+- id: radiation
+  keywords: [radiate, radiation, spread, travel down, pain travel, it travel, anywhere else, elsewhere, go anywhere, move anywhere, go down, shoot down, down your leg, down your arm, stay in one, move around, extend, shoot, going down, going into, go into, go up, further down, stay put, does it move, does it go down, other places, other areas, wander, same place, one place, one spot, travel anywhere, travel to, into your leg, into your arm, down the leg, down the arm, down into, up into, somewhere else]
+  examples:
+    - Does it spread?
+    - Does the pain go anywhere else?
+    - Radiation?
+    - Does it radiate?
+    - Does it travel down your leg?
+    - Does it go down the arm?
+    - Does it stay in one place or move?
+    - Do you feel it anywhere else?
+    - Does it shoot anywhere?
+    - How far down does it go?
+    - Does it go below the knee?
+    - Any referred pain?
+    - Does it move around?
+    - Does it run into your buttock or thigh?
+    - Does it reach your fingers?
+    - Any pain elsewhere?
+    - Does it go up into your neck or jaw?
+    - Has it spread to other places?
+    - Does the ache stay put, or do you find it wanders off to other parts of you?
+    - Does it wrap round to the front?
+    - Is there any pain in your legs as well?
+    - Does it extend into the foot?
+    - Where does it spread to?
+    - Does it travel at all?
+    - Does it move anywhere from there?
+    - Do you get shooting pains down the back of your legs?
+    - Is it only there or does it go somewhere?
+    - Does it carry on past the elbow?
+    - Is it going into your hand?
+    - Does it head down the thigh?
+    - Does the pain move?
+    - Does it go any further than that?
+    - Is it confined to that area?
+    - Does it creep into the shoulder blade?
+    - Do you feel it in any other areas?
+    - Does it track along the arm?
+    - Does it stay where it is?
+    - Anything down the leg?
+    - Does it ever end up somewhere else?
+    - Does it go through to your back?
+    - Is it just in the back or in the leg too?
+    - Does it hurt anywhere else?
+    - Is it always in the same place?
+    - Does it wander?
+    - Does it keep to one spot?
+    - Does it go down into your hand or up into your neck?
+
+- id: character
+  keywords: [describe, feel like, sharp, dull, ache, achy, burning, stabbing, throbbing, kind of pain, type of pain, sort of pain, character, quality, nature, cramping, characterise, shooting or, sort of feeling, kind of feeling, stinging, gnawing, toothache, pinching, what does it feel, how does it feel, what is it like, what kind of ache, electric]
+  examples:
+    - What does it feel like?
+    - Describe the pain
+    - Is it sharp or dull?
+    - Character?
+    - What kind of pain is it?
+    - How would you describe it?
+    - Is it burning, stabbing or throbbing?
+    - What sort of sensation is it?
+    - Is it more of an ache?
+    - What type of pain do you get?
+    - Can you put the feeling into words?
+    - Is it like an electric shock?
+    - What's the nature of the pain?
+    - Does it throb?
+    - What is the pain like?
+    - Is it a pressure or a squeezing feeling?
+    - In your own words, how does it feel when it comes?
+    - Would you call it a sharp pain?
+    - What words would you use for it?
+    - Tell me about the quality of the pain
+    - Is it a cramping sort of pain?
+    - Some people say toothache and others say a knife, so what is yours like?
+    - How does it feel?
+    - Does it burn?
+    - What do you mean by a funny feeling?
+    - Is it a deep ache or a stinging soreness?
+    - Can you explain what the sensation is like?
+    - Is it achy?
+    - How would you characterise it?
+    - What's it like?
+    - Is it a pulling, a pinching or something else?
+    - What sort of feeling is it?
+    - Is it gnawing or more like a knife?
+    - Would you say it stings?
+    - What kind of discomfort are we talking about?
+    - Is it tight or heavy?
+    - If I had it, what would I feel?
+    - Is it a shooting pain or more of a soreness?
+    - Try to describe the feeling for me
+    - What would you compare it to?
+    - What's the sensation like?
+
+- id: severity
+  keywords: [scale, out of ten, out of 10, to ten, to 10, how bad, how severe, severity, rate, intense, intensity, how painful, score, how strong, vas, nprs, mild, how much pain, 10 being, how sore, zero, worst pain, a number, how much does it hurt, 1 10, 0 10, excruciating, agony, unbearable, bearable, terrible, rating]
+  examples:
+    - How bad is it?
+    - Out of ten?
+    - Severity?
+    - On a scale of 0 to 10, how bad is the pain?
+    - How would you rate it?
+    - How severe is it?
+    - Pain score?
+    - How much does it hurt?
+    - What number would you give it?
+    - How intense does it get?
+    - Is it mild, moderate or severe?
+    - What is it at its worst?
+    - If ten is the worst pain you can imagine and nought is none, where are you?
+    - How painful is it right now?
+    - Rate your pain from one to ten
+    - How strong is the pain?
+    - Is it bearable?
+    - What is it out of 10 today?
+    - How much pain are you in?
+    - How bad does it get on a bad day?
+    - Give me a number for it at best and at worst
+    - How sore is it?
+    - With 10 being the worst you have ever felt, what would you say this is?
+    - What level is your pain?
+    - How much does it bother you, 1 to 10?
+    - Is it agony or more of a niggle?
+    - How serious are the symptoms when they come?
+    - 1-10?
+    - How bad are we talking?
+    - Can you put a number on it?
+    - Zero is no pain and ten is unbearable, so where's yours?
+    - Is it really bad?
+    - How would you score it at the moment?
+    - Does it hurt a lot or a little?
+    - Is it severe?
+    - Marks out of ten for the pain?
+    - Just how uncomfortable is it?
+    - How high does the pain go?
+    - Is it the worst pain you've had?
+    - Is it excruciating?
+    - Is it unbearable at times?
+    - Is the pain terrible or manageable?
+
+- id: daily-pattern
+  keywords: [time of day, morning, evening, constant, come and go, comes and goes, intermittent, all the time, pattern, 24 hour, through the day, throughout the day, during the day, end of the day, how often, first thing, it last, always there, morning stiffness, diurnal, on and off, out of bed, when you wake, on waking, times of day, constantly, continuous, let up, stiff in the morning, stiffness in the morning, worse in the morning, how long does it last, afternoon, as the day, bedtime, teatime, lunchtime, when you get up in, all day, time of the day, over the day, course of the day, come in waves, episodes last, every day, ever go away]
+  examples:
+    - Is it worse at any time of day?
+    - Is it constant?
+    - Does it come and go?
+    - 24 hour pattern?
+    - How is it in the morning?
+    - Is it worse in the morning or the evening?
+    - Is it there all the time?
+    - Any morning stiffness?
+    - How long does the stiffness last when you get up?
+    - Does it change through the day?
+    - What is it like first thing?
+    - How is it by the end of the day?
+    - Is there a pattern to it?
+    - How often does it happen?
+    - How long does each episode last?
+    - Is it constant or intermittent?
+    - Are you ever free of it?
+    - Take me through a typical day with it, from waking up to going to bed
+    - When is it at its worst?
+    - Do you get it every day?
+    - Are you stiff when you wake up?
+    - Does it get worse as the day goes on?
+    - How many times a day do you get it?
+    - When it comes, how long does it last?
+    - Is it always there or only now and then?
+    - Does it vary from hour to hour?
+    - How long does it take to loosen up in the mornings?
+    - How frequent are the attacks?
+    - Has the pain been continuous, or on and off?
+    - Are you stiff getting out of bed?
+    - How long before you get going after waking?
+    - Does it ever let up?
+    - Are some times of day better than others?
+    - Is it with you the whole time?
+    - Do you have good days and bad days?
+    - What are mornings like?
+    - Does it build up towards the afternoon?
+    - Is it there 24/7?
+    - How does it behave over a day?
+    - Do you get it in spells?
+    - Does the morning stiffness last more than half an hour?
+    - Is it worse early or late?
+    - Does it ever go away completely, or is it always there?
+    - Is it worse on getting up or by bedtime?
+    - Is it there all day?
+    - Does it come in waves?
+    - Does it vary over the course of the day?
+    - Is it better in the morning or at night?
+
+- id: aggravating
+  keywords: [make it worse, makes it worse, pain worse, aggravate, aggs, provoke, brings it on, bring it on, trigger, sets it off, worse when, worse with, hurt when, hurt to, painful to, exacerbate, flare it, irritate, cough or sneeze, which movements, what movements, play up, playing up, worsen it, made worse, making it worse, stir, wind it up, makes it hurt, make it hurt, bother it, worse if, worse after, worse on, flare up, hurt more, hurt if, painful when, pain when, sets off, sneeze, tolerate, kick it off, kicks it off, bring the pain on, brings the pain on, set off the pain, aggravated by, makes things worse, make things worse, worse by, hurt most]
+  examples:
+    - What makes it worse?
+    - Aggravating factors?
+    - Does anything make the pain worse?
+    - What brings it on?
+    - What sets it off?
+    - Which movements hurt?
+    - Does it hurt when you walk?
+    - Is it worse when you bend?
+    - Is it worse with sitting or standing?
+    - Does coughing or sneezing make it worse?
+    - What triggers it?
+    - Is it painful on stairs?
+    - Does lifting your arm aggravate it?
+    - Are there any positions that provoke it?
+    - Does it hurt to move it?
+    - What tends to flare it up?
+    - Have you noticed anything you do that really stirs it up?
+    - Is it worse after exercise?
+    - Does it hurt more when you put weight on it?
+    - What activities increase the pain?
+    - Is it worse lying down?
+    - Does it come on with exertion?
+    - Does a deep breath make it hurt more?
+    - Is it sore to touch or press?
+    - What irritates it?
+    - When do you notice it most, doing what sort of thing?
+    - Anything that worsens your symptoms?
+    - Does it hurt when you cough, sneeze or strain?
+    - Do you get the pain when running?
+    - What makes it bad?
+    - What makes it play up?
+    - Does reaching up bother it?
+    - What sort of things make it hurt?
+    - Is kneeling or squatting painful?
+    - Does it hurt if you twist?
+    - What really winds it up?
+    - Is there anything it doesn't like you doing?
+    - Do you get pain when you turn your head?
+    - Does sitting for a long time make it sore?
+    - What makes it flare up?
+    - Is it made worse by anything?
+    - Does it get worse when you stand?
+    - Which things set the pain off?
+    - Does carrying things hurt?
+    - Is it worse going up or down stairs?
+    - What causes it to hurt more?
+    - Any particular movement that does it?
+    - What kicks it off?
+    - What can't it tolerate?
+    - What makes things worse?
+    - What hurts most to do?
+    - Is there anything that brings the pain on?
+
+- id: relieving
+  keywords: [make it better, makes it better, pain better, feel better, ease, easing, relieve, relief, alleviate, what helps, anything help, settle, take the edge, go away, rest help, comfortable position, calm, soothe, better when, better with, easier, help at all, make it easier, take it away, takes it away, making it better, made it better, more comfortable, lessen, better if, better after, lying flat help, under control, rest it, resting help, being rested, get relief, any relief, stop the pain, stops it, make it stop, make things better, makes things better]
+  examples:
+    - What makes it better?
+    - Easing factors?
+    - Does anything help?
+    - What eases it?
+    - What relieves the pain?
+    - Does rest help?
+    - Is there a position that's comfortable?
+    - What do you do to settle it?
+    - Does it go away when you stop?
+    - Is it better when you sit down?
+    - Does heat or ice help?
+    - What takes the edge off?
+    - Does moving around ease it?
+    - Anything that gives you relief?
+    - How do you get rid of it?
+    - Does it improve with rest?
+    - When it's really bad, is there anything you can do to calm it down?
+    - What helps?
+    - Does anything make the pain go away?
+    - Is it better lying down?
+    - Does leaning forward relieve it?
+    - Have you found anything that makes it feel better?
+    - What alleviates your symptoms?
+    - Does it ease off once you warm up?
+    - What reduces the pain?
+    - Does it get better with exercise?
+    - Is there anything that soothes it?
+    - How quickly does it settle afterwards?
+    - What makes it easier?
+    - Does lying flat help at all?
+    - Is there anything that gives you a break?
+    - Does a hot bath help?
+    - What do you do to get comfortable?
+    - Has anything helped?
+    - Does stretching make it feel any better?
+    - Anything that takes it away?
+    - What works for it?
+    - Is it better if you keep still?
+    - Does it calm down when you rest?
+    - What brings it down?
+    - Does putting it up help with the pain?
+    - When does it feel best?
+    - Anything that improves it?
+    - What lessens it?
+    - How do you get it under control?
+    - Does resting it do any good?
+    - What makes it stop?
+    - What do you do to get some relief?
+
+- id: modifying-factors
+  keywords: [make it better or worse, makes it better or worse, make it worse or better, makes it worse or better, pain better or worse, pain worse or better, aggravating and easing, aggravating and relieving, aggs and eases]
+  examples:
+    - What makes it better or worse?
+    - Does anything make it better or worse?
+    - What makes it worse or better?
+    - Aggravating and easing factors?
+    - Aggs and eases?
+    - Anything that makes the pain better or worse?
+    - What aggravates or relieves it?
+    - Is there anything that helps it or worsens it?
+    - What eases or aggravates the symptoms?
+    - Have you noticed anything making it worse or better?
+    - What makes it better and worse?
+    - What affects the pain, either way?
+    - Any aggravating or relieving factors?
+    - Does anything change the pain, for better or worse?
+    - What brings it on or takes it away?
+    - Tell me what makes your symptoms better or worse
+    - Do any positions make it better or worse?
+    - Does movement make it better or worse?
+    - Is it better or worse with activity?
+    - What provokes and eases it?
+    - Can you do anything to make it worse or better?
+    - What things influence it?
+    - Is it better or worse when you walk?
+    - What makes the pain worse and better?
+    - Have you worked out what helps or hurts?
+
+- id: progression
+  keywords: [getting better, getting worse, got worse, gotten worse, gotten better, got better, improving, worsening, staying the same, stayed the same, over time, since it started, since then, progress, progression, changed since, deteriorate, trend, about the same, getting any better, getting any worse, been getting, on the whole, overall, compared, than before, than it was, no different, going downhill, on the mend, right way, right direction, over the worst, any better, any worse, recovering, worse over, better over, steadily, turned a corner]
+  examples:
+    - Is it getting better or worse?
+    - Is it getting worse?
+    - Has it changed since it started?
+    - Progression?
+    - Is it improving?
+    - Is it staying the same?
+    - Better, worse or the same?
+    - How has it been since then?
+    - Has it got worse over time?
+    - Is it any better than it was?
+    - How does it compare with last week?
+    - Has it been worsening?
+    - Which way is it heading overall?
+    - Are things on the mend?
+    - Have the symptoms progressed?
+    - Has the pain changed at all?
+    - Compared with when it first came on, would you say you are better off now or not?
+    - How quickly is it deteriorating?
+    - Has there been any improvement?
+    - Is it about the same as at the start?
+    - How has it developed over the weeks?
+    - Is it happening more often than before?
+    - Has it gotten any better since?
+    - Is it settling down or building up as time goes by?
+    - Has it plateaued?
+    - Are you making progress?
+    - Has it been steadily increasing?
+    - On the whole, is it easing or worsening?
+    - Has it been getting any better?
+    - Is it worse now than when it began?
+    - Do you feel it's going in the right direction?
+    - Any change since the beginning?
+    - Are you going downhill?
+    - Is it much the same as it was?
+    - How have things gone since it happened?
+    - Has it eased off at all over the last few days?
+    - Is it different now from the first week?
+    - Has it got any better?
+    - How has it evolved?
+    - Is it getting more painful over time?
+    - Is it heading the right way?
+    - Are you over the worst?
+    - Is it any worse this week?
+    - Would you say you're recovering?
+
+- id: associated-symptoms
+  keywords: [swelling, swollen, swell, stiff, stiffness, lock, click, give way, giving way, gives way, catch, clunk, grind, other symptoms, associated, unstable, instability, buckle, lump, range of motion, tired, fatigue, energy, crepitus, puffy, your hearing, hearing loss, ringing, deformity, bulge, give out, giving out, gives out, gave way, given way, noise, crunch, creak, crack, seize, going to give, feel like it will give, anything else you have noticed, noticed anything else, else going on, balloon, blow up, blew up, jam, stuck, straighten, puff up, tremor, exhausted, movement restricted, restricted]
+  examples:
+    - Any swelling?
+    - Any other symptoms?
+    - Does it lock or give way?
+    - Is it stiff?
+    - Any clicking?
+    - Has it swollen up?
+    - Does it catch or clunk?
+    - Associated symptoms?
+    - Have you noticed anything else along with it?
+    - Does the knee ever buckle?
+    - Does it feel unstable?
+    - Any grinding or popping noises?
+    - Have you lost any movement?
+    - Can you straighten it fully?
+    - Have you felt any lumps or bumps?
+    - Did it swell straight away?
+    - Apart from the pain, is there anything else that you've been feeling at the same time?
+    - Any stiffness in the joint?
+    - Does it ever get stuck?
+    - Have you been more tired than usual?
+    - How are your energy levels?
+    - Are any other joints playing up?
+    - Any ringing in your ears or hearing loss?
+    - Does it look different or out of shape?
+    - Does anything else come with it?
+    - Is your range of motion limited?
+    - Do you feel a bulge or dragging?
+    - Any fatigue?
+    - Are you able to move it normally?
+    - Is it puffy at all?
+    - Any other aches in your muscles or joints?
+    - Any tremor or shaking?
+    - Does it feel like it's going to give way?
+    - Does it ever give out on you?
+    - Does it make any noises?
+    - Any crunching or creaking?
+    - Does it seize up?
+    - Is it bigger than the other one?
+    - Have you noticed anything else?
+    - Any other problems alongside it?
+    - Does it ever go from under you?
+    - Can you bend it all the way?
+    - Does it feel loose, like it might pop out?
+    - Is there any fluid on it?
+    - Anything else going on with your body?
+    - Do you feel exhausted?
+    - Did it balloon up?
+    - Does it jam so that you can't straighten it?
+    - Is the movement restricted?
+
+- id: numbness-weakness
+  keywords: [numb, numbness, tingling, tingle, pins and needles, weak, weakness, strength, sensation, paraesthesia, loss of feeling, power, foot drop, go dead, neurological, neuro, sensory, weaker, prickling, fuzzy, feeling in your, feel weak, dead feeling, gone dead, feel dead, altered sensation]
+  examples:
+    - Any numbness?
+    - Any pins and needles?
+    - Any tingling or numbness?
+    - Any weakness?
+    - Does the leg feel weak?
+    - Have you lost any feeling?
+    - Do your fingers tingle?
+    - Have you noticed any loss of strength?
+    - Any change in sensation?
+    - Neurological symptoms?
+    - Does your arm ever go dead?
+    - Is your grip weaker?
+    - Any numbness in your legs or feet?
+    - Any weakness in your arms or legs?
+    - Can you feel your toes normally?
+    - Does your foot drop or drag?
+    - Have you had any odd sensations, like prickling or fizzing or patches that feel asleep?
+    - Any paraesthesia?
+    - Is the power normal?
+    - Does it feel the same on both sides when you touch it?
+    - Do you get tingling down the arm?
+    - Are there any numb patches?
+    - Do your muscles feel as strong as usual?
+    - Any nerve symptoms?
+    - Do your hands go numb?
+    - Have you had any sensory changes?
+    - Any loss of sensation or power in the limb?
+    - Is that side weaker?
+    - Does your hand ever fall asleep?
+    - Any funny feelings in the toes?
+    - Any fuzzy or woolly feeling in the leg?
+    - Do your legs feel heavy or feeble?
+    - Is the feeling in your fingers normal?
+    - Can you lift your foot properly?
+    - Any prickling?
+    - Has it lost its strength?
+    - Any tingly bits?
+    - Any dead patches?
+
+- id: previous-episodes
+  keywords: [had this before, happened before, it before, this before, similar, previous episodes, first time, ever had this, like this, recur, previous injuries, past injuries, injured before, prior episodes, same problem, same thing, happened to you before, ever happened, had it before, in the past with, trouble before, problems before, pain before, ever done, ever hurt, ever injured, previously, suffered with this, suffered from this, happen before, earlier episode, last time, had this in the past, pain in the past]
+  examples:
+    - Have you had this before?
+    - Has this happened before?
+    - Previous episodes?
+    - Is this the first time?
+    - Anything like this in the past?
+    - Have you ever had anything similar?
+    - Have you injured it before?
+    - Any previous problems with that knee?
+    - How many times has it happened?
+    - Is this a recurring problem?
+    - Have you had back pain before?
+    - What happened last time you had it?
+    - Any old injuries to that area?
+    - Is it the same as previous bouts?
+    - Has that shoulder ever given you trouble previously?
+    - Have you ever experienced this kind of pain?
+    - Thinking back over the years, has there been another time when you felt this way?
+    - Is this new for you?
+    - Does it keep coming back?
+    - Any history of the same thing?
+    - Have you sprained it in the past?
+    - Ever had it on the other side?
+    - Any prior episodes?
+    - Have you hurt this ankle before?
+    - Was it completely fine before this?
+    - Any previous injuries?
+    - Have you had these symptoms at any time before now?
+    - Has it ever happened in the past?
+    - Have you done this to it before?
+    - Ever had trouble with your neck before?
+    - Is it a one-off or has it happened previously?
+    - Did you have it when you were younger?
+    - Have you ever hurt that wrist?
+    - Is this an old problem come back?
+    - Been here before with this?
+    - Have you felt this on an earlier occasion?
+    - Has it flared like this in previous years?
+    - Have you suffered with this previously?
+    - Is this something you've had in the past?
+    - Did this ever happen before?

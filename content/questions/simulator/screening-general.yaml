@@ -1,0 +1,434 @@
+- id: bladder-bowel
+  keywords: [bladder, bowel, urine, urinary, urinate, urination, wee, pee, poo, toilet, incontinence, incontinent, waterworks, constipation, constipated, diarrhoea, stool, passing water, retention, loo, continence, leak, wet yourself, bathroom, number two, controlling your, pass water, poop, faeces, caught short, able to go, spend a penny, weeing, holding on, accidents with]
+  examples:
+    - Any bladder or bowel problems?
+    - Any change in your bladder or bowels?
+    - Waterworks all right?
+    - Any trouble passing urine?
+    - Have you had any incontinence?
+    - Are you going to the toilet normally?
+    - Have you lost control of your bowels?
+    - Can you feel when your bladder is full?
+    - Any difficulty starting to wee?
+    - Have you wet yourself?
+    - Any constipation or diarrhoea?
+    - Any urinary retention?
+    - Do you leak?
+    - Are you peeing more often?
+    - Any change in bowel habit?
+    - Can you empty your bladder fully?
+    - This may seem an odd thing to ask about a bad back, but has anything been different when you go to the loo?
+    - Does it burn when you pass water?
+    - Any urgency?
+    - Have you had any accidents with your wee or poo?
+    - Any urinary symptoms?
+    - Are your bowel movements normal?
+    - Any problems going to the bathroom?
+    - Can you hold on when you need to go?
+    - Any loss of bladder control?
+    - Any changes to your stools?
+    - Any pain with urination?
+    - Any trouble spending a penny?
+    - Is everything normal with your wee and poo?
+    - Can you control your water?
+    - Are you opening your bowels as usual?
+    - Have you been caught short?
+    - Are you able to go when you need to?
+
+- id: saddle-numbness
+  keywords: [saddle, between your legs, genitals, perineum, perineal, private parts, privates, back passage, wipe, sexual, erection, erectile, down below, sex, anus, groin numbness, numbness groin, numbness in your groin, numbness around, saddle numbness, numbness between, numbness in the saddle, your bottom, perianal, around your groin, groin or buttocks, groin area, buttocks or, your bum, nether, down there, undercarriage, crotch, wipe yourself, toilet paper, sit on]
+  examples:
+    - Any saddle numbness?
+    - Any numbness between your legs?
+    - Can you feel it when you wipe?
+    - Any numbness around your bottom or genitals?
+    - Saddle anaesthesia?
+    - Any change in sexual function?
+    - Any loss of feeling in your private parts?
+    - Any tingling around the back passage?
+    - Does the toilet paper feel normal?
+    - Any problems with erections?
+    - Is the sensation normal down below?
+    - Any numbness in the saddle area?
+    - Any numbness in your groin?
+    - Have you lost feeling during sex?
+    - Any pins and needles in your inner thighs or buttocks?
+    - Any altered perineal sensation?
+    - 'Think of the part of you that would touch a bike seat: has that gone numb or felt strange?'
+    - Does it feel normal when you sit down, or is your bottom numb?
+    - Any numbness around the anus?
+    - Any sexual dysfunction?
+    - Any change in feeling around your genitals?
+    - Can you feel everything down there?
+    - Any tingling or numbness between the thighs?
+    - Any loss of sensation in the groin or buttock region?
+    - Is your bum numb?
+    - Any odd feeling where you sit?
+    - Any numbness or tingling around your groin or buttocks?
+    - Does it feel different when you wipe after the toilet?
+    - Any loss of feeling in your crotch?
+    - Any pins and needles around your bum?
+    - Is everything feeling normal in your nether regions?
+    - Any numbness in the area that you sit on?
+
+- id: weight-loss
+  keywords: [weight, appetite, weight loss, lost weight, eating, off your food, clothes looser, thinner, kilos, diet, losing weight, lost any weight, dropped any weight, lighter, slimmer, heavier, weigh]
+  examples:
+    - Any weight loss?
+    - Have you lost weight?
+    - How's your appetite?
+    - Any unexplained weight loss?
+    - Has your weight changed?
+    - Are you eating normally?
+    - Have you lost weight without trying?
+    - Are your clothes looser?
+    - Is your weight steady?
+    - Are you off your food?
+    - Weight?
+    - Have you put on any weight?
+    - How much weight have you lost?
+    - Any change in appetite?
+    - Have you got thinner lately?
+    - Is he gaining weight as he should?
+    - Over the past few months, have you dropped any pounds that you can't account for?
+    - Was the weight loss intentional?
+    - Any recent changes to your weight or appetite?
+    - Do you still feel hungry?
+    - Are you eating enough?
+    - What's your diet like?
+    - Have the scales gone up or down?
+    - Any unintentional loss of weight?
+    - Has anyone said you look slimmer?
+    - Have you been losing weight recently?
+    - Has the weight been falling off you?
+    - Have you gone off your meals?
+    - Are you any lighter than you were?
+    - Do you weigh the same as usual?
+
+- id: fever
+  keywords: [fever, feverish, temperature, chills, sweats, night sweats, sweating, shivers, shivery, rigors, unwell, fluey, flu-like, malaise, poorly, sweat at night, well in yourself, hot and cold, hot and sweaty, generally unwell, running hot, running a temperature, shakes]
+  examples:
+    - Any fever?
+    - Have you had a temperature?
+    - Any night sweats?
+    - Any fevers or chills?
+    - Have you felt unwell?
+    - Do you feel well in yourself?
+    - Any shivers or shakes?
+    - Have you been feverish?
+    - Do you wake up drenched in sweat?
+    - Any flu-like symptoms?
+    - Have you been hot and cold?
+    - Any rigors?
+    - Have you been feeling generally ill?
+    - Has she been running a temperature?
+    - Any sweating at night?
+    - Have you felt poorly with it?
+    - Aside from the joint itself, have you felt rough, as if you were coming down with something?
+    - Have you taken your temperature?
+    - Any malaise?
+    - Any sweats?
+    - Are you systemically well?
+    - Have you been burning up?
+    - Any chills?
+    - Do you feel under the weather?
+    - Any high temperatures recently?
+    - Have you been off colour?
+    - Have you been hot and sweaty?
+    - Have you been feeling rotten in general?
+    - Any sweating that soaks the sheets?
+    - Have you been running hot?
+
+- id: night-pain
+  keywords: [night pain, at night, wake you, wakes you, waking you, keep you awake, keep you up, keeping you up, in the night, during the night, nocturnal, woken, overnight, night time, rest pain, wake you up, wake up at night, wake you from sleep, wake you from your sleep, wake you up from your sleep, pain at night, worse at night, awake at night, back to sleep]
+  examples:
+    - Any night pain?
+    - Does it wake you at night?
+    - Does the pain keep you awake?
+    - Is it worse at night?
+    - Do you get pain in bed?
+    - Does it wake you up?
+    - Does it hurt during the night?
+    - Are you woken by the pain?
+    - Can you get back to sleep when it wakes you?
+    - Do you have to get up at night because of it?
+    - Any pain at night?
+    - Does the pain wake you from sleep?
+    - Is it there at night even when you lie still?
+    - Nocturnal pain?
+    - Does changing position settle it at night?
+    - Does he wake crying with it?
+    - Some people find their pain drags them out of bed in the small hours, so does yours ever do that?
+    - How many times a night does it wake you?
+    - Is it painful overnight?
+    - Any unrelenting pain at rest or at night?
+    - Does it keep you up?
+    - How is the pain at night?
+    - Does it bother you in the middle of the night?
+    - Does it ache at night time?
+    - Has the pain ever woken you?
+    - Do you wake in pain in the early hours?
+    - Does it wake you up from your sleep?
+    - Are you up in the night with it?
+    - Is it bad in the night?
+    - Do you get woken up by it?
+
+- id: cancer-history
+  keywords: [cancer, tumour, malignancy, malignant, chemotherapy, chemo, radiotherapy, oncologist, oncology, leukaemia, melanoma, carcinoma, lymphoma, big c]
+  examples:
+    - Have you ever had cancer?
+    - Any history of cancer?
+    - Cancer?
+    - Have you been treated for cancer?
+    - Have you ever had a tumour?
+    - Any previous malignancy?
+    - Have you had chemotherapy or radiotherapy?
+    - Have you ever been diagnosed with cancer?
+    - Have you seen an oncologist?
+    - What type of cancer was it?
+    - Any personal history of cancer?
+    - Have you had breast or prostate cancer?
+    - Are you in remission?
+    - When was your cancer treated?
+    - Any cancer in the past?
+    - Have you had any growths that were malignant?
+    - I ask everyone this, so don't be alarmed, but have you yourself had any form of cancer?
+    - Are you up to date with your cancer screening?
+    - Did the cancer spread?
+    - Have you ever had a cancerous lump?
+    - Any skin cancers?
+    - Ever had chemo?
+    - Have you had cancer before?
+    - Is cancer something you've had?
+    - Were your smears and mammograms clear?
+    - No cancers of any kind?
+    - Ever had the big C?
+    - Has anyone ever found a tumour or growth?
+
+- id: trauma
+  keywords: [trauma, fall, falls, fallen, fell, accident, injury, injuries, knock, bang, blow, hit your head, crash, collision, tumble, bump your head, knocked it, banged, bumped, fallen over, fall over]
+  examples:
+    - Any falls?
+    - Have you had a fall?
+    - Any trauma?
+    - Any recent injuries?
+    - Have you been in an accident?
+    - Did you hit your head?
+    - Have you had a knock or a blow to it?
+    - Have you fallen recently?
+    - How many falls have you had this year?
+    - Did you fall on it?
+    - Any car accidents?
+    - Was there any injury?
+    - Did you bang it?
+    - Any trips or slips?
+    - Any recent trauma to the area?
+    - Has he been dropped or bumped?
+    - In the days or weeks beforehand, did you take a tumble or get hit, even in a minor way?
+    - Have you injured yourself lately?
+    - Any head injury?
+    - Was there a direct impact?
+    - Any history of falls?
+    - Have you ended up on the floor?
+    - Any accidents or injuries?
+    - Were you in a collision?
+    - When did you last fall over?
+    - Any significant trauma, like a fall from a height?
+    - Have you taken a knock?
+    - Have you had any bumps or bangs?
+    - Did anything hit it?
+    - Have you gone over at all lately?
+
+- id: steroids-osteoporosis
+  keywords: [steroid, corticosteroid, prednisolone, prednisone, cortisone, osteoporosis, osteopenia, bone density, brittle, thin bones, broken bones, broken a bone, broken any, fracture, bone health, weak bones, steroid tablets, steroid medication, thinning, your bones]
+  examples:
+    - Do you take steroids?
+    - Any osteoporosis?
+    - Have you ever been on steroids?
+    - Any long-term steroid use?
+    - Have you been told you have thin bones?
+    - Have you had a bone density scan?
+    - Have you broken any bones?
+    - Any previous fractures?
+    - Do you take prednisolone?
+    - Do you have brittle bones?
+    - Steroids?
+    - How is your bone health?
+    - Any osteopenia?
+    - Have you had courses of steroid tablets?
+    - Any corticosteroid use?
+    - Do your bones break easily?
+    - Has a doctor ever put you on cortisone or something similar for months at a time?
+    - Have you ever fractured anything?
+    - Are you on treatment for your bones?
+    - Have you been diagnosed with osteoporosis?
+    - Any history of steroid use or osteoporosis?
+    - How long have you taken steroids?
+    - Have you had a stress fracture?
+    - Are your bones weak?
+    - Any steroid medication?
+    - Have you ever broken a bone from a small fall?
+    - Any thinning of the bones?
+    - Has anyone said anything about your bones being fragile?
+
+- id: infection-risk
+  keywords: [infection, infected, immune, immunity, immunosuppressed, immunocompromised, immunosuppressants, hiv, tb, tuberculosis, antibiotics, virus, viral, bug, had a cold, any colds, sore throat, abscess, uti, covid, flu, ill recently, sick recently, recent illness, sick contacts, runny nose, been ill, unwell recently, been sick recently, come down with, illnesses recently, urine infection, chest infection, tummy bug, stomach bug]
+  examples:
+    - Any recent infections?
+    - Have you had an infection lately?
+    - Is your immune system weak?
+    - Are you immunosuppressed?
+    - Have you been ill recently?
+    - Any recent colds or flu?
+    - Have you had a water infection?
+    - Have you needed antibiotics?
+    - Any history of TB or HIV?
+    - Have you had a stomach bug?
+    - Do you pick up infections easily?
+    - Any recent illness?
+    - Any sore throat or runny nose?
+    - Do you take anything that lowers your immunity?
+    - Have you had a virus?
+    - Any abscesses or dental infections?
+    - In the weeks before this began, did you catch anything, like a chest infection or food poisoning?
+    - Have you been around anyone who was sick?
+    - Any sick contacts?
+    - Have you had covid?
+    - Any problems with your immune system?
+    - Has anything got infected?
+    - Are you immunocompromised?
+    - Any urinary tract infections recently?
+    - Infection risk?
+    - Any sexually transmitted infections?
+    - Have you come down with anything recently?
+    - Any coughs, colds or bugs before it started?
+    - Have you been sick recently?
+    - Any chest or urine infections?
+
+- id: hot-joint
+  keywords: [hot, red, redness, warm, warmth, heat coming, inflamed, hot to touch, warm to touch, erythema, hotter, warmer]
+  examples:
+    - Is the joint hot?
+    - Is it red?
+    - Any redness or warmth?
+    - Is it warm to touch?
+    - Is it hot and swollen?
+    - Does it look inflamed?
+    - Any heat in it?
+    - Is it red, hot and swollen?
+    - Does it feel warmer than the other side?
+    - Has the knee gone red?
+    - Any redness?
+    - Is there heat coming off it?
+    - Any hot joints?
+    - Does it look angry?
+    - Have you noticed any warmth around the area?
+    - Is the skin over the joint red?
+    - When you lay your hand on it, does it seem any hotter than it should be?
+    - Any erythema?
+    - Has it been hot to the touch?
+    - Was it red or warm at any point?
+    - Any signs of inflammation?
+    - Do any of your joints get red and hot?
+    - Is it flushed or pink?
+    - Does the elbow feel hot?
+    - Any heat or redness over it?
+    - Is it warm?
+    - Does it feel hotter than the other?
+    - Is there any heat there?
+
+- id: skin-change
+  keywords: [rash, skin, wound, ulcer, blister, psoriasis, nails, cuts, scar, itch, itchy, discolouration, colour, mole, bites, lesions, eczema, broken skin]
+  examples:
+    - Any rashes?
+    - Any skin changes?
+    - Have you noticed a rash?
+    - Any wounds or sores?
+    - How is the wound healing?
+    - Do you have psoriasis?
+    - Any changes to your nails?
+    - Any ulcers on your feet?
+    - Has the skin changed colour?
+    - Any blisters?
+    - Any cuts or grazes?
+    - Is the skin broken?
+    - Is the scar weeping?
+    - Any pressure sores?
+    - Any insect or tick bites?
+    - Is your skin itchy or flaky?
+    - Have you spotted anything unusual on your skin, such as marks or scaly patches?
+    - Any discolouration?
+    - Skin all right?
+    - Any new moles or spots?
+    - Does she have any birthmarks?
+    - Any problems with your skin or hair?
+    - Any discharge from the wound?
+    - Does it go blue or white?
+    - Any lesions?
+    - Do you check the skin on your feet?
+    - Anything on the skin?
+    - Have you come out in spots?
+
+- id: bleeding
+  keywords: [bleeding, bleed, bruise, bruising, blood in, nosebleeds, any blood, black stools, passed blood, blood in your urine, blood in your stool, haematuria, blood in your pee, blood in your wee, blood in your poo, blood when you]
+  examples:
+    - Any bleeding?
+    - Any bruising?
+    - Do you bruise easily?
+    - Any blood in your urine?
+    - Any blood in your stool?
+    - Have you had any unusual bleeding?
+    - Any spotting?
+    - Any bleeding since the menopause?
+    - Any nosebleeds?
+    - Any vaginal bleeding?
+    - Have you noticed any blood?
+    - Did it bruise?
+    - Any bleeding between periods?
+    - Have your stools been black?
+    - Do your gums bleed?
+    - Any unexplained bruises?
+    - When you go to the toilet, have you ever seen blood in the bowl or on the paper?
+    - Have you passed any blood?
+    - Any bleeding after sex?
+    - Is there a bruise?
+    - Do you have a bleeding disorder?
+    - Any abnormal bleeding or bruising?
+    - Do cuts take long to stop bleeding?
+    - Any blood loss?
+    - Has it gone black and blue?
+    - Any blood when you wee?
+    - Have you seen blood in your pee or poo?
+    - Are you losing blood from anywhere?
+
+- id: self-harm
+  keywords: [suicide, suicidal, self-harm, harm yourself, harming yourself, hurting yourself, kill yourself, ending your life, end your life, ending it, own life, worth living, better off dead, overdose, dark thoughts, want to die, thoughts of, hurt yourself on purpose, thought of hurting, thought about hurting, not being here, end it all]
+  examples:
+    - Any thoughts of self-harm?
+    - Have you thought about harming yourself?
+    - Any suicidal thoughts?
+    - Have you thought about ending your life?
+    - Do you ever feel life isn't worth living?
+    - Have you had thoughts of hurting yourself?
+    - Are you suicidal?
+    - Have you made a plan to end it?
+    - Do you feel you'd be better off dead?
+    - Have you ever tried to take your own life?
+    - Have you thought about killing yourself?
+    - Can you keep yourself safe?
+    - Any dark thoughts?
+    - Do you ever wish you wouldn't wake up?
+    - Have you self-harmed?
+    - Have you considered an overdose?
+    - Sometimes when people feel this low they think about not being here any more; has that happened to you?
+    - Suicidal ideation?
+    - Do you ever want to die?
+    - Have you felt like ending it all?
+    - Do you ever feel you can't go on?
+    - Are you at risk of harming yourself?
+    - Has it got so bad that you've thought of suicide?
+    - Any thoughts of harming yourself or others?
+    - Do you think about death?
+    - Have you had any thoughts of doing something to yourself?
+    - Have you ever hurt yourself on purpose?
+    - Do you ever think you'd rather not be alive?

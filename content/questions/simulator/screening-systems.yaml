@@ -1,0 +1,325 @@
+- id: chest-pain
+  keywords: [chest pain, chest, palpitations, heart racing, racing heart, heart race, heartbeat, angina, flutter, chest tightness, skip a beat, heart pounding, heart beating, your heart, ticker]
+  examples:
+    - Any chest pain?
+    - Do you get pain in your chest?
+    - Any palpitations?
+    - Any tightness in the chest?
+    - Does your heart race?
+    - Any chest discomfort?
+    - Do you get angina?
+    - Any pressure on your chest?
+    - Does your heart skip beats?
+    - Any chest pain when you exert yourself?
+    - Have you felt your heart pounding?
+    - Any fluttering in your chest?
+    - Is your heartbeat irregular?
+    - Does your chest hurt?
+    - Any chest pain or palpitations?
+    - Any heaviness in the chest?
+    - When you hurry or climb a hill, do you ever get a tight band across your front?
+    - Any heart symptoms?
+    - Has your pulse been fast?
+    - Any crushing pain behind the breastbone?
+    - Have you had any chest pains lately?
+    - Does your chest feel tight?
+    - Any cardiac symptoms?
+    - Do you feel like your heart is beating funny?
+    - Any pain in the chest when you breathe in?
+    - Is your chest all right?
+    - Has your heart been thumping?
+    - Any trouble with your chest when you exercise?
+
+- id: breathlessness
+  keywords: [breath, breathless, breathlessness, breathing, short of breath, shortness of breath, out of breath, puffed, wheeze, wheezy, dyspnoea, get winded, sob, gasping, breathe, puff, catch your breath]
+  examples:
+    - Any shortness of breath?
+    - Are you breathless?
+    - How's your breathing?
+    - Do you get out of breath?
+    - Any difficulty breathing?
+    - Are you short of breath at rest?
+    - Do you get puffed on the stairs?
+    - Can you breathe lying flat?
+    - Do you wake up gasping?
+    - Any wheezing?
+    - Breathlessness?
+    - Any trouble catching your breath?
+    - Is your breathing worse than normal?
+    - Do you get winded easily?
+    - Any dyspnoea?
+    - Can you take a full breath?
+    - Have you found yourself fighting for air doing things that never used to bother you?
+    - Are you more breathless than usual?
+    - Any breathing problems?
+    - Do you get short of breath when you walk?
+    - Is it hard to breathe?
+    - Can you talk in full sentences?
+    - Do you run out of puff?
+    - Have you been short of breath at night?
+    - Any changes in your breathing?
+    - Do you feel you can't get enough air?
+    - Do you struggle for air?
+    - Do you get puffed out more than you used to?
+
+- id: cough
+  keywords: [cough, phlegm, sputum, mucus, coughing up, haemoptysis, coughing up blood, coughed up any blood, productive, bring anything up, coughing up any blood, cough up blood, coughed up blood]
+  examples:
+    - Any cough?
+    - Do you have a cough?
+    - Are you coughing anything up?
+    - Have you coughed up blood?
+    - Any phlegm?
+    - What colour is your sputum?
+    - How much do you bring up?
+    - Is it a dry cough?
+    - Any haemoptysis?
+    - Have you been coughing?
+    - Is the cough productive?
+    - Any blood in your phlegm?
+    - Has your cough changed?
+    - How long have you had the cough?
+    - Any mucus?
+    - Do you have a persistent cough?
+    - When you clear your chest in the morning, does anything come up, and what does it look like?
+    - Any blood when you cough?
+    - Do you cough at night?
+    - Has he had a cough lately?
+    - Is the sputum thicker than usual?
+    - Any new cough?
+    - Have you been chesty?
+    - Do you bring anything up?
+    - Can you cough strongly?
+    - A cough that won't go away?
+    - Are you bringing up any gunk?
+    - Have you been hacking away?
+
+- id: calf-swelling
+  keywords: [calf, calves, calf pain, calf swelling, swollen calf, leg swelling, legs swollen, leg swollen, swelling in your legs, swelling in your calf, swollen ankles, ankles swell, oedema, lower leg, swelling in the calf, pain in your calf, calf swollen]
+  examples:
+    - Any calf pain?
+    - Is your calf swollen?
+    - Any swelling in your calves?
+    - Any pain or swelling in the calf?
+    - Is one leg bigger than the other?
+    - Is the calf hot or tender?
+    - Any leg swelling?
+    - Are your calves sore?
+    - Is the back of your lower leg tight?
+    - Any redness in the calf?
+    - Do both your ankles swell?
+    - Calf tenderness?
+    - Have your legs been swollen?
+    - Does your calf throb?
+    - Any signs of a DVT?
+    - Are both calves the same size?
+    - Have you noticed either lower leg becoming puffy, warm or painful over the last few days?
+    - Any oedema?
+    - How do your calves feel?
+    - Any swelling in your legs or feet?
+    - Is your calf red, warm or swollen?
+    - Any cramp in the calf?
+    - Does it hurt to squeeze your calf?
+    - Any fluid on your legs?
+    - Is there any warmth in your calf?
+    - Calves all right?
+    - Any tenderness at the back of the lower leg?
+    - Is either calf bigger or hotter?
+
+- id: clot-risk
+  keywords: [clot, blood clot, dvt, thrombosis, embolism, flight, flown, long journey, recent travel, any travel, long haul, immobile, immobility, bed rest, bedbound, abroad, long car, plane, journeys, long drive, long trip, flying, laid up]
+  examples:
+    - Have you ever had a blood clot?
+    - Any recent long flights?
+    - Any previous DVT?
+    - Have you travelled recently?
+    - Have you been immobile?
+    - Any long car journeys?
+    - Have you been on bed rest?
+    - Any history of clots?
+    - Have you had a pulmonary embolism?
+    - Have you flown anywhere lately?
+    - Any recent travel?
+    - Have you been stuck in bed?
+    - Have you been abroad?
+    - Any clotting problems?
+    - Have you had a thrombosis?
+    - Have you been sitting still for long periods?
+    - In the last month or so, have you been laid up or spent hours on a plane or coach?
+    - Any risk factors for clots?
+    - Any long-haul travel?
+    - Have you been off your feet for days?
+    - Ever had a clot in your leg or lung?
+    - Been on any long trips?
+    - Have you been less mobile than usual?
+    - Any prolonged immobility?
+    - Have you been away on holiday recently?
+    - Have you had a DVT or PE before?
+    - Have you been on a plane?
+    - Any long drives lately?
+
+- id: dizziness
+  keywords: [dizzy, dizziness, light-headed, lightheaded, lightheadedness, faint, blackout, black out, pass out, passed out, vertigo, spinning, giddy, consciousness, unconscious, drop attacks, woozy, syncope, seizure, knocked out, funny turns, fainted, collapse, blacked out]
+  examples:
+    - Any dizziness?
+    - Do you feel dizzy?
+    - Have you fainted?
+    - Any blackouts?
+    - Do you get light-headed?
+    - Does the room spin?
+    - Have you passed out?
+    - Any vertigo?
+    - Did you lose consciousness?
+    - Do you feel giddy when you stand up?
+    - Any drop attacks?
+    - Have you felt faint?
+    - Any dizzy spells?
+    - Were you knocked out?
+    - Any funny turns?
+    - Do you feel woozy?
+    - When you get up quickly or turn your head, do you ever feel as though you might keel over?
+    - Any fits or seizures?
+    - Any syncope?
+    - Any dizziness or fainting?
+    - Have you collapsed?
+    - Any loss of consciousness?
+    - Any lightheadedness?
+    - Does your head swim?
+    - Do you get dizzy looking up?
+    - Have you ever blacked out?
+    - Have you come over funny?
+    - Do you feel like you're going to pass out?
+
+- id: vision-speech-swallowing
+  keywords: [vision, visual, eyesight, sight, eyes, double vision, blurred, blurry, speech, slurred, slurring, swallow, swallowing, choke, diplopia, dysphagia, dysarthria, voice, seeing double, droop, vision or hearing, hearing or vision, trouble talking, difficulty speaking, trouble speaking]
+  examples:
+    - Any changes in your vision?
+    - Any double vision?
+    - Any trouble swallowing?
+    - Is your speech affected?
+    - Any slurred speech?
+    - Any blurred vision?
+    - How's your eyesight?
+    - Any problems with speech or swallowing?
+    - Do you choke on food or drink?
+    - Have you had trouble finding words?
+    - Any visual disturbances?
+    - Any eye problems?
+    - Has your voice changed?
+    - Have you lost your sight at any point?
+    - Any difficulty speaking?
+    - Do you see flashing lights?
+    - Has anyone commented that you sound different, or have you had bother getting food down?
+    - Diplopia, dysarthria or dysphagia?
+    - Are you seeing all right?
+    - Any red or painful eyes?
+    - Has your face drooped?
+    - Any problems with your vision, speech or swallowing?
+    - Does food go down the wrong way?
+    - Have you been seeing double?
+    - Any trouble talking?
+    - Any vision changes?
+    - Any changes to your vision or hearing?
+    - Can you see properly?
+    - Are you getting your words out all right?
+
+- id: severe-headache
+  keywords: [headache, migraine, head pain, thunderclap, head hurt, pain in your head, head ache, sore head]
+  examples:
+    - Any headaches?
+    - Have you had a headache?
+    - Any severe headaches?
+    - Is it the worst headache you've ever had?
+    - Any new or unusual headaches?
+    - Do you get migraines?
+    - Did you have a sudden headache?
+    - Does your head hurt?
+    - Any pain in your head?
+    - Any thunderclap headache?
+    - Is the headache different from usual?
+    - Any pain at your temples?
+    - Is your scalp tender?
+    - Headaches?
+    - Do you wake with a headache?
+    - Are the headaches getting worse?
+    - Along with the neck trouble, have you had a bad head unlike anything you're used to?
+    - Does she complain of headaches?
+    - Have you been getting headaches recently?
+    - Any head pain with it?
+    - Do you suffer from headaches?
+    - Any pounding in your head?
+    - A headache that came on like a blow?
+    - Any bad headaches lately?
+    - Is there a headache with it?
+    - Have you had a sore head?
+    - How has your head been?
+    - Any splitting heads?
+
+- id: gait-coordination
+  keywords: [balance, unsteady, clumsy, clumsiness, coordination, gait, limp, stumble, dropping things, drop things, buttons, wobbly, your walking, trouble walking, difficulty walking, bear weight, weight bear, put weight, able to walk, tripping, handwriting, dexterity, trip over, tripping over, unsteadiness, off balance, walk on it, walking normally, fumbling, weight on it, weight through, steady on your feet, unsteady on your feet, legs giving, walk normally, affected your walking, fiddly, fine motor]
+  examples:
+    - Any problems with your balance?
+    - Are you unsteady on your feet?
+    - Has your walking changed?
+    - Are your hands clumsy?
+    - Do you drop things?
+    - Any trouble with buttons?
+    - Any difficulty walking?
+    - Are you limping?
+    - Any coordination problems?
+    - Do you trip or stumble?
+    - Can you put weight on it?
+    - Could you walk on it straight afterwards?
+    - Any gait disturbance?
+    - Do you feel wobbly when you walk?
+    - How's your balance?
+    - Has your handwriting changed?
+    - Have you noticed your legs not quite doing what you tell them, as if you'd had a few drinks?
+    - Are you able to walk?
+    - Do you veer to one side?
+    - Any clumsiness?
+    - Can you bear weight?
+    - Do you use a stick or a frame to get about?
+    - Any trouble with fiddly tasks?
+    - Is he walking normally?
+    - How is your walking?
+    - Do you feel off balance?
+    - Are you tripping over things?
+    - Can you stand on it?
+    - Have you been fumbling with keys or coins?
+    - Can you take your weight through that leg?
+    - Are you steady on your feet?
+    - Has it affected your walking?
+    - Any problems with fine motor tasks?
+
+- id: abdominal-symptoms
+  keywords: [nausea, nauseous, nauseated, vomit, vomiting, abdominal, abdomen, stomach, tummy, belly, feel sick, been sick, felt sick, feeling sick, throw up, thrown up, bloating, bloated, indigestion, heartburn, queasy, sickness, throwing up, gut]
+  examples:
+    - Any abdominal pain?
+    - Any nausea or vomiting?
+    - Do you feel sick?
+    - Have you been sick?
+    - Any tummy pain?
+    - Any stomach problems?
+    - Have you vomited?
+    - Any bloating?
+    - Do you feel nauseous?
+    - Any pain in your belly?
+    - Have you thrown up?
+    - Any indigestion or heartburn?
+    - Is it related to eating?
+    - Any stomach cramps?
+    - Nausea?
+    - Do you feel queasy with it?
+    - Has your stomach been upset at all, or have you had any pains round the middle after meals?
+    - Any pulsing in your abdomen?
+    - Is he keeping his feeds down?
+    - Any digestive problems?
+    - Any sickness?
+    - Is your tummy swollen?
+    - Any gut symptoms?
+    - Any reflux?
+    - Have you felt sick to your stomach?
+    - Any vomiting?
+    - Have you been throwing up?
+    - Is your tummy all right?
