@@ -13,6 +13,7 @@ import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { authenticateRequest } from './auth/sessions';
 import { billingRoutes } from './billing/routes';
+import { caseChatRoutes } from './case-chat/routes';
 import { dailyCaseRoutes } from './daily-case/routes';
 import { createPool } from './database/pool';
 import { handleError, HttpError } from './http/errors';
@@ -41,6 +42,7 @@ async function registerAuthenticatedRoutes(server: FastifyInstance): Promise<voi
   await server.register(recordRoutes);
   await server.register(accountRoutes);
   await server.register(simulatorRoutes);
+  await server.register(caseChatRoutes);
   await server.register(billingRoutes);
   await server.register(dailyCaseRoutes);
   await server.register(rankingRoutes);

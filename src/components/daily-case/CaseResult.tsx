@@ -1,9 +1,11 @@
 import { listRebuttals, type AnsweredCase } from '@plinth/domain/daily-case/daily-case';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { AnswerOptions } from '@/components/quiz/AnswerOptions';
 import { ScreenScroll } from '@/components/shell/Screen';
-import { Card, Heading, Section, Text } from '@/components/ui';
+import { Button, Card, Heading, Section, Text } from '@/components/ui';
 import { GUTTER } from '@/constants/theme';
 import { CaseLinks } from './CaseLinks';
 import { CasePassage, CasePresentation } from './CasePresentation';
@@ -35,6 +37,7 @@ export function CaseResult({ dailyCase }: { dailyCase: AnsweredCase }) {
         <Text variant="strong">Answer: {options[correctIndex]}</Text>
         <CasePassage title="Clinical reasoning" text={reasoning} />
         <CasePassage title="Management" text={management} />
+        <Button icon={Sparkles} label="Ask AI" onPress={() => router.push(`/case-chat/${date}`)} />
       </Card>
       <Section title="Why not the others">
         <Card className="gap-3">

@@ -6,8 +6,8 @@ import { Heading } from '@/components/ui';
 import { useProfile } from '@/lib/account/context';
 import { DailyCaseCard } from './DailyCaseCard';
 import { ReadingCard } from './ReadingCard';
-import { StudyPathCard } from './StudyPathCard';
 import { SimulatorCard } from './SimulatorCard';
+import { StudyPathCard } from './StudyPathCard';
 
 function getGreeting(hour: number): string {
   if (hour >= 5 && hour < 12) return 'Good morning';
