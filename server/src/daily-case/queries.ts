@@ -56,20 +56,29 @@ export function recordAnswer(
       if (firstAnswer) return { firstAnswer, streakState: previousState };
     }
 
-    await transaction.query(
-      `INSERT INTO case_answers (user_id, date, version_id, chosen_index, is_correct, is_counted)
-       VALUES ($1, $2, $3, $4, $5, $6)`,
-      [userId, date, versionId, chosenIndex, correct, isCounted],
-    );
     const streakState = advanceStreak(previousState, date);
-    if (isCounted) {
-      await transaction.query(
-        `UPDATE users SET streak = $2, best_streak = $3, last_case_date = $4, utc_offset_minutes = $5
-         WHERE id = $1`,
-        [userId, streakState.streak, streakState.bestStreak, date, utcOffsetMinutes],
-      );
-      await updateUserScores(transaction, userId);
-    }
+    const { streak, bestStreak } = streakState;
+    await transaction.query({
+      name: 'record-case-answer',
+      text: `WITH inserted_answer AS (
+         INSERT INTO case_answers (user_id, date, version_id, chosen_index, is_correct, is_counted)
+         VALUES ($1, $2, $3, $4, $5, $6) RETURNING is_counted
+       )
+       UPDATE users SET last_case_date = $2, streak = $7, best_streak = $8, utc_offset_minutes = $9
+       FROM inserted_answer WHERE id = $1 AND is_counted`,
+      values: [
+        userId,
+        date,
+        versionId,
+        chosenIndex,
+        correct,
+        isCounted,
+        streak,
+        bestStreak,
+        utcOffsetMinutes,
+      ],
+    });
+    if (isCounted) await updateUserScores(transaction, userId);
     return { firstAnswer: answer, streakState };
   });
 }

@@ -3,11 +3,13 @@ import { assertDeviceDate, deviceDateQuerySchema, getDateRange } from '../daily-
 import { findRanking } from './queries';
 import { addRankingDate } from './scores';
 
+// The reply is about 10 kB, so compressing it costs more time than it saves.
+const options = { schema: { querystring: deviceDateQuerySchema }, compress: false } as const;
+
 export const rankingRoutes: FastifyPluginAsyncZod = async (server) => {
   const { database } = server;
-  const schema = { querystring: deviceDateQuerySchema };
 
-  server.get('/ranking', { schema }, async ({ query: { date }, userId }) => {
+  server.get('/ranking', options, async ({ query: { date }, userId }) => {
     const dateRange = getDateRange();
     assertDeviceDate(date, dateRange);
     const ranking = await findRanking(database, userId, date);
