@@ -1,4 +1,4 @@
-import { shuffle } from 'es-toolkit/array';
+import { shuffle, uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { difficultySchema, slugSchema } from '../content/vocabulary';
 import type { QuizItem } from '../pack/quiz';
@@ -42,5 +42,7 @@ export function selectGameItems(
       (!category || item.category === category) &&
       (!difficulty || item.difficulty === difficulty),
   );
-  return shuffle(matchingItems).slice(0, GAME_ROUND_SIZE).map(shuffleOptions);
+  // Two topics can ask the same question.
+  const distinctItems = uniqBy(shuffle(matchingItems), ({ prompt }) => prompt);
+  return distinctItems.slice(0, GAME_ROUND_SIZE).map(shuffleOptions);
 }

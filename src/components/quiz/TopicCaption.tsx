@@ -8,7 +8,7 @@ export function TopicCaption({ item, className }: { item: QuizItem; className?: 
   const topic = useCatalogue().data?.topics.find(({ id }) => id === item.topicId);
   const difficulty = DIFFICULTY_LABELS[item.difficulty];
   return (
-    <Text variant="caption" color="muted" className={className}>
+    <Text testID="topic-caption" variant="caption" color="muted" className={className}>
       {topic ? `${topic.title} · ${difficulty}` : difficulty}
     </Text>
   );

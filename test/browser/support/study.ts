@@ -1,25 +1,27 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import type { Catalogue } from '@plinth/domain/pack/catalogue';
+import { CATALOGUE_PATH, getQuizPath } from '@plinth/domain/pack/paths';
 import type { QuizItem } from '@plinth/domain/pack/quiz';
 import { CONTENT_OUTPUT_DIRECTORY } from '../../../tools/directories';
 
-const QUIZ_DIRECTORY = path.join(CONTENT_OUTPUT_DIRECTORY, 'pack/quizzes');
+function readPackFile(packPath: string) {
+  return JSON.parse(readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'pack', packPath), 'utf8'));
+}
 
-export const QUIZ_ITEMS: QuizItem[] = readdirSync(QUIZ_DIRECTORY).flatMap((fileName) =>
-  JSON.parse(readFileSync(path.join(QUIZ_DIRECTORY, fileName), 'utf8')),
+const CATALOGUE: Catalogue = readPackFile(CATALOGUE_PATH);
+
+export const QUIZ_ITEMS: QuizItem[] = CATALOGUE.subjects.flatMap(({ id }) =>
+  readPackFile(getQuizPath(id)),
 );
 
-/** Returns the item on screen. Prompts are not unique, so the options must match too. */
+/** Returns the item on screen. A prompt is unique only within its topic. */
 export async function getShownItem(page: Page): Promise<QuizItem> {
+  const caption = await page.getByTestId('topic-caption').filter({ hasText: '·' }).textContent();
+  const topic = CATALOGUE.topics.find(({ title }) => caption.startsWith(`${title} ·`));
   const prompt = await page.getByTestId('question-prompt').textContent();
-  const options = await page.getByTestId('answer-option').allTextContents();
-  return QUIZ_ITEMS.find(
-    (item) =>
-      item.prompt === prompt &&
-      item.options.length === options.length &&
-      item.options.every((option) => options.includes(option)),
-  );
+  return QUIZ_ITEMS.find((item) => item.topicId === topic.id && item.prompt === prompt);
 }
 
 /** Answers the item on screen, continues to the next one, and returns the answered item. */

@@ -4,6 +4,7 @@ import { advanceRound, listFirstAttempts } from '../round';
 
 const createItem = (id: string, fields = {}) => ({
   id,
+  prompt: id,
   type: 'card',
   category: 'anatomy',
   difficulty: 1,
@@ -31,6 +32,12 @@ test('a round has GAME_ROUND_SIZE distinct items', () => {
   const items = Array.from({ length: 50 }, (_, index) => createItem(String(index)));
 
   expect(new Set(selectGameItems(items, { mode: 'flashcards' })).size).toBe(GAME_ROUND_SIZE);
+});
+
+test('a round does not repeat a prompt', () => {
+  const items = ['first', 'second'].map((id) => createItem(id, { prompt: 'Same prompt' }));
+
+  expect(selectGameItems(items, { mode: 'flashcards' })).toHaveLength(1);
 });
 
 test.each([
