@@ -8,6 +8,7 @@ import { isTombstone, type RecordKey } from '@plinth/domain/records/record';
 import { partition } from 'es-toolkit/array';
 import { AppError } from '../../api/errors';
 import { uploadAudio, type RecordApi } from './audio-transfer';
+import { fetchChanges } from './fetch-changes';
 import type { LocalStore } from './local-store';
 import type { QueueEntry } from './write-queue';
 
@@ -61,11 +62,7 @@ export async function runSync(
   /** Resolves once the replica includes the effect of `operations`. */
   async function exchangeChanges(operations: Operation[]): Promise<void> {
     const cursor = replica.getCursor();
-    const response = await api.request<SyncResponse>({
-      method: 'POST',
-      url: '/patients/sync',
-      data: { cursor, operations },
-    });
+    const response = await fetchChanges(api, cursor, operations);
     await storeChanges(response.changes);
     await replica.advanceCursor(cursor, response.cursor);
     if (response.hasMore || replica.getCursor() !== response.cursor) await exchangeChanges([]);
