@@ -4,6 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TopicLibraryLinks } from '@/components/library/TopicLibraryLinks';
 import { NextTopicCard } from '@/components/summaries/NextTopicCard';
 import { Button, Heading, IconTile, Text } from '@/components/ui';
 import { useReader } from '@/lib/reader/reader-session';
@@ -35,6 +36,7 @@ export function EndCard() {
         <Button label="Take the topic quiz" onPress={() => router.push(`/quiz/${document.id}`)} />
       </View>
       <NextTopicCard topicId={document.id} />
+      <TopicLibraryLinks topicId={document.id} />
       <Button
         variant="plain"
         icon={ArrowUp}

@@ -2,12 +2,14 @@ import type { Position } from '@plinth/domain/reader/anchor';
 import type { FlashListRef } from '@shopify/flash-list';
 import { clamp } from 'es-toolkit/math';
 
+const END_ROW_VISIBLE_PX = 100;
+
 export type ListGeometry = Pick<
   FlashListRef<unknown>,
   'getLayout' | 'getWindowSize' | 'getChildContainerDimensions' | 'getFirstVisibleIndex'
 >;
 
-export function getMaxScrollOffset(list: ListGeometry): number {
+function getMaxScrollOffset(list: ListGeometry): number {
   return Math.max(0, list.getChildContainerDimensions().height - list.getWindowSize().height);
 }
 
@@ -34,4 +36,14 @@ export function getPositionAtOffset(
   }
   const { y = 0, height = 0 } = list.getLayout(blockIndex) ?? {};
   return { blockIndex, blockFraction: height > 0 ? clamp((scrollOffset - y) / height, 0, 1) : 0 };
+}
+
+/** Returns whether the row after the last block is far enough on screen to show its first action. */
+export function isEndVisible(
+  list: ListGeometry,
+  scrollOffset: number,
+  blockCount: number,
+): boolean {
+  const endRowY = list.getLayout(blockCount)?.y ?? Infinity;
+  return scrollOffset + list.getWindowSize().height >= endRowY + END_ROW_VISIBLE_PX;
 }

@@ -12,9 +12,6 @@ import { createRequiredContext } from '../create-required-context';
 import { createFindStore } from './find-store';
 import { ScrollController } from './scroll-controller';
 
-/** The end card is taller than this, so within this distance the last block is fully visible. */
-const END_DISTANCE_PX = 160;
-
 export interface ReaderState extends ReadingState {
   /** The position before the latest run of jumps. */
   returnPosition: Position | null;
@@ -54,10 +51,10 @@ export function createReaderSession(
   }
 
   const scrollController = new ScrollController(initialState.position, blocks.length, {
-    onPositionChange(position, distanceToEnd) {
+    onPositionChange(position, isAtEnd) {
       hasUnsavedScroll = true;
       hasScrolledSinceJump = true;
-      store.setState({ position, isAtEnd: distanceToEnd < END_DISTANCE_PX });
+      store.setState({ position, isAtEnd });
     },
     onScrollIdle: flushScroll,
   });

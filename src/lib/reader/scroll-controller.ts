@@ -3,9 +3,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { delay } from 'es-toolkit/promise';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import {
-  getMaxScrollOffset,
   getOffsetAtPosition,
   getPositionAtOffset,
+  isEndVisible,
   type ListGeometry,
 } from './list-geometry';
 
@@ -19,7 +19,7 @@ type List = ListGeometry & Pick<FlashListRef<unknown>, 'scrollToIndex'>;
 
 interface ScrollListener {
   /** The user scrolled to `position`. Never called for a restore. */
-  onPositionChange(position: Position, distanceToEnd: number): void;
+  onPositionChange(position: Position, isAtEnd: boolean): void;
   onScrollIdle(): void;
 }
 
@@ -125,7 +125,7 @@ export class ScrollController {
     this.position = getPositionAtOffset(this.list, this.scrollOffset, this.blockCount);
     this.listener.onPositionChange(
       this.position,
-      getMaxScrollOffset(this.list) - this.scrollOffset,
+      isEndVisible(this.list, this.scrollOffset, this.blockCount),
     );
   }
 
