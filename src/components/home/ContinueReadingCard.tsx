@@ -1,6 +1,7 @@
 import type { ReadingProgress } from '@plinth/domain/reader/progress';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { HeroCard, ProgressBar, Text } from '@/components/ui';
 import { FONTS } from '@/constants/theme';
@@ -14,8 +15,11 @@ export function ContinueReadingCard({
 }: {
   progress: ReadingProgress;
 }) {
-  // Keeps the topic in memory, so the Reader can render in the same frame as the tap.
-  useTopic(topicId);
+  // Loads the topic and evaluates the Reader's modules once the card is shown, not on the tap.
+  const { isSuccess: isTopicLoaded } = useTopic(topicId);
+  useEffect(() => {
+    if (isTopicLoaded) void import('@/components/reader/TopicScreen');
+  }, [isTopicLoaded]);
 
   return (
     <Pressable
