@@ -1,6 +1,8 @@
+import { answerCase } from './support/daily-case';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspect-screen';
 
+const OFFLINE_MESSAGE = "You're offline — try again when connected";
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 const DOWNLOAD_BUTTON = /^Download \d+\.\d MB$/;
 
@@ -43,6 +45,21 @@ test('acceptance check 9: offline pack', async ({ page, app }) => {
     await app.relaunch('/library/exercise/glute-bridge');
     await expect(page.getByRole('heading', { name: 'Technique' })).toBeVisible();
     await expect(page.locator('img[src^="blob:"]').first()).not.toHaveJSProperty('naturalWidth', 0);
+  });
+  await test.step('a game starts', async () => {
+    await app.relaunch('/game/flashcards');
+    await expect(page.getByTestId('question-prompt')).toBeVisible();
+  });
+  await test.step('the daily case can be answered', async () => {
+    await app.relaunch('/daily-case');
+    await answerCase(page);
+  });
+  await test.step('AI screens show the offline message', async () => {
+    const offlineMessage = page.getByText(OFFLINE_MESSAGE).filter({ visible: true });
+    await app.tapButton(/^Ask AI/);
+    await expect(offlineMessage).toBeVisible();
+    await app.relaunch('/simulator');
+    await expect(offlineMessage).toBeVisible();
   });
 });
 

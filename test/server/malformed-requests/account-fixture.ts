@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { getDate } from '../../support/daily-case';
 import { PASSWORD, type TestServer } from '../../support/test-server';
 
 export const AUDIO_BODY = {
@@ -40,6 +41,14 @@ export async function createAccountFixture(server: TestServer) {
   });
   expect(upload.statusCode, upload.body).toBe(200);
 
+  const scenarioId = (await user.request('GET', '/ai/scenarios')).body.scenarios[0].id;
+  const simulatorSession = await user.request('POST', '/ai/simulator', { scenarioId });
+
+  // Case Chat needs an answered case. Yesterday's is used, so today's can still be answered.
+  const answeredDate = getDate(-1);
+  const answer = await user.request('POST', '/case/answer', { date: answeredDate, chosenIndex: 0 });
+  expect([simulatorSession.status, answer.status]).toEqual([200, 200]);
+
   return {
     token: user.token,
     email: user.email,
@@ -47,7 +56,8 @@ export async function createAccountFixture(server: TestServer) {
     patientId,
     sessionId,
     partId,
-    simulatorSessionId: randomUUID(),
-    scenarioId: 'x',
+    simulatorSessionId: simulatorSession.body.id,
+    scenarioId,
+    answeredDate,
   };
 }

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import fc from 'fast-check';
 import { z } from 'zod';
+import { getDate } from '../../support/daily-case';
 
 // A `{{name}}` placeholder is replaced when the request is sent: see account-fixture.ts.
 const UUIDS = [
@@ -25,7 +26,7 @@ const STRINGS_BY_FIELD = {
 
 const STRINGS_BY_FORMAT = {
   uuid: UUIDS,
-  date: [new Date().toISOString().slice(0, 10)],
+  date: [getDate(0), '{{answeredDate}}'],
   'date-time': [new Date().toISOString()],
 };
 
