@@ -3,7 +3,7 @@
   otherNames: [Round pronator]
   type: muscle
   regions: [elbow]
-  origin: Just above the medial epicondyle of the humerus, and coronoid process of the ulna
+  origin: Medial epicondyle of the humerus and the ridge just above it (humeral head); coronoid process of the ulna (ulnar head)
   insertion: Middle of the lateral surface of the radius
   innervation: Median nerve (C6–C7)
   action: Pronates the forearm and assists elbow flexion
@@ -156,7 +156,7 @@
   origin: Posterior surfaces of the ulna, radius and interosseous membrane
   insertion: Lateral side of the base of the first metacarpal
   innervation: Posterior interosseous nerve (C7–C8)
-  action: Abducts and extends the thumb at the carpometacarpal joint
+  action: Abducts and extends the thumb at the carpometacarpal joint; assists radial deviation of the wrist
   description: It spirals over the radial wrist extensors and enters the first extensor compartment, often as several slips. Thickening of that compartment is de Quervain's tenosynovitis, with pain at the radial styloid when lifting a baby or wringing a cloth.
 - id: extensor-pollicis-brevis
   name: Extensor pollicis brevis

@@ -23,7 +23,7 @@
   otherNames: [Internal pterygoid]
   type: muscle
   regions: [head]
-  origin: Medial surface of the lateral pterygoid plate of the sphenoid, and the tuberosity of the maxilla
+  origin: Medial surface of the lateral pterygoid plate of the sphenoid (deep head); maxillary tuberosity and adjoining palatine bone (superficial head)
   insertion: Medial surface of the ramus and angle of the mandible
   innervation: Nerve to medial pterygoid from the mandibular nerve (CN V3)
   action: Elevates and protrudes the mandible; one side alone moves it to the opposite side
@@ -76,7 +76,7 @@
   origin: Manubrium of the sternum and medial third of the clavicle
   insertion: Mastoid process of the temporal bone and lateral part of the superior nuchal line
   innervation: Spinal accessory nerve (CN XI), with proprioceptive fibres from C2–C3
-  action: Side-flexes the neck to the same side and rotates it to the opposite side; both together flex the lower neck and assist forced inspiration
+  action: Side-flexes the neck to the same side and rotates it to the opposite side; both together flex the lower neck, extend the head on it and assist forced inspiration
   description: It divides the neck into anterior and posterior triangles. Shortening in congenital muscular torticollis tilts the head towards the affected side and turns the face away. Contraction with every breath at rest signals increased work of breathing.
 - id: scalenus-anterior
   name: Scalenus anterior
@@ -156,7 +156,7 @@
   origin: Transverse processes of C7–T6 and articular processes of C4–C6
   insertion: Occipital bone between the superior and inferior nuchal lines
   innervation: Posterior rami of the cervical nerves, including the greater occipital nerve (C2) and C3
-  action: Extends the head and neck
+  action: Extends the head and neck; one side alone adds side flexion and slight rotation, usually given as to the opposite side (sources differ)
   description: It forms the rounded column on each side of the nape and holds the head up against gravity. The greater occipital nerve pierces it just below the skull, a possible site of irritation in occipital neuralgia.
 - id: rectus-capitis-posterior-major
   name: Rectus capitis posterior major

@@ -6,7 +6,7 @@
   origin: Sides of the bodies and discs of T12–L5 and the lumbar transverse processes
   insertion: Lesser trochanter of the femur
   innervation: Anterior rami of L1–L3
-  action: Flexes the hip; compresses and side-flexes the lumbar spine
+  action: Flexes the hip, or raises the trunk from lying when the legs are fixed; compresses and side-flexes the lumbar spine
   description: The lumbar plexus forms within this long muscle, whose length is assessed with the Thomas test. Fever with back or groin pain and a hip held in flexion suggests a psoas abscess and needs urgent medical assessment.
 - id: iliacus
   name: Iliacus
@@ -36,7 +36,7 @@
   origin: Outer surface of the ilium between the anterior and posterior gluteal lines
   insertion: Lateral surface of the greater trochanter of the femur
   innervation: Superior gluteal nerve (L4–S1)
-  action: Abducts the hip and keeps the pelvis level in single-leg stance; anterior fibres rotate the hip medially
+  action: Abducts the hip and keeps the pelvis level in single-leg stance; anterior fibres rotate the hip medially and posterior fibres assist lateral rotation
   description: Its main task is to stop the opposite side of the pelvis dropping at each step. Weakness produces a positive Trendelenburg sign or a lean over the affected hip, and a stick in the opposite hand reduces the demand.
 - id: gluteus-minimus
   name: Gluteus minimus
@@ -154,7 +154,7 @@
   type: muscle
   regions: [knee, hip]
   origin: Upper two-thirds of the anterior and lateral surfaces of the shaft of the femur
-  insertion: Base of the patella by the deep layer of the quadriceps tendon
+  insertion: Base of the patella by the deep layer of the quadriceps tendon, and the tibial tuberosity through the patellar tendon
   innervation: Femoral nerve (L2–L4)
   action: Extends the knee
   description: It lies under rectus femoris, directly on bone, and is therefore crushed in a dead-leg contusion. Adhesions between it and a healing femoral fracture can severely restrict knee flexion, whatever the position of the hip.
@@ -196,7 +196,7 @@
   origin: Inferior ramus of the pubis, ramus of the ischium and ischial tuberosity
   insertion: Medial margin of the gluteal tuberosity, linea aspera, medial supracondylar line and adductor tubercle of the femur
   innervation: Obturator nerve (L2–L4) to the adductor part; tibial division of the sciatic nerve (L4) to the hamstring part
-  action: Adducts the hip; the hamstring part extends it
+  action: Adducts the hip; the adductor part assists flexion and the hamstring part extends it
   description: This huge triangular sheet is a major hip extensor from deep flexion, which explains inner thigh soreness after squats and lunges. The femoral vessels pass through a gap in its insertion to reach the back of the knee.
 - id: gracilis
   name: Gracilis

@@ -104,7 +104,7 @@
   type: muscle
   regions: [ankle-foot]
   origin: Posterior surfaces of the tibia and fibula, and the interosseous membrane
-  insertion: Tuberosity of the navicular, with slips to the cuneiforms, cuboid and bases of the second to fourth metatarsals
+  insertion: Tuberosity of the navicular, with slips to the cuneiforms, cuboid, sustentaculum tali and bases of the second to fourth metatarsals
   innervation: Tibial nerve (L4–L5)
   action: Inverts the foot, assists plantarflexion and supports the medial longitudinal arch
   description: The deepest calf muscle stiffens the midfoot for push-off. It helps to locate the cause of foot drop, because inversion is weak in an L5 root lesion but preserved in common fibular nerve palsy.
@@ -116,7 +116,7 @@
   origin: Lower two-thirds of the posterior surface of the fibula and the interosseous membrane
   insertion: Plantar base of the distal phalanx of the great toe
   innervation: Tibial nerve (L5–S2; S2–S3 in some sources)
-  action: Flexes the great toe and assists plantarflexion at push-off
+  action: Flexes the great toe, notably at push-off, and assists plantarflexion and inversion
   description: Its tendon runs through a tunnel behind the talus and then under the sustentaculum tali. Repeated pointe work irritates it there, so ballet dancers present with posteromedial ankle pain and sometimes triggering of the great toe.
 - id: flexor-digitorum-longus
   name: Flexor digitorum longus

@@ -13,7 +13,7 @@
   otherNames: [Lats]
   type: muscle
   regions: [shoulder, thorax, lumbar]
-  origin: Spinous processes of T7–L5 and the sacrum, largely through the thoracolumbar fascia, the posterior iliac crest and the lowest three or four ribs
+  origin: Spinous processes of T7–L5 and the sacrum (largely through the thoracolumbar fascia), posterior iliac crest, lowest three or four ribs and sometimes the inferior angle of the scapula
   insertion: Floor of the intertubercular groove of the humerus
   innervation: Thoracodorsal nerve (C6–C8)
   action: Extends, adducts and medially rotates the shoulder; lifts the trunk when the arms are fixed
@@ -36,7 +36,7 @@
   origin: Spinous processes of T2–T5
   insertion: Medial border of the scapula from the root of the spine to the inferior angle
   innervation: Dorsal scapular nerve (C4–C5)
-  action: Retracts the scapula, rotates it downwards and holds it against the chest wall
+  action: Retracts and elevates the scapula, rotates it downwards and holds it against the chest wall
   description: It lies under trapezius and works in every rowing or pulling movement. Its nerve leaves the C5 root before the trunks of the brachial plexus form, so paralysis after a traction injury points to damage very close to the spinal cord.
 - id: rhomboid-minor
   name: Rhomboid minor
@@ -76,7 +76,7 @@
   origin: Ribs 3–5, near their costal cartilages
   insertion: Coracoid process of the scapula
   innervation: Medial pectoral nerve (C8–T1), with fibres from the lateral pectoral nerve
-  action: Depresses and protracts the scapula, tilts it anteriorly and rotates it downwards
+  action: Depresses and protracts the scapula, tilts it anteriorly and rotates it downwards; assists forced inspiration
   description: The cords of the brachial plexus and the axillary vessels pass beneath it and can be compressed there with the arm overhead. A short muscle holds the back of the acromion away from the couch in supine lying.
 - id: subclavius
   name: Subclavius

@@ -13,7 +13,7 @@
   otherNames: [Erector spinae, Longissimus thoracis]
   type: muscle
   regions: [lumbar, thorax]
-  origin: Sacrum and iliac crest through the erector spinae aponeurosis, and the lumbar transverse processes
+  origin: Sacrum and iliac crest through the erector spinae aponeurosis, and the lumbar transverse processes; higher parts arise from the upper thoracic and lower cervical vertebrae
   insertion: Transverse processes of T1–T12 and the adjacent ribs; higher parts reach the cervical transverse processes and mastoid process
   innervation: Posterior rami of the spinal nerves at each level (T1–L5 for the thoracic part)
   action: Extends and side-flexes the spine, and controls forward bending eccentrically
@@ -36,7 +36,7 @@
   origin: Back of the sacrum, posterior superior iliac spine, mamillary processes of L1–L5, transverse processes of T1–T12 and articular processes of C4–C7
   insertion: Spinous processes two to five levels higher, throughout C2–L5
   innervation: Medial branches of the posterior rami at each level (C3–L5)
-  action: Extends and stiffens individual segments, and cancels the flexion produced by the obliques during rotation
+  action: Extends and stiffens individual segments; weakly rotates them to the opposite side, and offsets the flexion produced by the obliques during trunk rotation
   description: Its overlapping bundles fill the groove beside the spinous processes and are thickest at the lumbosacral junction. Local wasting and fatty change are common with back pain, although training it in isolation is not clearly better than general exercise.
 - id: quadratus-lumborum
   name: Quadratus lumborum
@@ -46,7 +46,7 @@
   origin: Posterior iliac crest and iliolumbar ligament
   insertion: Lower border of the twelfth rib and transverse processes of L1–L4
   innervation: Anterior rami of T12–L4
-  action: Side-flexes the trunk, hitches the pelvis and fixes the twelfth rib during inspiration
+  action: Side-flexes the trunk, hitches the pelvis and fixes the twelfth rib during inspiration; both together assist lumbar extension
   description: A flat muscle of the posterior abdominal wall, lying behind the kidney. Patients use it to hitch the pelvis and clear a stiff knee or dropped foot during swing, and the side plank loads it strongly.
 - id: serratus-posterior-inferior
   name: Serratus posterior inferior
@@ -106,7 +106,7 @@
   origin: Xiphoid process of the sternum, inner surfaces of ribs 7–12 and their cartilages, the arcuate ligaments, and bodies of L1–L3 by two crura
   insertion: Central tendon
   innervation: Phrenic nerve (C3–C5)
-  action: Descends and widens the lower rib cage to produce inspiration; raises intra-abdominal pressure
+  action: Produces inspiration by lowering its dome and widening the lower rib cage; raises intra-abdominal pressure
   description: This dome does most of the work of quiet breathing. The inferior vena cava, oesophagus and aorta cross it at T8, T10 and T12. Hyperinflation flattens and weakens it, and a complete cord lesion above C3 paralyses it.
 - id: external-intercostals
   name: External intercostals
@@ -143,7 +143,7 @@
   otherNames: [Ischiococcygeus]
   type: muscle
   regions: [pelvis]
-  origin: Ischial spine
+  origin: Ischial spine and sacrospinous ligament
   insertion: Lateral margins of the lower sacrum and coccyx
   innervation: Anterior rami of S4–S5 (S3–S4 in some sources)
   action: Supports the pelvic organs and draws the coccyx forwards
