@@ -9,7 +9,7 @@
     - Left upper lobe
     - Right upper lobe
   answerIndex: 2
-  explanation: The lingula is the lowest part of the left upper lobe and corresponds to the middle lobe on the right.
+  explanation: The lingula is the tongue-like lowest part of the left upper lobe, lying above the oblique fissure. It corresponds to the right middle lobe, but is not a separate lobe because the left lung has no horizontal fissure.
 - id: right-bronchus
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Narrower, shorter and more vertical
     - Narrower, longer and more horizontal
   answerIndex: 0
-  explanation: It continues almost in line with the trachea, so inhaled objects tend to enter it.
+  explanation: The wide, short right main bronchus continues almost in line with the trachea, so inhaled objects and tubes pushed too far tend to enter it. Narrower, longer and more horizontal describes the left, which passes under the aortic arch.
 - id: last-conducting
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Alveolar ducts
     - Terminal bronchioles
   answerIndex: 3
-  explanation: Terminal bronchioles have no alveoli in their walls. Gas exchange starts in the respiratory bronchioles beyond them.
+  explanation: Terminal bronchioles are the smallest airways with no alveoli in their walls, so they only carry air. The respiratory bronchioles just beyond them do have alveoli, which makes them the first part of the respiratory zone.
 - id: supine-aspiration
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Medial segment of the right middle lobe
     - Inferior segment of the left lingula
   answerIndex: 1
-  explanation: Its bronchus points directly backwards, so it is dependent in supine, and the right main bronchus is the easier one to enter.
+  explanation: The bronchus to the superior segment of the lower lobe points backwards, so it is dependent in supine, and the right main bronchus is the easier to enter. The middle lobe lies at the front and is uppermost in this position.
 - id: middle-lobe-site
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - The right middle lobe
     - The lingula
   answerIndex: 2
-  explanation: The middle lobe lies at the front between the horizontal fissure at the fourth rib and the oblique fissure at the sixth.
+  explanation: At the front, the middle lobe lies between the horizontal fissure at the fourth rib and the oblique fissure at the sixth. The right lower lobe lies below and behind the oblique fissure, so it is examined from the back.
 - id: bronchiole-cartilage
   type: tf
   difficulty: 2

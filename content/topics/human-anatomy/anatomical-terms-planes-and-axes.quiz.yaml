@@ -9,7 +9,7 @@
     - Frontal plane, mediolateral axis
     - Transverse plane, longitudinal axis
   answerIndex: 1
-  explanation: The limb sweeps sideways along the frontal plane, and the axis perpendicular to that plane runs from front to back.
+  explanation: The limb sweeps sideways along the frontal plane, and an axis is always perpendicular to its plane, so this one runs from front to back. A mediolateral axis, confusingly also called the frontal axis, belongs to flexion and extension.
 - id: true-relationship
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Radial deviation of the wrist
     - Abduction of the index finger
   answerIndex: 0
-  explanation: The thumb is turned through about a right angle, so it abducts forwards, away from the palm. The other movements stay in the frontal plane.
+  explanation: The thumb is set at about a right angle to the fingers, so it abducts forwards, away from the palm, in the sagittal plane. Extension is sagittal at most joints, but the thumb extends parallel to the palm, in the frontal plane.
 - id: circumduction-joint
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Radiocarpal
     - Interphalangeal
   answerIndex: 2
-  explanation: Circumduction needs only flexion, extension, abduction and adduction, which the biaxial wrist has. The shoulder has three axes and the hinges have one.
+  explanation: Circumduction is flexion, abduction, extension and adduction in sequence, so the two axes of the radiocarpal joint are enough. The glenohumeral joint also circumducts, but it can rotate as well and therefore has three degrees of freedom.
 - id: varus-force
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - The anterior side
     - The posterior side
   answerIndex: 1
-  explanation: In varus the tibia angles towards the midline, which opens the outer side of the knee and compresses the inner side.
+  explanation: In varus the tibia angles towards the midline, which opens the lateral side of the knee and stretches the structures there. The medial side is compressed; it takes a valgus force to put it under tension.
 - id: forearm-position
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - Anterior talofibular
     - Anterior tibiofibular
   answerIndex: 2
-  explanation: In plantarflexion the anterior talofibular ligament lines up with the leg and takes the strain. It is also the weakest lateral ligament.
+  explanation: In plantarflexion the anterior talofibular ligament, the weakest of the three lateral bands, lines up with the leg and takes the strain. The calcaneofibular ligament is tightest from neutral to dorsiflexion and is usually the second to tear.
 - id: no-muscle-attachment
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Navicular
     - Calcaneus
   answerIndex: 0
-  explanation: The talus is mostly covered in cartilage and is moved only by the bones and ligaments around it.
+  explanation: About 60% of the talus is covered in cartilage and no tendon inserts on it, so it moves only when its neighbours do. The navicular, just in front, receives tibialis posterior on its tuberosity.
 - id: fifth-metatarsal
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Tibialis anterior
     - Fibularis brevis
   answerIndex: 3
-  explanation: Fibularis brevis ends there. Fibularis longus crosses the sole to the first metatarsal and medial cuneiform.
+  explanation: Fibularis brevis passes behind the lateral malleolus and ends on the base of the fifth metatarsal, from where it everts the foot. Fibularis longus starts on the same route but continues across the sole to the first metatarsal and medial cuneiform.
 - id: acquired-flat-foot
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Fibularis brevis
     - Fibularis longus
   answerIndex: 1
-  explanation: Tibialis posterior is the main dynamic support of the medial arch. When it fails, the spring ligament gradually stretches.
+  explanation: Tibialis posterior is the main muscular support of the medial arch in walking, and when it fails the spring ligament gradually stretches. Tibialis anterior also inverts the foot, but losing its tendon chiefly weakens dorsiflexion and causes foot drop.
 - id: open-chain-supination
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Eversion, adduction and plantarflexion
     - Eversion, abduction and dorsiflexion
   answerIndex: 0
-  explanation: The oblique subtalar axis links inversion with adduction and plantarflexion. Pronation is the opposite combination.
+  explanation: The oblique subtalar axis crosses all three planes, so a supinating foot inverts, adducts and plantarflexes together. Eversion with abduction and dorsiflexion is movement the other way about the same axis, which is pronation.
 - id: stable-position
   type: tf
   difficulty: 1

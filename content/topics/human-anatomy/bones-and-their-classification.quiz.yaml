@@ -21,7 +21,7 @@
     - Ilium
     - Scapula
   answerIndex: 0
-  explanation: The sacrum is part of the vertebral column. The bones of both girdles count as appendicular.
+  explanation: The sacrum is made of fused vertebrae, so it belongs to the vertebral column and the axial skeleton. The ilium is firmly joined to it but is part of the hip bone, and both limb girdles count as appendicular.
 - id: necrosis-site
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Proximal pole of the scaphoid
     - Distal end of the radius
   answerIndex: 2
-  explanation: The scaphoid's main vessels enter distally and run backwards, so a proximal fragment is easily cut off from its supply.
+  explanation: The scaphoid is largely covered in cartilage, and its main vessels enter distally and run backwards, so a fracture can starve the proximal pole. The distal radius breaks far more often, but its plentiful metaphyseal vessels make necrosis rare.
 - id: childhood-infection
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - The epiphysis
     - The periosteum
   answerIndex: 1
-  explanation: Blood flows slowly through the looping vessels beside the growth plate, which lets bacteria settle in the metaphysis.
+  explanation: Blood flow in the metaphysis is rich but slow, which lets circulating bacteria settle beside the growth plate. The nutrient artery enters the bone through the diaphysis, but infection seldom begins in the middle of the shaft.
 - id: sesamoid-carpal
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Triquetrum
     - Pisiform
   answerIndex: 3
-  explanation: The pisiform develops within a tendon, that of flexor carpi ulnaris, which makes it a sesamoid bone.
+  explanation: A sesamoid bone forms inside a tendon, and the pisiform lies within the tendon of flexor carpi ulnaris. The triquetrum, on which it sits, is an ordinary short bone like the rest of the carpus.
 - id: width-growth
   type: tf
   difficulty: 1

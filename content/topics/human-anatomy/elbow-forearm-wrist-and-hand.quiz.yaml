@@ -9,7 +9,7 @@
     - Palmaris longus
     - Brachioradialis
   answerIndex: 0
-  explanation: Flexor pollicis longus accompanies the eight finger flexor tendons and the median nerve beneath the flexor retinaculum.
+  explanation: Flexor pollicis longus is one of nine tendons that pass beneath the flexor retinaculum with the median nerve; the other eight flex the fingers. Palmaris longus lies close to the nerve at the wrist but stays superficial to the retinaculum.
 - id: ulnar-forearm-muscle
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Pronator quadratus
     - Flexor carpi ulnaris
   answerIndex: 3
-  explanation: The ulnar nerve supplies only flexor carpi ulnaris and the medial half of flexor digitorum profundus in the forearm.
+  explanation: In the forearm the ulnar nerve supplies only flexor carpi ulnaris and the medial half of flexor digitorum profundus. Pronator quadratus arises from the ulna, but it is supplied by the anterior interosseous branch of the median nerve.
 - id: proximal-row
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Capitate
     - Hamate
   answerIndex: 1
-  explanation: The proximal row is scaphoid, lunate, triquetrum and pisiform.
+  explanation: From lateral to medial, the proximal row is scaphoid, lunate, triquetrum and pisiform, and the lunate articulates directly with the radius. The capitate lies just beyond it in the distal row, with the trapezium, trapezoid and hamate.
 - id: froment-muscle
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Adductor pollicis
     - Abductor pollicis brevis
   answerIndex: 2
-  explanation: This is Froment's sign. Flexor pollicis longus, supplied by the median nerve, substitutes for the ulnar-supplied adductor.
+  explanation: This is Froment's sign of ulnar nerve palsy, in which adductor pollicis can no longer press the straight thumb against the index finger. Flexor pollicis longus is working well, as it is the median-supplied muscle that bends the tip to compensate.
 - id: throwing-ligament
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Annular ligament
     - Interosseous membrane
   answerIndex: 0
-  explanation: Valgus opens the medial side of the elbow, where the anterior band of the ulnar collateral ligament takes the strain.
+  explanation: Valgus stress opens the medial side of the elbow, where the anterior band of the ulnar collateral ligament takes the strain. The radial collateral ligament lies on the lateral side, which valgus compresses, and it resists varus instead.
 - id: dorsal-interossei
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - Superficial masseter
     - Anterior temporalis
   answerIndex: 0
-  explanation: The lateral pterygoid draws the condyle and disc forwards during opening. The other muscles of mastication close the jaw.
+  explanation: The lateral pterygoid draws the condyle and disc forwards on to the articular tubercle, which wide opening requires. The medial pterygoid has a similar name but pulls upwards on the angle of the mandible, closing the jaw with masseter and temporalis.
 - id: right-sternocleidomastoid
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Right side flexion with left rotation
     - Left side flexion with left rotation
   answerIndex: 2
-  explanation: It pulls the right mastoid towards the sternum, tilting the head to the right and turning the face to the left.
+  explanation: The muscle pulls the right mastoid process down and forwards towards the sternum, tilting the head to the right and turning the face to the left. Right rotation would need the left mastoid to come forwards, which is the left muscle's action.
 - id: scalene-gap
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Internal jugular vein
     - Common carotid artery
   answerIndex: 1
-  explanation: The artery accompanies the plexus through the gap. The subclavian vein passes in front of the anterior scalene.
+  explanation: The subclavian artery accompanies the brachial plexus through the gap between the anterior and middle scalenes, just above the first rib. The subclavian vein crosses the same rib but passes in front of the anterior scalene, outside the gap.
 - id: biopsy-weakness
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Longus colli
     - Trapezius
   answerIndex: 3
-  explanation: The spinal accessory nerve crosses the triangle superficially, after it has supplied sternocleidomastoid and before it reaches trapezius.
+  explanation: The spinal accessory nerve lies just under the fascia as it crosses the posterior triangle to trapezius, so a biopsy can cut it. Sternocleidomastoid has the same nerve but is spared, having received its branch before the nerve enters the triangle.
 - id: facial-nerve-muscle
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Buccinator
     - Medial pterygoid
   answerIndex: 2
-  explanation: Buccinator keeps food between the teeth but is a muscle of facial expression. The others are supplied by the trigeminal nerve.
+  explanation: Buccinator helps with chewing by pressing the cheek against the teeth, but it is a muscle of facial expression and takes the facial nerve. Masseter also lies in the cheek, yet it is a muscle of mastication, supplied by the trigeminal nerve.
 - id: translation-compartment
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - Tricuspid
     - Mitral
   answerIndex: 3
-  explanation: The mitral valve, between the left atrium and left ventricle, has two cusps. The other three valves have three each.
+  explanation: The mitral valve, between the left atrium and left ventricle, has two cusps and is also called the bicuspid valve. The aortic valve normally has three, like the pulmonary and tricuspid valves; an aortic valve with two is a congenital anomaly.
 - id: anterior-chamber
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Left atrium
     - Right atrium
   answerIndex: 1
-  explanation: The heart is turned so that the right ventricle lies behind the sternum and the left atrium lies at the back.
+  explanation: The heart is turned so that the right ventricle lies in front, directly behind the sternum. The left ventricle has the thicker wall, but it lies further back and to the left, forming the apex and most of the left border.
 - id: heart-block-artery
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Left circumflex
     - Left main coronary
   answerIndex: 0
-  explanation: In most people the right coronary artery supplies both the inferior wall and the atrioventricular node.
+  explanation: In most people the right coronary artery supplies both the inferior wall and the atrioventricular node, so one blockage explains both findings. The circumflex artery supplies these only in the minority with a left-dominant circulation, and usually causes a lateral infarct.
 - id: arch-branch
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Left common carotid
     - Left coronary
   answerIndex: 2
-  explanation: The arch gives off the brachiocephalic trunk, left common carotid and left subclavian. The right-sided vessels come from the trunk.
+  explanation: The arch gives off the brachiocephalic trunk, the left common carotid and the left subclavian artery, in that order. The two sides are not symmetrical, and the right subclavian artery comes from the brachiocephalic trunk instead of the arch itself.
 - id: oxygenated-vessel
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
     - Coronary sinus
     - Superior vena cava
   answerIndex: 1
-  explanation: The pulmonary veins return freshly oxygenated blood from the lungs to the left atrium.
+  explanation: The pulmonary veins return freshly oxygenated blood from the lungs to the left atrium. The pulmonary artery is called an artery only because it leads away from the heart, and the blood that it takes to the lungs is deoxygenated.
 - id: papillary-role
   type: tf
   difficulty: 2

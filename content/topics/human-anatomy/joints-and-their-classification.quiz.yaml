@@ -9,7 +9,7 @@
     - Proximal radioulnar joint
     - Thumb interphalangeal joint
   answerIndex: 1
-  explanation: The trapezium and first metacarpal are each convex one way and concave the other. The remaining joints are condyloid, pivot and hinge joints.
+  explanation: The trapezium and first metacarpal are each convex in one direction and concave in the other, which defines a saddle joint. The radiocarpal joint is also biaxial but is condyloid, with one wholly convex and one wholly concave surface.
 - id: disc-joint-type
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Synchondrosis
     - Synostosis
   answerIndex: 0
-  explanation: The bodies are united by a pad of fibrocartilage in the midline, which makes a secondary cartilaginous joint or symphysis.
+  explanation: The vertebral bodies are united in the midline by a pad of fibrocartilage, which makes a symphysis, or secondary cartilaginous joint. A synchondrosis is also cartilaginous, but it is made of hyaline cartilage and usually turns to bone when growth ends.
 - id: ankle-close-packed
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Full dorsiflexion
     - Neutral with inversion
   answerIndex: 2
-  explanation: In full dorsiflexion the talus is wedged in the mortise and joint play is least. Slight plantarflexion is the resting position.
+  explanation: In full dorsiflexion the wider front of the talus is wedged in the mortise, so the ligaments are taut and joint play is least. Slight plantarflexion, about 10°, is the resting position, in which the capsule is slackest.
 - id: fibrocartilage-surface
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Superior tibiofibular
     - Temporomandibular
   answerIndex: 3
-  explanation: The temporomandibular joint, like the joints at both ends of the clavicle, is surfaced with fibrocartilage instead of hyaline cartilage.
+  explanation: The temporomandibular joint, like the joints at both ends of the clavicle, is surfaced with fibrocartilage. The superior tibiofibular joint has the usual hyaline cartilage; it is easily confused with the inferior one, which is a fibrous joint.
 - id: biaxial-joint
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Glenohumeral
     - Median atlantoaxial
   answerIndex: 1
-  explanation: The radiocarpal joint is condyloid and allows flexion, extension and deviation to each side. Hinges and pivots have one axis, and the shoulder has three.
+  explanation: The radiocarpal joint is condyloid, with one axis for flexion and extension and a second for radial and ulnar deviation. The humeroulnar joint also moves in two directions, but its flexion and extension share a single axis.
 - id: synovium-cartilage
   type: tf
   difficulty: 2

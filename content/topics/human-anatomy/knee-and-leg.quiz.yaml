@@ -9,7 +9,7 @@
     - Lateral collateral
     - Posterior cruciate
   answerIndex: 3
-  explanation: The posterior cruciate ligament is the main restraint to backward glide of the tibia on the femur.
+  explanation: The posterior cruciate ligament is the main restraint to backward glide of the tibia on the femur. Although the blow lands on the front of the knee, it does not strain the anterior cruciate ligament, which resists forward glide.
 - id: unlocking-muscle
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Vastus medialis
     - Gastrocnemius
   answerIndex: 1
-  explanation: Popliteus reverses the screw-home rotation so that flexion can begin.
+  explanation: Popliteus reverses the screw-home rotation so that flexion can begin, turning the femur laterally when the foot is fixed or the tibia medially when it is free. Vastus medialis extends the knee, taking it towards the locked position.
 - id: pes-anserinus
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Semitendinosus
     - Adductor magnus
   answerIndex: 2
-  explanation: Semitendinosus inserts with them on the upper medial tibia. Semimembranosus attaches separately behind the medial condyle.
+  explanation: Semitendinosus inserts with sartorius and gracilis on the upper medial tibia, over the pes anserine bursa. Semimembranosus is also a medial hamstring, but it attaches separately to the back of the medial tibial condyle.
 - id: anterior-compartment-nerve
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
     - Tibial
     - Saphenous
   answerIndex: 0
-  explanation: The deep fibular nerve supplies the dorsiflexors and toe extensors. The superficial fibular nerve supplies the evertors.
+  explanation: The deep fibular nerve supplies tibialis anterior, the long toe extensors and fibularis tertius, so its loss causes foot drop. The superficial fibular nerve comes from the same parent nerve but serves the evertors in the lateral compartment.
 - id: closed-chain-locking
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Medial rotation of the femur
     - Medial rotation of the fibula
   answerIndex: 2
-  explanation: Locking needs lateral rotation of the tibia relative to the femur. When the tibia is fixed, the femur turns medially instead.
+  explanation: Locking needs lateral rotation of the tibia relative to the femur, so when the tibia is fixed the femur must turn medially. Lateral rotation of the femur is the reverse movement, which popliteus produces to unlock the knee.
 - id: lateral-meniscus-attachment
   type: tf
   difficulty: 2

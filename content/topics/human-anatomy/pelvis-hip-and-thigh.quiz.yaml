@@ -9,7 +9,7 @@
     - Right superior gluteal
     - Left inferior gluteal
   answerIndex: 2
-  explanation: The abductors of the stance leg hold the pelvis level, and they are supplied by the superior gluteal nerve on that side.
+  explanation: Gluteus medius and minimus of the stance leg hold the pelvis level, so the fault lies in the right superior gluteal nerve. A left superior gluteal lesion would show only in left stance, when the right side would drop.
 - id: head-supply
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Superior gluteal
     - Deep external pudendal
   answerIndex: 1
-  explanation: Its retinacular branches run up the femoral neck, where an intracapsular fracture can tear them.
+  explanation: Retinacular branches of the medial circumflex femoral artery run up the neck to the head, and an intracapsular fracture can tear them. The lateral circumflex femoral artery mainly serves the trochanteric region and thigh muscles, and contributes much less.
 - id: lesser-trochanter
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Gluteus medius
     - Rectus femoris
   answerIndex: 0
-  explanation: Iliopsoas passes under the inguinal ligament to the lesser trochanter. Piriformis and gluteus medius reach the greater trochanter.
+  explanation: Iliopsoas, the strongest hip flexor, passes under the inguinal ligament and in front of the joint to reach the lesser trochanter. Piriformis crosses behind the joint and, like gluteus medius, inserts on the greater trochanter.
 - id: dual-supply
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Obturator externus
     - Adductor magnus
   answerIndex: 3
-  explanation: Its adductor part takes the obturator nerve, and its hamstring part the tibial division of the sciatic nerve.
+  explanation: Adductor magnus has an adductor part supplied by the obturator nerve and a hamstring part supplied by the tibial division of the sciatic nerve. Adductor longus has no hamstring part and takes the obturator nerve alone.
 - id: inferior-spine-avulsion
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Adductor longus
     - Tensor fasciae latae
   answerIndex: 1
-  explanation: The straight head of rectus femoris arises there. Sartorius arises from the anterior superior iliac spine.
+  explanation: The straight head of rectus femoris arises from the anterior inferior iliac spine and pulls hard on this growth centre during a kick. Sartorius can cause a similar avulsion, but higher up, at the anterior superior iliac spine.
 - id: iliofemoral-extension
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - Subscapularis
     - Teres minor
   answerIndex: 2
-  explanation: Subscapularis crosses the front of the joint to the lesser tubercle. The other three reach the facets of the greater tubercle.
+  explanation: Subscapularis is the only cuff muscle that crosses the front of the joint to the lesser tubercle, which makes it a medial rotator. Teres minor, despite its name, joins supraspinatus and infraspinatus on the greater tubercle.
 - id: winging-nerve
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Suprascapular
     - Medial pectoral
   answerIndex: 0
-  explanation: The long thoracic nerve runs on the medial wall of the axilla and supplies serratus anterior, which holds the scapula against the ribs.
+  explanation: The long thoracic nerve runs on the medial wall of the axilla and supplies serratus anterior, which holds the scapula against the ribs. Axillary surgery can also injure the thoracodorsal nerve, but that weakens latissimus dorsi without causing winging.
 - id: dislocation-nerve
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Musculocutaneous
     - Axillary
   answerIndex: 3
-  explanation: The axillary nerve passes just below the joint and round the surgical neck. It supplies deltoid, teres minor and that patch of skin.
+  explanation: The axillary nerve passes just below the joint and supplies deltoid, teres minor and the skin over the lower deltoid. A suprascapular lesion also weakens abduction, through supraspinatus, but would not numb that patch of skin.
 - id: throwing-restraint
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Trapezius and serratus anterior
     - Teres major and rhomboids
   answerIndex: 2
-  explanation: Upper and lower trapezius form a force couple with serratus anterior. The rhomboids, levator scapulae and pectoralis minor rotate the scapula downwards.
+  explanation: Upper trapezius, lower trapezius and serratus anterior pull in different directions but all turn the glenoid upwards, forming a force couple. The rhomboids and levator scapulae lift the scapula, yet their pull on its medial border rotates it downwards.
 - id: axial-link
   type: tf
   difficulty: 1

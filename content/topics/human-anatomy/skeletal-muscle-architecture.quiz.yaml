@@ -9,7 +9,7 @@
     - Perimysium
     - Sarcolemma
   answerIndex: 2
-  explanation: Perimysium binds fibres into fascicles. Endomysium surrounds single fibres, epimysium the whole muscle, and the sarcolemma is the cell membrane.
+  explanation: A fascicle is a bundle of muscle fibres, and perimysium is the middle sheath that binds it and carries its vessels and nerves. Epimysium lies one level further out, around the whole muscle, while endomysium wraps each single fibre.
 - id: force-predictor
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - The length of its free tendon
     - The length of its whole belly
   answerIndex: 0
-  explanation: Forces add when sarcomeres lie side by side, which is what physiological cross-sectional area measures. Sarcomeres in series add speed and range.
+  explanation: Forces add when sarcomeres lie side by side, which is what physiological cross-sectional area measures. More sarcomeres in series give greater speed and range of shortening but no extra force, just as a longer chain is no stronger than a short one.
 - id: bipennate-example
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Orbicularis oculi
     - Rectus femoris
   answerIndex: 3
-  explanation: Its fibres run obliquely from both sides of a central tendon. Sartorius is a strap, pectoralis major is convergent and orbicularis oculi is circular.
+  explanation: The fibres of rectus femoris run obliquely on both sides of a central tendon, like the barbs of a feather, which favours force. Its neighbour sartorius is a strap muscle, with long fibres parallel to the line of pull.
 - id: weak-grip
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Their pennation angle falls to zero
     - Their action has become reversed
   answerIndex: 1
-  explanation: They are shortened over the wrist and fingers together, leaving their fibres too short to pull strongly.
+  explanation: Shortened over the wrist and fingers together, the flexors have fibres too short to pull strongly, which is active insufficiency. Passive insufficiency means being stretched over every joint, and in this position that happens to the finger extensors.
 - id: pennation-loss
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - 87 N
     - 115 N
   answerIndex: 2
-  explanation: The component along the tendon is the fibre force multiplied by the cosine of the angle, and cos 30° is about 0.87.
+  explanation: The force along the tendon is the fibre force multiplied by the cosine of the pennation angle, so 100 × 0.87 gives about 87 N. Using the sine gives 50 N, which is the component acting across the tendon.
 - id: strain-site
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - Third
     - Fourth
   answerIndex: 1
-  explanation: The second cartilage meets the manubriosternal joint, which makes the angle the starting point for counting ribs.
+  explanation: The second costal cartilage meets the sternum where the manubrium joins the body, which makes this ridge the starting point for counting ribs. The first cartilage joins the manubrium higher up, where its rib is hidden under the clavicle.
 - id: left-rotation
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - Right external and right internal oblique
     - Right external and left internal oblique
   answerIndex: 3
-  explanation: An external oblique turns the trunk to the opposite side and an internal oblique turns it to the same side.
+  explanation: An external oblique turns the trunk to the opposite side and an internal oblique to its own side, so the right external works with the left internal. The left external and right internal obliques form the other diagonal and turn it to the right.
 - id: oesophageal-level
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - T10
     - T12
   answerIndex: 2
-  explanation: The vena cava passes at T8, the oesophagus at T10 and the aorta at T12.
+  explanation: The oesophagus passes through the diaphragm at T10, accompanied by the vagal trunks. It uses the middle of the three large openings; the one at T8 is for the inferior vena cava and the one at T12 for the aorta.
 - id: bucket-handle
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - The sagittal diameter of the chest
     - The width of the thoracic inlet
   answerIndex: 0
-  explanation: The lower ribs swing up and out. Pump-handle movement deepens the chest, and the diaphragm lengthens it.
+  explanation: The lower ribs swing upwards and outwards like the handle of a bucket, widening the chest from side to side. The sagittal diameter is increased by the pump-handle movement of the upper ribs, which lifts the sternum forwards.
 - id: inguinal-ligament
   type: mcq
   difficulty: 2
@@ -57,14 +57,14 @@
     - Rectus abdominis
     - External oblique
   answerIndex: 3
-  explanation: The external oblique aponeurosis folds under between the anterior superior iliac spine and the pubic tubercle.
+  explanation: The external oblique aponeurosis rolls under between the anterior superior iliac spine and the pubic tubercle, and this edge is the ligament. Internal oblique lies one layer deeper; its lowest fibres arise from the ligament but do not form it.
 - id: true-ribs
   type: tf
   difficulty: 1
   section: The thoracic cage
   prompt: The first seven ribs reach the sternum through their own costal cartilages.
   answerIndex: 0
-  explanation: That direct attachment is what makes them true ribs.
+  explanation: That direct attachment makes them the true ribs. Ribs 8 to 10 join the cartilage above, and ribs 11 and 12 float.
 - id: bundle-position
   type: tf
   difficulty: 2
@@ -78,7 +78,7 @@
   section: The rectus sheath and inguinal canal
   prompt: Diastasis recti is a hernia through a hole in the linea alba.
   answerIndex: 1
-  explanation: The linea alba is widened and thinned but remains intact.
+  explanation: The linea alba is widened and thinned but remains intact, so there is no hole for the abdominal contents to pass through.
 - id: thoracic-injury-cough
   type: tf
   difficulty: 3

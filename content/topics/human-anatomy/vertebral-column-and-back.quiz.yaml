@@ -9,7 +9,7 @@
     - L5
     - S1
   answerIndex: 2
-  explanation: The L4 root has already left above the disc, so the herniation catches L5 as it passes down to the next foramen.
+  explanation: A posterolateral herniation catches the L5 root as it passes behind the disc on its way to the next foramen. The L4 root has already left high in its foramen, above the disc, and is reached only by a far lateral herniation.
 - id: extension-ligament
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Ligamentum flavum
     - Supraspinous
   answerIndex: 1
-  explanation: It lies in front of the vertebral bodies and is stretched by bending backwards. The others tighten in flexion.
+  explanation: The anterior longitudinal ligament runs down the front of the vertebral bodies, so bending backwards stretches it. The posterior longitudinal ligament lies behind the bodies and, like the ligamentum flavum and supraspinous ligament, tightens in flexion.
 - id: rotation-level
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - C5–C6
     - C7–T1
   answerIndex: 0
-  explanation: The atlas turns round the dens of the axis, carrying the head with it.
+  explanation: At C1–C2 the ring of the atlas turns round the dens of the axis, carrying the head with it. The lower levels, including the mobile C5–C6, share the other half of the rotation, so each contributes far less.
 - id: dorsal-ramus-muscle
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Quadratus lumborum
     - Multifidus
   answerIndex: 3
-  explanation: Dorsal rami supply the intrinsic back muscles. The others take their supply from ventral rami.
+  explanation: Dorsal rami supply the intrinsic back muscles, and multifidus belongs to their deep layer. Latissimus dorsi covers much of the back but is an upper limb muscle, supplied from ventral rami through the thoracodorsal nerve.
 - id: foramen-narrowing
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Flexion with left side flexion
     - Extension with left side flexion
   answerIndex: 1
-  explanation: Extension and bending to the same side both bring the neighbouring pedicles closer together.
+  explanation: Extension and bending to the same side both bring the pedicles above and below the foramen closer together, so their effects add. Extension with left side flexion narrows the left foramen most, because bending away opens the right side.
 - id: lumbar-primary
   type: tf
   difficulty: 1
