@@ -9,7 +9,7 @@
     - Substantia nigra
     - Putamen
   answerIndex: 3
-  explanation: The caudate and putamen share the same cell types and form the input station. The putamen and globus pallidus form the lentiform nucleus.
+  explanation: The caudate nucleus and putamen are made of the same cells and together form the main input station, the striatum. The globus pallidus is also grouped with the putamen, but that pairing is called the lentiform nucleus.
 - id: hemiballismus-site
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - Left cerebellar hemisphere
     - Right substantia nigra
   answerIndex: 0
-  explanation: Losing subthalamic drive weakens the brake on the thalamus and cortex of that side, which control the opposite limbs.
+  explanation: Losing the left subthalamic nucleus weakens the brake on the left thalamus and motor cortex, which control the right limbs. A right subthalamic lesion would cause the same flinging movements, called hemiballismus, on the left side.
 - id: output-nucleus
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Internal globus pallidus
     - Posterior part of the putamen
   answerIndex: 2
-  explanation: The internal pallidum, with the pars reticulata, sends continuous inhibition to the thalamus.
+  explanation: The internal globus pallidus, with the pars reticulata of the substantia nigra, sends continuous inhibition to the thalamus. The external globus pallidus is a relay within the indirect pathway, where its job is to restrain the subthalamic nucleus.
 - id: striatal-transmitter
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Glutamate
     - Serotonin
   answerIndex: 1
-  explanation: Striatal neurones inhibit the pallidum with GABA. They receive glutamate from the cortex and dopamine from the substantia nigra.
+  explanation: Striatal projection neurones release GABA, which inhibits the pallidum in both the direct and indirect pathways. Dopamine is plentiful in the striatum, but it arrives from the substantia nigra and acts on these neurones instead of being released by them.
 - id: dopamine-loss
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - The internal pallidum becomes less active
     - The motor thalamus is inhibited more strongly
   answerIndex: 3
-  explanation: A weaker direct pathway and stronger indirect pathway both raise pallidal output, which inhibits the thalamus.
+  explanation: Without dopamine the direct pathway weakens and the indirect pathway strengthens, so the thalamus is inhibited more and movement slows. The internal pallidum, which delivers that inhibition, becomes more active rather than less, as does the subthalamic nucleus.
 - id: direct-role
   type: tf
   difficulty: 1

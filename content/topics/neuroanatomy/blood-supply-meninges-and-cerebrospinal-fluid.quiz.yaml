@@ -9,7 +9,7 @@
     - Right anterior cerebral
     - Left middle cerebral
   answerIndex: 2
-  explanation: The anterior cerebral artery supplies the medial surface of the hemisphere, where the opposite leg is represented.
+  explanation: The right anterior cerebral artery supplies the medial surface of the right hemisphere, where the left leg is represented. A right middle cerebral stroke also weakens the left side, but typically affects the face and arm more than the leg.
 - id: subdural-source
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Lenticulostriate arteries
     - Choroidal capillaries
   answerIndex: 1
-  explanation: Veins crossing from the brain to the dural sinuses tear easily, especially when the brain has shrunk with age.
+  explanation: Bridging veins cross from the brain to the dural sinuses and tear easily when the brain has shrunk with age, so blood may collect over weeks. A torn middle meningeal artery bleeds outside the dura and causes an extradural haematoma.
 - id: aqueduct
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Median aperture
     - Central canal
   answerIndex: 0
-  explanation: The aqueduct runs through the midbrain. It is narrow and a common site of obstruction.
+  explanation: The cerebral aqueduct runs through the midbrain from the third ventricle to the fourth, and is narrow enough to block easily. The interventricular foramina come one step earlier, leading from the lateral ventricles into the third.
 - id: perfusion-pressure
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - 55 mmHg
     - 60 mmHg
   answerIndex: 3
-  explanation: Perfusion pressure is mean arterial pressure minus intracranial pressure, so 85 − 25 = 60 mmHg.
+  explanation: Cerebral perfusion pressure is mean arterial pressure minus intracranial pressure, so 85 − 25 = 60 mmHg. Adding the two gives 110 mmHg, which is wrong because pressure inside the skull opposes the inflow of blood.
 - id: outside-circle
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Posterior cerebral
     - Posterior communicating
   answerIndex: 1
-  explanation: The middle cerebral artery runs laterally away from the circle and forms no part of it.
+  explanation: The middle cerebral artery continues the line of the internal carotid laterally, away from the ring. The posterior cerebral artery does belong to it, because its first part links the basilar artery to the posterior communicating artery.
 - id: fluid-space
   type: tf
   difficulty: 1

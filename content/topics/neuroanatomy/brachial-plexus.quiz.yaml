@@ -9,7 +9,7 @@
     - C6 and C7
     - C8 and T1
   answerIndex: 1
-  explanation: C5 and C6 form the upper trunk, C7 the middle trunk, and C8 and T1 the lower trunk.
+  explanation: C5 and C6 unite as the upper trunk, C7 continues as the middle trunk, and C8 and T1 form the lower trunk. C4 is not one of the usual five roots and contributes substantially only in a prefixed plexus.
 - id: root-branch
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Lower subscapular
     - Long thoracic
   answerIndex: 3
-  explanation: The long thoracic nerve leaves C5 to C7 before the trunks form. The others arise from cords.
+  explanation: The long thoracic nerve leaves the C5 to C7 roots before the trunks form, and runs to serratus anterior. The similarly named thoracodorsal nerve arises much further down, from the posterior cord, and supplies latissimus dorsi.
 - id: deltoid-wrist-drop
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Upper trunk
     - Axillary nerve
   answerIndex: 0
-  explanation: The posterior cord gives rise to both the axillary and radial nerves. An upper trunk lesion would weaken biceps.
+  explanation: The posterior cord gives rise to the axillary nerve for deltoid and the radial nerve for triceps and the wrist extensors. An upper trunk lesion also weakens deltoid, but it would weaken biceps and largely spare triceps.
 - id: two-cords
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
     - Median
     - Axillary
   answerIndex: 2
-  explanation: The median nerve has a root from each, which meet in front of the axillary artery.
+  explanation: The median nerve takes one root from the lateral cord and one from the medial, and they meet in front of the axillary artery. The radial nerve also draws on many segments, but receives them all through the posterior cord.
 - id: erb-preserved
   type: mcq
   difficulty: 2
@@ -57,14 +57,14 @@
     - Elbow flexion
     - Forearm supination
   answerIndex: 1
-  explanation: The finger flexors are supplied mainly by C8. The other movements depend on C5 and C6.
+  explanation: Erb's palsy affects C5 and C6, so the finger flexors, supplied mainly by C8, can still grasp. Supination is lost even though it occurs in the forearm, because biceps and supinator depend on the injured roots.
 - id: cord-names
   type: tf
   difficulty: 1
   section: From roots to cords
   prompt: The cords of the brachial plexus are named by their relation to the axillary artery.
   answerIndex: 0
-  explanation: They lie lateral, medial and posterior to its second part.
+  explanation: The cords lie lateral, medial and posterior to the second part of the artery, behind pectoralis minor.
 - id: klumpke-mechanism
   type: tf
   difficulty: 2

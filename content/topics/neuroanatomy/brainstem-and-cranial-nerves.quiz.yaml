@@ -9,7 +9,7 @@
     - Abducens
     - Trigeminal
   answerIndex: 2
-  explanation: The abducens nerve supplies only this muscle, which abducts the eye.
+  explanation: The abducens nerve supplies only lateral rectus, so its palsy leaves the eye unable to turn outwards. The oculomotor nerve supplies four of the six muscles that move the eyeball, but neither lateral rectus nor superior oblique.
 - id: corneal-reflex
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Facial and trigeminal
     - Trigeminal and oculomotor
   answerIndex: 0
-  explanation: The trigeminal nerve senses the touch, and the facial nerve closes the eye through orbicularis oculi.
+  explanation: The ophthalmic division of the trigeminal nerve senses the touch, and the facial nerve closes the eye through orbicularis oculi. The oculomotor nerve opens the lid instead, and pairs with the optic nerve in the pupillary light reflex.
 - id: crossed-signs
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Right pons
     - Left midbrain
   answerIndex: 3
-  explanation: The oculomotor nerve arises from the midbrain on its own side, next to corticospinal fibres that have yet to cross.
+  explanation: The oculomotor nerve serves its own side and leaves the midbrain beside corticospinal fibres that have yet to cross, so the lesion is on the left. A right midbrain lesion would give a right oculomotor palsy with a left hemiplegia.
 - id: parasympathetic-nerve
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Hypoglossal
     - Abducens
   answerIndex: 1
-  explanation: The cranial parasympathetic outflow travels in the oculomotor, facial, glossopharyngeal and vagus nerves.
+  explanation: The facial nerve takes parasympathetic fibres to the tear and salivary glands; the oculomotor, glossopharyngeal and vagus nerves carry the rest of the cranial outflow. The trochlear nerve only moves the eye, and pupil constriction belongs to the oculomotor nerve.
 - id: locked-in-site
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Ventral pons
     - Medial thalamus
   answerIndex: 2
-  explanation: It interrupts the motor tracts on both sides while sparing the pathways for consciousness and vertical gaze.
+  explanation: An infarct of the ventral pons interrupts the motor tracts on both sides while sparing the pathways for consciousness and vertical gaze. A lateral medullary infarct causes vertigo, dysphagia and crossed sensory loss, but leaves limb power intact.
 - id: forehead-sparing
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - Pyramidal cells
     - Basket cells
   answerIndex: 1
-  explanation: Purkinje cell axons leave the cortex and inhibit the deep cerebellar and vestibular nuclei.
+  explanation: Purkinje cell axons are the only fibres that leave the cerebellar cortex, and they release GABA to inhibit the deep nuclei. Granule cells are far more numerous, but their parallel fibres stay within the cortex and excite the Purkinje cells.
 - id: truncal-ataxia
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Lateral hemisphere
     - Subthalamic nucleus
   answerIndex: 0
-  explanation: The vermis coordinates the trunk. The lateral hemispheres and dentate nuclei serve the limbs.
+  explanation: The midline vermis coordinates the trunk, so its damage disturbs sitting and walking while limb tests on the couch remain normal. A lesion of the lateral hemisphere or its dentate nucleus would make the limbs on that side ataxic.
 - id: climbing-source
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Red nucleus
     - Inferior olive
   answerIndex: 3
-  explanation: All climbing fibres come from the inferior olive. The pontine and vestibular nuclei send mossy fibres.
+  explanation: All climbing fibres come from the inferior olive and signal that a movement has had an unexpected result. The pontine nuclei provide a much larger input, relayed from the cerebral cortex, but it arrives as mossy fibres.
 - id: not-cerebellar
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
     - Resting tremor
     - Wide-based gait
   answerIndex: 2
-  explanation: Tremor at rest suggests basal ganglia disease. Cerebellar tremor appears during movement and grows near the target.
+  explanation: The cerebellum corrects movement, so its signs appear in action, and tremor at rest points to the basal ganglia instead. Intention tremor is the cerebellar kind, appearing during a reach and growing as the target nears.
 - id: lateral-nucleus
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Globose
     - Emboliform
   answerIndex: 1
-  explanation: The dentate is the most lateral nucleus and projects through the thalamus to the motor cortex.
+  explanation: The dentate is the most lateral deep nucleus and carries the hemisphere's output through the thalamus to the motor cortex. The fastigial nucleus is the most medial, and serves the vermis in controlling the trunk.
 - id: side-of-signs
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - Cingulate gyrus
     - Superior temporal gyrus
   answerIndex: 0
-  explanation: It lies just in front of the central sulcus. The postcentral gyrus behind the sulcus is somatosensory.
+  explanation: The primary motor cortex, Brodmann area 4, occupies the precentral gyrus of the frontal lobe, just in front of the central sulcus. The postcentral gyrus behind that sulcus holds a similar body map, but is the primary somatosensory cortex.
 - id: fluent-aphasia
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Wernicke's aphasia
     - Spastic dysarthria
   answerIndex: 2
-  explanation: Fluent speech with poor comprehension follows damage to the dominant posterior temporal region. Comprehension is largely kept in the other conditions.
+  explanation: Fluent but empty speech with poor comprehension is Wernicke's aphasia, from damage to the back of the dominant superior temporal gyrus. Conduction aphasia is also fluent, but the patient understands commands and struggles mainly with repetition.
 - id: neglect-site
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Left temporal
     - Right occipital
   answerIndex: 1
-  explanation: The right parietal cortex is dominant for spatial attention. An occipital lesion alone causes a field defect without neglect of the body.
+  explanation: Ignoring the left side of both space and the body is neglect, which usually follows damage to the right parietal cortex. A right occipital lesion removes the left visual field, but the patient still attends to the left side when dressing.
 - id: pure-motor
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Foot
     - Face
   answerIndex: 2
-  explanation: The map runs from the foot on the medial surface, over the top of the hemisphere, to the hand and face laterally.
+  explanation: The motor map puts the leg and foot on the medial surface, then runs over the top of the hemisphere and down its outer side. The hand has a much larger area, but it lies on the lateral surface above the face.
 - id: left-handers
   type: tf
   difficulty: 2

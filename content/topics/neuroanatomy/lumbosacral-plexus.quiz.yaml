@@ -9,7 +9,7 @@
     - L2–L4
     - L5–S2
   answerIndex: 2
-  explanation: It arises from the posterior divisions of L2 to L4 within psoas major.
+  explanation: The femoral nerve forms within psoas major from the posterior divisions of L2 to L4, the segments that serve the quadriceps. L4 to S1 are the roots of the superior gluteal nerve, a branch of the sacral plexus.
 - id: meralgia
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Weak hip adduction
     - A numb inner calf
   answerIndex: 0
-  explanation: The lateral femoral cutaneous nerve is purely sensory and supplies the outer thigh.
+  explanation: Meralgia paraesthetica is entrapment of the lateral femoral cutaneous nerve, which is purely sensory and supplies the outer thigh. An absent knee jerk cannot come from this nerve and points to the femoral nerve or the L3 and L4 roots.
 - id: foot-drop-level
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Numb dorsum of the foot
     - Weak abduction of the hip
   answerIndex: 3
-  explanation: Gluteus medius receives L5 through the superior gluteal nerve. The other findings occur with either lesion.
+  explanation: Gluteus medius receives L5 through the superior gluteal nerve, so a lesion at the fibular neck cannot weaken hip abduction. Weak eversion does not separate the two, because the evertors receive their L5 fibres through the common fibular nerve.
 - id: first-web-space
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Saphenous
     - Lateral plantar
   answerIndex: 1
-  explanation: This small patch is the only skin supplied by the deep fibular nerve.
+  explanation: The deep fibular nerve supplies the dorsiflexors and toe extensors, and its only patch of skin is the first web space. The superficial fibular nerve covers most of the dorsum of the foot but leaves out this cleft.
 - id: above-piriformis
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Superior gluteal
     - Posterior femoral cutaneous
   answerIndex: 2
-  explanation: The superior gluteal nerve passes above the muscle with its vessels. The others leave below it.
+  explanation: The superior gluteal nerve passes through the greater sciatic foramen above piriformis on its way to gluteus medius and minimus. The inferior gluteal nerve uses the same foramen but leaves below the muscle, with the sciatic and pudendal nerves.
 - id: saphenous-origin
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - Sympathetic chain
     - Ventral horn
   answerIndex: 1
-  explanation: First-order sensory neurones have their cell bodies outside the cord, in the ganglion on each dorsal root.
+  explanation: First-order sensory neurones have their cell bodies outside the cord, in the ganglion on each dorsal root. The dorsal horn is where many of their fibres end, and the cell bodies there belong to the next neurones in the pathway.
 - id: thalamic-exception
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Vision
     - Smell
   answerIndex: 3
-  explanation: Olfactory fibres pass directly to the olfactory cortex. All other senses relay in a thalamic nucleus first.
+  explanation: Fibres from the olfactory bulb pass directly to the olfactory cortex, which makes smell the one exception. Taste is also a chemical sense, but like hearing and vision it relays in the thalamus before reaching its primary cortex.
 - id: motor-only
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Dorsal root
     - Dorsal ramus
   answerIndex: 0
-  explanation: The ventral root carries the motor fibres. Both rami are mixed, and the dorsal root is sensory.
+  explanation: The ventral root carries motor fibres out of the cord before they join the sensory fibres of the dorsal root. The ventral ramus lies beyond that union and is mixed, so cutting it would affect sensation as well as power.
 - id: sensory-level
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Thoracic spinal cord
     - Lumbosacral plexus
   answerIndex: 2
-  explanation: Upper motor neurone signs on both sides with a sensory level indicate the cord, and the umbilicus corresponds to T10.
+  explanation: Upper motor neurone signs in both legs with a sensory level indicate the cord, and the umbilicus corresponds to T10. A cauda equina lesion can also affect both legs, but it damages nerve roots, so the weakness would be flaccid.
 - id: central-myelin
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Vagus
     - Sciatic
   answerIndex: 1
-  explanation: The optic nerve is really a tract of the brain, which is why multiple sclerosis affects it.
+  explanation: The optic nerve is really a tract of the brain, so oligodendrocytes make its myelin and multiple sclerosis can attack it. The facial nerve, although also a cranial nerve, is a true peripheral nerve myelinated by Schwann cells.
 - id: cervical-count
   type: tf
   difficulty: 1

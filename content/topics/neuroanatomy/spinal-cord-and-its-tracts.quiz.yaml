@@ -9,7 +9,7 @@
     - L4–L5
     - S2–S3
   answerIndex: 1
-  explanation: The column outgrows the cord, leaving its tip at about L1–L2. The dural sac continues to S2.
+  explanation: The vertebral column outgrows the cord, leaving the conus medullaris at about L1–L2 in an adult. At L4–L5 the canal holds only the roots of the cauda equina, which is why lumbar puncture can be performed there.
 - id: vibration-tract
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Gracile fasciculus
     - Vestibulospinal tract
   answerIndex: 2
-  explanation: Dorsal column fibres from below about T6 travel in the gracile fasciculus. The cuneate fasciculus serves the upper body.
+  explanation: Vibration sense ascends in the dorsal columns, and fibres from below about T6 form their medial part, the gracile fasciculus. The cuneate fasciculus carries the same kinds of sensation, but only from the upper trunk and arm.
 - id: left-hemisection
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Spastic weakness of the right leg
     - Loss of pain sense in the right leg
   answerIndex: 3
-  explanation: Spinothalamic fibres cross soon after entering, so the left tract serves the right side. Power and vibration sense are lost on the left.
+  explanation: Spinothalamic fibres cross soon after entering the cord, so the left tract carries pain and temperature from the right leg. Vibration sense in the right leg is spared, because the dorsal columns do not cross until the medulla.
 - id: anterior-artery
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Temperature sense
     - Pinprick sensation
   answerIndex: 0
-  explanation: The dorsal columns are supplied by the posterior spinal arteries and escape.
+  explanation: Joint position sense travels in the dorsal columns, which are fed by the posterior spinal arteries and escape. Pinprick and temperature sense are lost along with power, because the spinothalamic and corticospinal tracts lie in the anterior two-thirds of the cord.
 - id: central-cord
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Central cord syndrome
     - Brown-Séquard syndrome
   answerIndex: 2
-  explanation: Weakness that is worse in the arms than the legs after hyperextension of a narrow cervical canal is typical of central cord syndrome.
+  explanation: Weakness that is worse in the hands than the legs, after hyperextension of a stiff, narrow cervical spine, is typical of central cord syndrome. Anterior cord syndrome follows infarction or a flexion injury and would paralyse the legs as well.
 - id: pyramidal-crossing
   type: tf
   difficulty: 1
@@ -78,7 +78,7 @@
   section: The cord in cross-section
   prompt: The sympathetic lateral horn is present at every level of the spinal cord.
   answerIndex: 1
-  explanation: It is found only from T1 to about L2.
+  explanation: The lateral horn, which holds the preganglionic sympathetic neurones, is found only from T1 to about L2.
 - id: syrinx
   type: tf
   difficulty: 3
