@@ -9,7 +9,7 @@
     - L3–S1
     - S2–S4
   answerIndex: 1
-  explanation: Preganglionic sympathetic neurones lie in the lateral horn from T1 to L2. The S2 to S4 outflow is parasympathetic.
+  explanation: Preganglionic sympathetic neurones lie in the lateral horn from T1 to L2, and the sympathetic chain spreads their output to the other levels. Autonomic fibres also leave from S2 to S4, but that sacral outflow is parasympathetic.
 - id: bronchodilator-receptor
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Muscarinic
     - Beta-2
   answerIndex: 3
-  explanation: Beta-2 receptors relax the airways and are the target of salbutamol. Muscarinic stimulation constricts them.
+  explanation: Beta-2 receptors relax the smooth muscle of the bronchi, which is how adrenaline and salbutamol widen the airways. Beta-1 receptors lie mainly in the heart and kidney, where they quicken and strengthen the beat and release renin.
 - id: parasympathetic-effect
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Sweating of the palms
     - Raising of skin hairs
   answerIndex: 0
-  explanation: Sacral parasympathetic fibres contract the detrusor. The other effects are sympathetic.
+  explanation: Parasympathetic fibres from S2 to S4 contract the detrusor muscle and empty the bladder. Sweating also depends on acetylcholine, which makes it look parasympathetic, but the nerves to the sweat glands belong to the sympathetic division.
 - id: dysreflexia-action
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Sit the patient fully upright
     - Apply an abdominal binder
   answerIndex: 2
-  explanation: These signs suggest autonomic dysreflexia. Sitting lowers the blood pressure while help is called and the trigger is found.
+  explanation: These signs suggest autonomic dysreflexia, and sitting upright lowers the dangerously high blood pressure while help is called and the trigger is found. Raising the legs is the treatment for low pressure and would drive it higher still.
 - id: sweat-transmitter
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Adrenaline
     - Dopamine
   answerIndex: 1
-  explanation: These fibres are the main exception to the rule that sympathetic postganglionic neurones release noradrenaline.
+  explanation: The sympathetic fibres to these glands release acetylcholine on to muscarinic receptors. Noradrenaline is the transmitter at most other sympathetic endings, including those in the heart and blood vessels, and the sweat glands are the main exception.
 - id: limb-vessels
   type: tf
   difficulty: 2
@@ -71,7 +71,7 @@
   section: Transmitters and receptors
   prompt: Preganglionic fibres of both autonomic divisions release acetylcholine.
   answerIndex: 0
-  explanation: In all autonomic ganglia, acetylcholine acts on nicotinic receptors.
+  explanation: Acetylcholine acts on nicotinic receptors in both sympathetic and parasympathetic ganglia. The divisions differ in what their postganglionic fibres release.
 - id: transplant-rate
   type: tf
   difficulty: 3

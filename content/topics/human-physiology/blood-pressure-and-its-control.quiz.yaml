@@ -9,7 +9,7 @@
     - 120 mmHg
     - 130 mmHg
   answerIndex: 1
-  explanation: The pulse pressure is 60 mmHg. Adding one-third of it to the diastolic pressure gives 110 mmHg.
+  explanation: Mean pressure is diastolic pressure plus one-third of the pulse pressure, so 90 + 20 = 110 mmHg. The simple average of 120 mmHg is too high, because at rest the heart spends longer in diastole than in systole.
 - id: resistance-vessels
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Venules
     - Arterioles
   answerIndex: 3
-  explanation: Their narrow lumen and muscular wall produce the largest fall in pressure and let it be adjusted.
+  explanation: Arterioles have a narrow lumen and a thick muscular wall, so they cause the largest fall in pressure and can adjust it. Each capillary is narrower still, but so many lie in parallel that their combined resistance is lower.
 - id: radius
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Sixteen times
     - Thirty-two times
   answerIndex: 2
-  explanation: Resistance varies inversely with the fourth power of the radius, and two to the fourth power is sixteen.
+  explanation: By Poiseuille's law, resistance varies inversely with the fourth power of the radius, and two to the fourth power is sixteen. Four times comes from only squaring the change, which gives the fall in cross-sectional area instead.
 - id: sinus-nerve
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Glossopharyngeal
     - Accessory
   answerIndex: 0
-  explanation: The aortic arch reports through the vagus, and the carotid sinus through the glossopharyngeal nerve.
+  explanation: Baroreceptors in the aortic arch report to the medulla through the vagus nerve, which passes through the chest. The glossopharyngeal nerve carries the same kind of signal, but from the carotid sinus in the neck.
 - id: cycling-response
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Systolic falls, diastolic steady
     - Systolic and diastolic rise equally
   answerIndex: 1
-  explanation: Greater cardiac output raises systolic pressure, while dilatation in the working muscles keeps diastolic pressure from rising.
+  explanation: Greater cardiac output raises systolic pressure, while dilatation of arterioles in the working muscles keeps diastolic pressure about level. A marked rise in both pressures belongs to a strong sustained contraction, which compresses the muscle's vessels.
 - id: baroreceptor-firing
   type: tf
   difficulty: 3
@@ -71,7 +71,7 @@
   section: Flow and resistance
   prompt: At rest, most of the blood volume is in the veins.
   answerIndex: 0
-  explanation: The distensible veins hold about two-thirds of it.
+  explanation: Veins have thin, distensible walls and hold about two-thirds of the blood, which makes them the circulation's main reservoir.
 - id: renin-source
   type: tf
   difficulty: 1

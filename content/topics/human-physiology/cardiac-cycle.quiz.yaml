@@ -9,7 +9,7 @@
     - Closure of the mitral and tricuspid valves
     - Opening of the aortic and pulmonary valves
   answerIndex: 2
-  explanation: The atrioventricular valves shut as ventricular pressure rises at the start of systole.
+  explanation: Rising ventricular pressure shuts the mitral and tricuspid valves at the start of systole, and the vibration is heard as the first sound. Closure of the aortic and pulmonary valves ends systole and makes the second sound.
 - id: ejection-fraction
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - 60%
     - 67%
   answerIndex: 0
-  explanation: Stroke volume is 150 − 90 = 60 mL, and 60 ÷ 150 is 40%.
+  explanation: Stroke volume is 150 − 90 = 60 mL, and dividing it by the end-diastolic volume of 150 mL gives 40%. The figure of 60% is 90 ÷ 150, the share left in the ventricle after the beat.
 - id: t-wave
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Atrial repolarisation
     - Ventricular repolarisation
   answerIndex: 3
-  explanation: The P wave and QRS complex are depolarisation of the atria and ventricles. The T wave is ventricular recovery.
+  explanation: The T wave records the ventricles repolarising and is followed by their relaxation. The atria repolarise too, but this happens while the ventricles are depolarising, so it is hidden within the much larger QRS complex.
 - id: preload-increase
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Straining with a held breath
     - Losing fluid through sweat
   answerIndex: 1
-  explanation: Water pressure moves blood from the legs and abdomen into the chest. The others reduce venous return.
+  explanation: Water pressure moves blood from the legs and abdomen into the chest, so the ventricles fill more. Straining with a held breath briefly raises arterial pressure, but it blocks venous return to the chest and therefore lowers preload.
 - id: cardiac-output
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - 12 L/min
     - 22 L/min
   answerIndex: 2
-  explanation: Output is rate multiplied by stroke volume, so 120 × 0.1 L = 12 L/min.
+  explanation: Cardiac output is heart rate multiplied by stroke volume, so 120 × 0.1 L = 12 L/min. A result of 1.2 L/min comes from a slip in converting millilitres, and is far below even the resting output of about 5 L/min.
 - id: isovolumetric-valves
   type: tf
   difficulty: 2
@@ -78,7 +78,7 @@
   section: The cycle during exercise
   prompt: Most blood flow to the left ventricular muscle occurs during diastole.
   answerIndex: 0
-  explanation: In systole the contracting wall compresses its own vessels.
+  explanation: In systole the contracting wall squeezes its own vessels shut, so most coronary flow must wait until the ventricle relaxes.
 - id: normal-fraction
   type: tf
   difficulty: 3

@@ -9,7 +9,7 @@
     - As bicarbonate
     - As carbonic acid
   answerIndex: 2
-  explanation: About 70% is converted to bicarbonate, by way of carbonic anhydrase in the red cells.
+  explanation: About 70% travels as bicarbonate, formed by way of carbonic anhydrase in the red cells and then moved into the plasma. Haemoglobin carries nearly all the oxygen, but only about 20% of the carbon dioxide is bound to it and other proteins.
 - id: right-shift
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - A fall in carbon dioxide
     - Exposure to carbon monoxide
   answerIndex: 0
-  explanation: Heat lowers haemoglobin's affinity for oxygen, helping it to unload in working muscle. The other changes shift the curve to the left.
+  explanation: Heat loosens haemoglobin's grip on oxygen, shifting the curve to the right so that more is released in working muscle. Acid has the same effect, but a rise in pH means less acid and shifts the curve to the left.
 - id: shunt-example
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Breathing through a long tube
     - Complete collapse of a lower lobe
   answerIndex: 3
-  explanation: Blood still flows through the collapsed lobe but meets no air. An embolus and a long tube both add dead space.
+  explanation: A shunt is perfusion without ventilation, and blood flowing through a collapsed lobe meets no air. An embolus creates the opposite mismatch, dead space, because the lung beyond it is ventilated but receives no blood.
 - id: ninety-percent
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - 5.3 kPa
     - 13.3 kPa
   answerIndex: 1
-  explanation: About 8 kPa, or 60 mmHg, marks the shoulder of the curve. Below it, saturation falls steeply.
+  explanation: A saturation of 90% corresponds to about 8 kPa, or 60 mmHg, the point below which the dissociation curve falls steeply. By 5.3 kPa, the pressure in mixed venous blood, saturation is already down to about 75%.
 - id: main-drive
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
     - Carbon dioxide, sensed in the medulla
     - Carbon dioxide, sensed in the lungs
   answerIndex: 2
-  explanation: Carbon dioxide diffuses into the brain and forms acid, which excites the central chemoreceptors.
+  explanation: Carbon dioxide diffuses into the fluid around the medulla and forms acid, which excites the central chemoreceptors. The carotid bodies do sense low oxygen, but their response becomes strong only below about 8 kPa, well under the healthy level.
 - id: anaemia-saturation
   type: tf
   difficulty: 2
@@ -71,7 +71,7 @@
   section: Matching ventilation and perfusion
   prompt: Pulmonary arterioles dilate where alveolar oxygen is low.
   answerIndex: 1
-  explanation: They constrict, which diverts blood to better ventilated lung.
+  explanation: Unlike arterioles in other tissues, they constrict when oxygen is low, which diverts blood to better ventilated parts of the lung.
 - id: apex-ratio
   type: tf
   difficulty: 3

@@ -9,7 +9,7 @@
     - Cortisol
     - Oxytocin
   answerIndex: 3
-  explanation: Oxytocin and antidiuretic hormone are made in the hypothalamus and released from the posterior lobe.
+  explanation: Oxytocin and antidiuretic hormone are made in the hypothalamus and released from the posterior pituitary. Prolactin also has a role in breastfeeding, that of producing the milk, but like growth hormone it comes from the anterior pituitary.
 - id: thyroid-tests
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - Low thyroid-stimulating hormone, high thyroxine
     - High thyroid-stimulating hormone, high thyroxine
   answerIndex: 0
-  explanation: Low thyroxine removes negative feedback, so a healthy pituitary secretes more of its stimulating hormone.
+  explanation: A failing thyroid makes little thyroxine, which removes negative feedback, so the healthy pituitary secretes more thyroid-stimulating hormone. If both hormones are low, the gland is not being stimulated and the fault lies in the pituitary or hypothalamus.
 - id: intracellular-receptor
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Cortisol
     - Glucagon
   answerIndex: 2
-  explanation: Steroids cross the cell membrane and alter gene transcription. The others act on surface receptors.
+  explanation: Cortisol is a fat-soluble steroid, so it crosses the cell membrane, binds a receptor inside and alters which genes are read. Insulin moves glucose into cells, but it is a water-soluble peptide that acts on a surface receptor.
 - id: cortisol-excess
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Increased bone density
     - Postural hypotension
   answerIndex: 1
-  explanation: Cortisol breaks down muscle protein, especially around the hips and shoulders. It raises glucose and blood pressure and thins bone.
+  explanation: Excess corticosteroid breaks down muscle protein, especially around the hips and shoulders, so rising from a chair becomes hard. Postural hypotension suggests cortisol deficiency, as in Addison's disease, since an excess raises both blood pressure and glucose.
 - id: insulin-source
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
     - Pancreatic acinar cells
     - Pancreatic beta cells
   answerIndex: 3
-  explanation: Beta cells of the islets release insulin when blood glucose rises. Alpha cells release glucagon.
+  explanation: Beta cells in the pancreatic islets release insulin when blood glucose rises, and their destruction causes type 1 diabetes. The neighbouring alpha cells secrete glucagon, which has the opposite effect and makes the liver release glucose.
 - id: contraction-uptake
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - Circulating plasma
     - Cerebrospinal fluid
   answerIndex: 0
-  explanation: About two-thirds of body water lies inside cells.
+  explanation: About two-thirds of body water lies inside the cells, some 28 L in a 70 kg man. Interstitial fluid is the largest part of the extracellular water, but at about 11 L it is only a quarter of the total.
 - id: reabsorption-site
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Proximal tubule
     - Loop of Henle
   answerIndex: 2
-  explanation: The proximal tubule recovers about two-thirds. Later segments make smaller, regulated adjustments.
+  explanation: The proximal tubule recovers about two-thirds of the filtered salt and water, along with all the glucose. The collecting duct is where antidiuretic hormone and aldosterone act, but it only makes final adjustments to the small share that remains.
 - id: vomiting
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Respiratory acidosis
     - Respiratory alkalosis
   answerIndex: 1
-  explanation: Losing gastric acid leaves an excess of bicarbonate in the blood.
+  explanation: Vomiting removes gastric acid and leaves an excess of bicarbonate in the blood, so pH rises for a metabolic reason. Metabolic acidosis needs the opposite change, a gain of acid or loss of bicarbonate, as in ketoacidosis or diarrhoea.
 - id: gas-pattern
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Metabolic alkalosis
     - Metabolic acidosis
   answerIndex: 3
-  explanation: The low bicarbonate explains the low pH. Carbon dioxide is low because the lungs are compensating.
+  explanation: A pH of 7.28 is acidic, and the low bicarbonate explains it, so the cause is metabolic. Respiratory acidosis would need a raised carbon dioxide, whereas here it is low because the lungs are compensating.
 - id: aldosterone-action
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Retain both sodium and potassium
     - Excrete both sodium and potassium
   answerIndex: 1
-  explanation: It increases sodium reabsorption in exchange for potassium, which expands the extracellular volume.
+  explanation: Aldosterone is released when blood volume falls or potassium rises, and it corrects both by reabsorbing sodium in exchange for potassium. Retaining potassium and losing sodium is what happens when the hormone is lacking or blocked.
 - id: antidiuretic-volume
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - Expiratory reserve volume
     - Residual volume
   answerIndex: 3
-  explanation: It never leaves the lungs, so it must be measured by gas dilution or body plethysmography.
+  explanation: A spirometer records only air that passes through the mouth, and the residual volume never leaves the lungs, so it needs gas dilution or body plethysmography. The expiratory reserve also remains after a quiet breath, but can be blown out and measured.
 - id: alveolar-ventilation
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - 7 L/min
     - 10 L/min
   answerIndex: 1
-  explanation: Each breath delivers 350 − 150 = 200 mL to the alveoli, and 200 mL × 20 is 4 L/min.
+  explanation: Each breath delivers 350 − 150 = 200 mL to the alveoli, and 200 mL × 20 is 4 L/min. The figure of 7 L/min is the minute ventilation, which includes 3 L/min wasted in the dead space.
 - id: high-compliance
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Pulmonary oedema
     - Atelectasis
   answerIndex: 0
-  explanation: Destruction of elastic tissue makes the lung easy to inflate but slow to empty. The other conditions stiffen it.
+  explanation: Emphysema destroys elastic tissue, so the lung gains more volume for each unit of pressure but has little recoil to empty it. Pulmonary fibrosis does the opposite, stiffening the lung so that compliance falls and inspiration becomes hard work.
 - id: resting-volume-position
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Standing
     - Slumped sitting
   answerIndex: 2
-  explanation: When upright, gravity draws the abdominal contents away from the diaphragm.
+  explanation: In standing, gravity draws the abdominal contents away from the diaphragm, so more air remains after a quiet expiration. Slumped sitting loses much of this benefit, because the flexed trunk presses the abdomen up against the diaphragm.
 - id: resistance-site
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Respiratory bronchioles
     - Alveolar ducts
   answerIndex: 0
-  explanation: The smaller airways are so numerous that their combined cross-section is large and their total resistance is low.
+  explanation: The medium-sized bronchi carry the whole airflow through a small combined cross-section, so resistance is greatest there. A single terminal bronchiole is much narrower, but many thousands lie in parallel and their total resistance is low.
 - id: quiet-expiration
   type: tf
   difficulty: 1

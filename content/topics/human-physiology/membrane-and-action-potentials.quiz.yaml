@@ -9,7 +9,7 @@
     - Potassium leaving the cell
     - Chloride entering the cell
   answerIndex: 1
-  explanation: Voltage-gated sodium channels open at threshold, and sodium runs into the cell down its electrochemical gradient.
+  explanation: At threshold, voltage-gated sodium channels open and sodium rushes in, driving the membrane potential up to about +30 mV. Potassium leaves through slower channels a moment later, and that outflow produces the downstroke, or repolarisation.
 - id: pump-ratio
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Two sodium in, three potassium out
     - Three sodium out, two potassium in
   answerIndex: 3
-  explanation: It expels three sodium ions and takes in two potassium ions, both against their concentration gradients.
+  explanation: The pump expels three sodium ions and takes in two potassium ions, both against their gradients, so each cycle removes one positive charge. Two sodium out and three potassium in has the directions right but the numbers reversed.
 - id: refractory-cause
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Exhaustion of the local ATP supply
     - Loss of the sodium gradient
   answerIndex: 0
-  explanation: Inactivated sodium channels cannot reopen until the membrane has repolarised. The ion gradients barely change in one impulse.
+  explanation: Inactivated sodium channels cannot reopen until the membrane has repolarised, so no stimulus can start a second impulse. The sodium gradient is not lost, because only a tiny fraction of the cell's ions moves in each action potential.
 - id: slowest-fibre
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - C fibres
     - B fibres
   answerIndex: 2
-  explanation: C fibres have no myelin and carry aching pain, warmth and postganglionic autonomic signals. The others are myelinated.
+  explanation: C fibres are thin and have no myelin, so they conduct aching pain and warmth at only 0.5 to 2 m/s. A-delta fibres also carry pain, but their thin myelin raises the speed to between 5 and 30 m/s.
 - id: chronaxie-current
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - 8 mA
     - 16 mA
   answerIndex: 2
-  explanation: Chronaxie is the shortest pulse duration that excites the tissue at twice the rheobase.
+  explanation: Chronaxie is the shortest pulse that excites the nerve at twice the rheobase, so it is measured at 2 × 4 = 8 mA. At 4 mA, the rheobase itself, the nerve responds only to a very long pulse.
 - id: stronger-stimulus
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - The width of the A band
     - The distance between Z discs
   answerIndex: 2
-  explanation: The A band is the length of the thick filaments, which slide past the thin filaments without shortening.
+  explanation: The A band is the length of the thick filaments, which do not themselves shorten as the thin filaments slide past them. The I band is the part of the thin filaments that is not overlapped, so it narrows as the overlap grows.
 - id: calcium-target
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Calmodulin
     - Dystrophin
   answerIndex: 0
-  explanation: Calcium binds troponin C, which then moves tropomyosin away from the binding sites. Calmodulin has this role in smooth muscle.
+  explanation: Calcium from the sarcoplasmic reticulum binds troponin C, and the troponin complex changes shape. Tropomyosin does not bind the calcium itself; it is the protein that troponin then moves off the myosin-binding sites on actin.
 - id: detachment
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Binding of calcium
     - Splitting of ATP
   answerIndex: 1
-  explanation: A fresh ATP must bind before the head can let go. Splitting that ATP then recocks the head.
+  explanation: A myosin head lets go of actin only when a fresh ATP binds to it, which is why lack of ATP causes rigor mortis. Splitting that ATP comes after detachment and supplies the energy to recock the head.
 - id: greatest-force
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Isometric
     - Eccentric
   answerIndex: 3
-  explanation: An active muscle resists being lengthened with more force than it can produce when still or shortening.
+  explanation: An active muscle resists being lengthened with more force than it can produce in any other way, so eccentric contraction is strongest. Isometric force comes second, and concentric force falls further below it the faster the muscle shortens.
 - id: stimulation-fatigue
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - The current destroys acetylcholinesterase
     - The fibres contract without using calcium
   answerIndex: 0
-  explanation: Stimulation drives a fixed group of units in synchrony at a high rate, including fatigable ones that a gentle voluntary effort would not use.
+  explanation: A stimulator drives one fixed group of motor units in synchrony at a high rate, whereas voluntary effort fires different units at different moments. It does not select type I fibres, and these would in any case be the slowest to tire.
 - id: relaxation-energy
   type: tf
   difficulty: 2

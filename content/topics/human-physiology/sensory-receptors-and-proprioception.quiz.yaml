@@ -9,7 +9,7 @@
     - Ruffini ending
     - Merkel disc
   answerIndex: 0
-  explanation: Its layered capsule filters out steady pressure, leaving it most sensitive at about 250 Hz.
+  explanation: The layered capsule of a Pacinian corpuscle filters out steady pressure, so it adapts very rapidly and responds best near 250 Hz. Meissner corpuscles also adapt rapidly, but are suited to slower flutter, light moving touch and slip.
 - id: tendon-organ-signal
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Muscle tension
     - Joint pressure
   answerIndex: 2
-  explanation: It lies in series with muscle fibres and is deformed by the force that they transmit.
+  explanation: A Golgi tendon organ lies in series with the muscle fibres, so the tension they produce squeezes its nerve endings. Muscle length and speed of stretch are signalled by the spindle, which lies in parallel with the fibres.
 - id: gamma-effect
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - The antagonist muscle is inhibited
     - Muscle spindles become more sensitive
   answerIndex: 3
-  explanation: Gamma fibres make the ends of intrafusal fibres contract, which tightens their sensory middle.
+  explanation: Gamma motor neurones make the ends of the intrafusal fibres contract, which stretches their sensory middle and raises the spindle's sensitivity. They add no measurable force themselves, because the extrafusal fibres are supplied by alpha motor neurones.
 - id: foam-eyes-closed
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Ankle position sense
     - Peripheral vision
   answerIndex: 1
-  explanation: Vision is removed and the foam makes signals from the feet and ankles unreliable.
+  explanation: Closing the eyes removes vision and the foam distorts signals from the feet, leaving the vestibular system as the reliable guide. Ankle position sense matters most on a firm floor, but on a yielding surface it no longer reflects body sway accurately.
 - id: evoked-twitch
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Spindles fire less, tendon organs more
     - Spindles and tendon organs both fire less
   answerIndex: 2
-  explanation: Shortening unloads the parallel spindles, while the force of contraction loads the tendon organs in series.
+  explanation: Contraction loads the tendon organs, which lie in series, while shortening slackens the spindles, which lie in parallel. Both could fire more in a voluntary contraction, but only because gamma motor neurones then keep the spindles taut.
 - id: canals
   type: tf
   difficulty: 1
@@ -85,7 +85,7 @@
   section: Receptors in the skin
   prompt: Nociceptors are free nerve endings.
   answerIndex: 0
-  explanation: They are the unencapsulated endings of A-delta and C fibres.
+  explanation: They are the bare endings of A-delta and C fibres, with no capsule like that of a Pacinian or Meissner corpuscle.
 - id: spindle-afferents
   type: card
   difficulty: 3

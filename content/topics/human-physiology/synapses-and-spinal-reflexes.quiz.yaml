@@ -9,7 +9,7 @@
     - Muscle spindle
     - Free nerve ending
   answerIndex: 2
-  explanation: The tap briefly lengthens the quadriceps and excites its spindles, even though the hammer strikes the tendon.
+  explanation: The tap briefly lengthens the quadriceps and excites its spindles, whose Ia fibres directly excite the same muscle's motor neurones. Although the hammer strikes the tendon, the Golgi tendon organ signals force and at rest inhibits its own muscle.
 - id: release-ion
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Potassium
     - Chloride
   answerIndex: 1
-  explanation: Calcium makes the synaptic vesicles fuse with the terminal membrane.
+  explanation: An arriving impulse opens voltage-gated calcium channels, and the calcium that enters makes vesicles fuse with the terminal membrane. Sodium entry carries the impulse as far as the terminal, but does not itself release the transmitter.
 - id: autogenic-fibre
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Group IV
     - Group Ib
   answerIndex: 3
-  explanation: Ib fibres run from Golgi tendon organs to interneurones that inhibit the same muscle.
+  explanation: Group Ib fibres run from Golgi tendon organs to interneurones that inhibit the same muscle, which is what autogenic means. Group Ia fibres come from spindles and excite their own muscle, while inhibiting its antagonist reciprocally.
 - id: crossed-extension
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Right flexors and left flexors
     - Right extensors and left extensors
   answerIndex: 0
-  explanation: The injured limb withdraws while the other limb stiffens to take the body's weight.
+  explanation: The flexor withdrawal reflex lifts the right foot off the pin, while interneurones that cross the cord excite the left extensors to take the body's weight. Exciting the flexors of both legs would remove all support and cause a fall.
 - id: renshaw
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Autogenic
     - Descending
   answerIndex: 1
-  explanation: They are excited by a branch of the motor axon and feed inhibition back to the same pool of motor neurones.
+  explanation: A branch of the motor axon excites Renshaw cells, which feed inhibition back to the same motor neurones, so the loop is called recurrent. Autogenic inhibition also returns to the same muscle, but it starts in the Golgi tendon organ.
 - id: withdrawal-synapses
   type: tf
   difficulty: 1
