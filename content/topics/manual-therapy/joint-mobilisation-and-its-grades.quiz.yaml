@@ -5,7 +5,7 @@
   prompt: Which Maitland grade is a small-amplitude oscillation at the limit of the available range?
   options: [Grade I, Grade II, Grade III, Grade IV]
   answerIndex: 3
-  explanation: Grades I and IV are both small, but grade I is near the start of range and grade IV is in resistance at its end.
+  explanation: Grade IV is a small oscillation within resistance at the limit of range, used for stiffness. Grade III also reaches the limit but has a large amplitude, while grade I is small and stays near the start of range.
 - id: dorsiflexion-glide
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which glide of the talus is used to increase ankle dorsiflexion?
   options: [Anterior, Posterior, Medial, Lateral]
   answerIndex: 1
-  explanation: The convex talus glides backwards in the mortise as the foot moves upwards.
+  explanation: The talus is convex, so it glides backwards in the mortise as the foot moves upwards into dorsiflexion. An anterior glide of the talus accompanies the opposite movement and would be chosen for restricted plantar flexion.
 - id: irritable-joint-grade
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: Passive movement of a shoulder becomes painful well before any resistance is felt. Which mobilisation fits best?
   options: [Maitland I in the resting position, Maitland IV at the limit of range, Kaltenborn III in the resting position, Maitland III at the limit of range]
   answerIndex: 0
-  explanation: Pain dominates, so the joint is placed where its capsule is slack and moved short of resistance.
+  explanation: Pain before resistance means that pain dominates, so the joint is placed where its capsule is slack and moved short of resistance. Kaltenborn grade III stretches the capsule even in the resting position, and is meant for stiffness.
 - id: knee-resting-position
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: What is the resting position of the tibiofemoral joint?
   options: [Full extension, 60° of flexion, 25° of flexion, 90° of flexion]
   answerIndex: 2
-  explanation: At about 25° the capsule and ligaments are slackest. Full extension is the close-packed position.
+  explanation: At about 25° of flexion the capsule and ligaments are slackest and joint play is greatest, which suits assessment and first treatments. Full extension is the close-packed position, where taut ligaments leave almost no play.
 - id: traction-direction
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: In Kaltenborn's system, how is joint traction directed?
   options: [Parallel to the concave surface, At 90° to the concave surface, Along the shaft of the fixed bone, Towards the restricted movement]
   answerIndex: 1
-  explanation: The treatment plane lies across the concave surface, and traction separates the bones at a right angle to it.
+  explanation: The treatment plane lies across the concave surface, and traction separates the bones at a right angle to it. A force parallel to that surface slides one bone across the other, which makes it a glide.
 - id: concave-glide
   type: tf
   difficulty: 1
@@ -45,13 +45,13 @@
   prompt: A concave joint surface glides in the same direction as the shaft of its bone moves.
   answerIndex: 0
   explanation: The tibia, for example, glides forwards as the knee extends. A convex surface glides the opposite way.
-- id: close-packed-play
+- id: bony-block
   type: tf
   difficulty: 1
-  section: Choosing the position
-  prompt: Joint play is greatest in the close-packed position.
+  section: Indications and limits
+  prompt: Repeated end-range joint mobilisation can restore movement that is limited by a bony block.
   answerIndex: 1
-  explanation: The ligaments are taut and the surfaces fit most closely there. Play is greatest in the resting position.
+  explanation: Mobilisation suits stiffness with a firm, capsular end-feel. It cannot reshape bone, so pushing against a bony block only provokes pain.
 - id: effusion-stretch
   type: tf
   difficulty: 2

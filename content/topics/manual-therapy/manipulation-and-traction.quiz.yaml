@@ -5,7 +5,7 @@
   prompt: Which combination defines a manipulative thrust?
   options: [Low velocity and high amplitude, High velocity and low amplitude, High velocity and high amplitude, Low velocity and low amplitude]
   answerIndex: 1
-  explanation: The impulse is very quick but travels only a short distance, keeping the joint within its anatomical limit.
+  explanation: The impulse is too quick for the patient to stop, yet travels only a short distance, keeping the joint within its anatomical limit. A fast movement of high amplitude would risk carrying the joint beyond that limit.
 - id: thrust-contraindication
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which finding contraindicates a thoracic manipulation?
   options: [Stiffness on rotation, Pain for ten days, Local muscle tenderness, Established osteoporosis]
   answerIndex: 3
-  explanation: A thrust can fracture a weakened rib or vertebra. The other findings are common in simple mechanical pain.
+  explanation: Osteoporosis weakens the ribs and vertebrae enough for a thrust to fracture them. Local muscle tenderness, like stiffness or ten days of symptoms, is common in simple mechanical pain and does not by itself rule out manipulation.
 - id: lumbar-force
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: By convention, about what traction force is needed to separate the lumbar vertebrae of an 80 kg patient?
   options: [100 N, 200 N, 400 N, 800 N]
   answerIndex: 2
-  explanation: The patient weighs about 785 N, and the conventional figure is half of body weight.
+  explanation: An 80 kg patient weighs about 785 N, and separation is conventionally said to need half of body weight, roughly 400 N. A pull of 200 N is a quarter of body weight, the usual dose for a first session.
 - id: cervical-angle
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which neck position is usual for traction aimed at C6–C7?
   options: [About 25° of flexion, About 15° of extension, About 50° of flexion, Strictly neutral]
   answerIndex: 0
-  explanation: Moderate flexion directs the pull to the lower segments and opens their foramina.
+  explanation: Flexion of about 20 to 30° directs the pull to the lower cervical segments and opens their foramina. A neutral position sends the force to the upper cervical spine, so it is less suited to C6–C7.
 - id: prediction-rule
   type: mcq
   difficulty: 3
@@ -37,14 +37,14 @@
   prompt: Which feature belongs to Flynn's prediction rule for success with lumbar manipulation?
   options: [Symptoms for over three months, No symptoms below the knee, High fear-avoidance beliefs, A hypermobile segment]
   answerIndex: 1
-  explanation: The rule favours recent pain that stays above the knee, with low fear, a stiff segment and good hip medial rotation.
+  explanation: The rule favours pain that stays above the knee and has lasted under 16 days, with low fear-avoidance and good hip medial rotation. Its segmental finding is hypomobility, so a hypermobile segment does not count.
 - id: pop-needed
   type: tf
   difficulty: 1
   section: What a manipulation is
   prompt: A manipulation must produce an audible pop in order to relieve pain.
   answerIndex: 1
-  explanation: Studies find similar pain relief with and without the sound.
+  explanation: The pop is only cavitation in the synovial fluid, and studies find similar pain relief with and without the sound.
 - id: lumbar-traction-guidelines
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: A movement still hurts during the first attempt at mobilisation with movement. What should the therapist do?
   options: [Adjust the direction of the glide, Add overpressure at the end of range, Complete three sets and reassess, Ask for a faster movement]
   answerIndex: 0
-  explanation: The technique must be pain-free. The glide is modified, and abandoned if a few adjustments fail.
+  explanation: Mobilisation with movement must be pain-free, so the angle or force of the glide is changed, and the technique abandoned if a few adjustments fail. Overpressure is added only once the full movement has become comfortable.
 - id: elbow-glide
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which glide of the forearm is usually combined with gripping in Mulligan's technique for tennis elbow?
   options: [Medial, Anterior, Lateral, Posterior]
   answerIndex: 2
-  explanation: A sustained lateral glide, with the humerus fixed, often increases pain-free grip at once.
+  explanation: A sustained lateral glide of the forearm, with the humerus fixed, often increases pain-free grip at once, which a dynamometer can confirm. A medial glide is also a sideways glide, but is not the usual one for lateral elbow pain.
 - id: contraction-effort
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: About how much of maximum effort is used in post-isometric relaxation?
   options: [100%, 20%, 60%, 80%]
   answerIndex: 1
-  explanation: A gentle contraction is enough, is easy to control and avoids provoking pain.
+  explanation: About 20% of maximum is enough, is easy for the therapist to match and avoids provoking pain. Efforts of 80% or more belong to methods such as post-facilitation stretch, which is kept for chronic shortness in robust tissue.
 - id: reciprocal-choice
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Tight elbow flexors hurt when they contract. Which effort applies the reciprocal inhibition method to gain extension?
   options: [Isometric elbow flexion, Eccentric elbow flexion, Isometric forearm supination, Isometric elbow extension]
   answerIndex: 3
-  explanation: The antagonist, triceps, contracts, so the painful flexors do not have to work.
+  explanation: Reciprocal inhibition uses the antagonist, so triceps contracts and the painful flexors do not have to work. Isometric elbow flexion would be post-isometric relaxation, in which the tight muscles themselves contract, and here that hurts.
 - id: snag-description
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Which description fits a Mulligan SNAG?
   options: [An oscillation on a relaxed patient, A sustained glide with active movement, A rapid thrust at the end of range, A static contraction at the barrier]
   answerIndex: 1
-  explanation: The therapist holds a glide in the facet plane while the patient moves through the restricted range.
+  explanation: In a sustained natural apophyseal glide, the therapist holds a glide in the facet plane while the patient moves through the restricted range. An oscillation on a relaxed patient describes a NAG, which involves no active movement.
 - id: glide-on-return
   type: tf
   difficulty: 2

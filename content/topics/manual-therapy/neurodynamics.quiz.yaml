@@ -5,7 +5,7 @@
   prompt: Which nerve is loaded by combining elbow flexion, wrist extension and shoulder abduction?
   options: [Median, Radial, Axillary, Ulnar]
   answerIndex: 3
-  explanation: The ulnar nerve passes behind the elbow's axis, so it lengthens as the elbow bends.
+  explanation: The ulnar nerve passes behind the elbow's axis, so it lengthens as the elbow bends. The median nerve is also loaded by shoulder abduction and wrist extension, but it crosses in front of the elbow and slackens in flexion.
 - id: sural-bias
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: Which foot position biases a straight leg raise towards the sural nerve?
   options: [Dorsiflexion with inversion, Dorsiflexion with eversion, Plantar flexion with inversion, Plantar flexion with eversion]
   answerIndex: 0
-  explanation: The sural nerve runs behind the lateral malleolus, so both dorsiflexion and inversion lengthen its path.
+  explanation: The sural nerve runs behind the lateral malleolus, so both dorsiflexion and inversion lengthen its path. Dorsiflexion with eversion biases the tibial nerve instead, because that nerve passes behind the medial malleolus.
 - id: positive-slump
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - Familiar leg pain eased by neck extension
     - A stretch felt in the middle of the back
   answerIndex: 2
-  explanation: A positive test both reproduces the patient's symptoms and shows that they change with movement of a distant joint.
+  explanation: A positive test reproduces the patient's own symptoms and shows that they change when a distant joint moves. Familiar pain that is unaltered by neck movement meets only the first condition, and could come from local tissue such as the hamstrings.
 - id: sciatic-slider
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which seated movement is a sciatic nerve slider?
   options: [Knee extension with neck flexion, Knee extension with neck extension, Knee extension with trunk flexion, Knee extension with dorsiflexion]
   answerIndex: 1
-  explanation: Extending the neck releases the system from above while the knee loads it from below. The other combinations add load.
+  explanation: Extending the neck releases the nervous system from above while the knee loads it from below, giving much excursion with little strain. Knee extension with neck flexion loads both ends together, which makes it a tensioner.
 - id: differentiate-wrist
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: A median nerve test reproduces pain at the wrist. Which movement gives the best structural differentiation?
   options: [Releasing wrist extension, Flexing the fingers, Bending the neck to one side, Pronating the forearm]
   answerIndex: 2
-  explanation: Moving the neck changes the load on the nerve without altering any local structure at the wrist.
+  explanation: Bending the neck changes the load on the median nerve without altering any structure at the wrist. Releasing wrist extension may well ease the pain, but it also unloads the local joints and tendons, so it cannot identify the source.
 - id: tests-conduction
   type: tf
   difficulty: 2

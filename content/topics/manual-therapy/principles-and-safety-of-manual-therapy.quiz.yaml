@@ -5,7 +5,7 @@
   prompt: A resisted isometric test is weak and painless. Which lesion does this suggest?
   options: [A minor muscle strain, An inflamed joint capsule, A complete tendon rupture, A partial ligament sprain]
   answerIndex: 2
-  explanation: A fully ruptured tendon transmits no force and has no intact fibres to hurt. A nerve lesion gives the same pattern.
+  explanation: A fully ruptured tendon transmits no force and has no intact fibres to hurt; a nerve lesion gives the same pattern. A minor muscle strain leaves most fibres pulling on the injured ones, so it tests strong and painful.
 - id: worrying-end-feel
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which end-feel most strongly suggests serious pathology?
   options: [Empty, Firm, Soft, Springy]
   answerIndex: 0
-  explanation: Pain that stops movement before any resistance may indicate fracture, infection or tumour.
+  explanation: In an empty end-feel, pain stops movement before any resistance is met, which may indicate fracture, infection or tumour. A springy block is also abnormal, but points to something caught in the joint, such as a displaced meniscus.
 - id: most-irritable
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - A full bend causes a sharp, momentary twinge
     - A day of sitting causes mild evening stiffness
   answerIndex: 1
-  explanation: High irritability combines easy provocation, marked symptoms and slow settling.
+  explanation: Two hours of strong pain after one bend combines easy provocation, marked symptoms and slow settling, the three marks of irritability. The sharp twinge may be intense, but it takes a full bend to provoke and settles at once.
 - id: vascular-presentation
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: A 42-year-old has sudden, unfamiliar neck pain and headache, with a drooping eyelid and small pupil on that side. What should you do?
   options: [Test sustained neck rotation, Try gentle manual traction, Treat the thoracic spine instead, Arrange emergency assessment]
   answerIndex: 3
-  explanation: Painful Horner's syndrome suggests carotid dissection. Provocative testing adds risk and cannot exclude it.
+  explanation: Sudden, unfamiliar pain with Horner's syndrome suggests carotid dissection, which can precede a stroke and needs emergency assessment. Testing sustained rotation adds risk, and its sensitivity is too poor for a negative result to exclude arterial disease.
 - id: instability-condition
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
   prompt: Which condition is associated with atlantoaxial instability?
   options: [Fibromyalgia, Rheumatoid arthritis, Tension headache, Frozen shoulder]
   answerIndex: 1
-  explanation: Rheumatoid synovitis can erode the dens and weaken the transverse ligament.
+  explanation: Rheumatoid synovitis can erode the dens and weaken the transverse ligament, letting the atlas slip on the axis, so cervical manipulation is contraindicated. Fibromyalgia often makes the neck painful, but damages neither bone nor ligament.
 - id: realignment
   type: tf
   difficulty: 1

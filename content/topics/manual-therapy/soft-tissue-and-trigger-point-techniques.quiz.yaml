@@ -5,7 +5,7 @@
   prompt: What distinguishes an active trigger point from a latent one?
   options: [It lies within a taut band, It reproduces familiar pain, It is tender to firm pressure, It twitches when needled]
   answerIndex: 1
-  explanation: Both kinds may be tender, lie in a band and twitch. Only an active point produces the patient's own symptoms.
+  explanation: Only an active trigger point produces pain that the patient recognises as their complaint. Tenderness to firm pressure does not separate the two, since a latent point is also tender, lies in a taut band and may twitch.
 - id: sciatica-mimic
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which muscle classically refers pain down the thigh and calf in a way that resembles sciatica?
   options: [Gluteus minimus, Rectus femoris, Adductor longus, Rectus abdominis]
   answerIndex: 0
-  explanation: Gluteus minimus refers down the side or back of the leg, but reflexes and sensation remain normal.
+  explanation: Gluteus minimus refers a deep ache down the side or back of the thigh and calf, while reflexes and sensation stay normal. Rectus femoris refers to the front of the thigh and knee, outside the sciatic distribution.
 - id: friction-position
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: How is Cyriax friction applied to a tendon that has a sheath?
   options: [Along the fibres with the tendon slack, Along the fibres with the tendon taut, Across the fibres with the tendon slack, Across the fibres with the tendon taut]
   answerIndex: 3
-  explanation: Tension gives a firm base, so that transverse movement rolls the sheath over the tendon.
+  explanation: Cyriax friction always runs across the fibres, and a taut tendon gives a firm base over which the sheath can be rolled. Working across slack tissue is the method for a muscle belly, which is kept relaxed.
 - id: counterstrain-hold
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which technique holds the patient passively in a position of ease for about 90 seconds?
   options: [Ischaemic compression, Spray and stretch, Strain-counterstrain, Transverse friction]
   answerIndex: 2
-  explanation: Jones's method shortens the tender tissue and waits, without pressing firmly or stretching it.
+  explanation: Strain-counterstrain shortens the tender tissue until it eases, holds it for about 90 seconds and returns it passively. Ischaemic compression can last a similar time, but relies on heavy pressure over the point instead of positioning.
 - id: needling-complication
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: An hour after dry needling of upper trapezius, a patient has chest pain and breathlessness. What must be suspected?
   options: [Referred muscle pain, Pneumothorax, Accessory nerve injury, Cellulitis]
   answerIndex: 1
-  explanation: The apex of the lung lies close beneath the muscle, and symptoms of a puncture may develop over hours.
+  explanation: The lung apex lies close beneath upper trapezius, and symptoms of a puncture may develop over hours, so emergency assessment is needed. Muscle pain is common after needling, but referred pain would not explain the breathlessness.
 - id: friction-lubricant
   type: tf
   difficulty: 1

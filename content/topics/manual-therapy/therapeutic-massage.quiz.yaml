@@ -5,7 +5,7 @@
   prompt: To which group of massage strokes does wringing belong?
   options: [Effleurage, Tapotement, Petrissage, Vibration]
   answerIndex: 2
-  explanation: Petrissage covers the strokes that compress and lift tissue, including kneading, picking up, wringing and rolling.
+  explanation: Wringing lifts tissue and moves it between the hands, so it belongs to petrissage, along with kneading, picking up and rolling. Effleurage glides over the skin towards the lymph nodes without grasping or lifting anything.
 - id: supported-effect
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which effect of massage is best supported by evidence?
   options: [Short-term relief of pain, Faster clearance of lactate, Prevention of muscle atrophy, Breakdown of local fat]
   answerIndex: 0
-  explanation: Massage modulates pain through the nervous system. It does not train muscle, remove fat or speed lactate clearance.
+  explanation: Massage eases pain for a time by exciting large sensory fibres and engaging descending inhibition. Faster lactate clearance is a popular claim, but massage adds little to muscle blood flow, and light activity clears lactate sooner.
 - id: swollen-calf
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Ten days after surgery, a patient asks for massage of a newly warm, swollen and tender calf. What should you do?
   options: [Use light effleurage with elevation, Knead the thigh and avoid the calf, Apply heat and then stretch the calf, Arrange same-day medical review]
   answerIndex: 3
-  explanation: These signs suggest deep vein thrombosis, which needs urgent diagnosis and must not be massaged.
+  explanation: A newly warm, swollen, tender calf after surgery suggests deep vein thrombosis, which needs diagnosis that day. Even light effleurage with elevation is unsafe, because it delays treatment and might dislodge the clot, causing a pulmonary embolism.
 - id: drainage-order
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Where does manual lymphatic drainage for a swollen arm begin?
   options: [At the fingers and hand, At the neck and trunk, At the wrist and forearm, At the elbow]
   answerIndex: 1
-  explanation: Central and proximal regions are treated first, so that fluid from the limb has somewhere to drain.
+  explanation: The neck and trunk are cleared first, so that fluid from the limb has somewhere to drain. Each stroke does travel from distal to proximal, but starting at the fingers would push fluid into regions that are still congested.
 - id: stimulating-stroke
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Which massage technique strikes the skin with the ulnar borders of the fingers?
   options: [Clapping, Kneading, Hacking, Beating]
   answerIndex: 2
-  explanation: Hacking uses the edge of the hand. Clapping uses a cupped palm and beating a loose fist.
+  explanation: Hacking is the form of tapotement in which the ulnar borders of the fingers strike alternately from loose wrists. Clapping and beating are percussive too, but use a cupped palm and a loosely closed fist respectively.
 - id: effleurage-direction
   type: tf
   difficulty: 1
