@@ -5,7 +5,7 @@
   prompt: Which hip contracture is typical after transfemoral amputation?
   options: [Flexion and abduction, Flexion and adduction, Extension and abduction, Extension and adduction]
   answerIndex: 0
-  explanation: The flexors and abductors keep their insertions, while the hamstrings and much of the adductor group are divided.
+  explanation: The flexors and abductors keep their insertions while the hamstrings are divided, and sitting adds to the flexion. Flexion with adduction is unlikely, because much of the adductor group is cut and cannot balance the abductors.
 - id: pressure-tolerant-area
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which area tolerates pressure well in a transtibial socket?
   options: [Fibular head, Tibial crest, Patellar tendon, Cut end of the tibia]
   answerIndex: 2
-  explanation: The tendon is tough and broad. The bony points have little covering, and the common fibular nerve lies near the fibular head.
+  explanation: The patellar tendon is tough and broad, so the traditional socket loads it along with the medial tibial flare. The cut end of the tibia might seem the natural place to bear weight, but it is thinly covered and needs relief.
 - id: vaulting-cause
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A prosthesis user rises on to the toes of the sound foot during each prosthetic swing. Which fault is likeliest?
   options: [The prosthesis is too short, The heel cushion is too soft, The foot is turned out, The prosthesis is too long]
   answerIndex: 3
-  explanation: Vaulting creates clearance for a limb that is too long, is slipping or does not bend enough in swing.
+  explanation: Rising on the sound foot is vaulting, which creates clearance for a prosthesis that is too long in swing. A prosthesis that is too short clears the ground easily, and causes a trunk lean towards that side in stance.
 - id: crouch-orthosis
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Which ankle-foot orthosis is designed to reduce a crouch gait?
   options: [Posterior leaf spring, Ground reaction, Freely hinged, Dorsiflexion assist]
   answerIndex: 1
-  explanation: It stops the tibia falling forwards, which keeps the ground reaction force in front of the knee and helps to extend it.
+  explanation: A ground reaction orthosis stops the tibia falling forwards, keeping the ground reaction force in front of the knee to extend it. A posterior leaf spring lifts the foot in swing, but is too flexible to restrain the tibia in stance.
 - id: syme-level
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Through which joint is a Syme amputation performed?
   options: [Tarsometatarsal, Midtarsal, Ankle, Knee]
   answerIndex: 2
-  explanation: It is an ankle disarticulation that keeps the heel pad for end bearing.
+  explanation: A Syme amputation is a disarticulation of the ankle that keeps the heel pad, so the limb can bear weight on its end. Amputation through the midtarsal joint is the Chopart level, which preserves the talus and calcaneus.
 - id: circular-bandage
   type: tf
   difficulty: 1

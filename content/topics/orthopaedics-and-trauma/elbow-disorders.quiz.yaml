@@ -5,7 +5,7 @@
   prompt: Which tendon is most often involved in tennis elbow?
   options: [Extensor carpi radialis longus, Extensor carpi ulnaris, Extensor carpi radialis brevis, Flexor digitorum superficialis]
   answerIndex: 2
-  explanation: Extensor carpi radialis brevis arises from the lateral epicondyle and stabilises the wrist during every grip.
+  explanation: Extensor carpi radialis brevis arises from the lateral epicondyle and steadies the wrist during every grip, which is why gripping hurts. Extensor carpi radialis longus arises higher, from the supracondylar ridge, and is seldom the source.
 - id: functional-arc
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which arc of elbow flexion allows most daily activities?
   options: [30° to 130°, 0° to 100°, 10° to 110°, 50° to 150°]
   answerIndex: 0
-  explanation: Reaching the face needs about 130°, whereas the last 30° of extension can be replaced by moving the trunk.
+  explanation: Reaching the face needs about 130° of flexion, whereas the last 30° of extension can be replaced by moving the trunk. An arc from 0° to 100° is just as wide, but leaves feeding and grooming difficult.
 - id: cannot-make-circle
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: A patient cannot flex the tips of the thumb and index finger to make a circle, and sensation is normal. Which nerve is affected?
   options: [Posterior interosseous, Deep branch of the ulnar, Superficial radial, Anterior interosseous]
   answerIndex: 3
-  explanation: This branch of the median nerve supplies flexor pollicis longus and the radial part of flexor digitorum profundus, and serves no skin.
+  explanation: The anterior interosseous nerve supplies flexor pollicis longus and the radial part of flexor digitorum profundus, and serves no skin. A posterior interosseous lesion also spares sensation, but weakens extension of the fingers instead of flexion.
 - id: monteggia-definition
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which movement loses the greatest share of its strength after a distal biceps rupture?
   options: [Flexion of the elbow, Flexion of the shoulder, Supination of the forearm, Pronation of the forearm]
   answerIndex: 2
-  explanation: Biceps is the most powerful supinator, whereas brachialis preserves much of the strength of elbow flexion.
+  explanation: Biceps is the most powerful supinator, so losing its insertion on the radius weakens supination most. Elbow flexion is its more familiar action, but the intact brachialis preserves much of that strength.
 - id: injection-one-year
   type: tf
   difficulty: 2

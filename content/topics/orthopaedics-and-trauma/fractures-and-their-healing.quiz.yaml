@@ -5,7 +5,7 @@
   prompt: Which fracture pattern does a twisting force typically produce in a long bone?
   options: [Transverse, Spiral, Avulsion, Crush]
   answerIndex: 1
-  explanation: Torsion makes the crack wind around the shaft. Bending gives a transverse line, traction an avulsion and axial compression a crush.
+  explanation: Torsion makes the crack wind around the shaft, leaving a spiral fracture with a large surface for healing. A transverse line runs straight across the bone and records a bending force or a direct blow instead.
 - id: physis-and-epiphysis
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which way of holding a fracture is expected to produce union without visible callus?
   options: [Compression plate, Intramedullary nail, Functional brace, External fixator]
   answerIndex: 0
-  explanation: Compression gives absolute stability, so osteons cross the fracture directly. Nails, braces and frames allow the small movements that stimulate callus.
+  explanation: A compression plate gives absolute stability, so osteons cross the fracture directly and no callus forms. An intramedullary nail is also internal fixation, but like a brace or frame it allows the small movements that stimulate callus.
 - id: confusion-after-femoral-fracture
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Two days after a femoral shaft fracture, a 22-year-old is breathless and confused, with petechiae on the chest. What is the likeliest cause?
   options: [Pulmonary thromboembolism, Aspiration pneumonia, Fat embolism syndrome, Hypovolaemic shock]
   answerIndex: 2
-  explanation: Hypoxaemia, cerebral signs and a petechial rash 24 to 72 hours after a long-bone fracture are the classic triad of fat embolism.
+  explanation: Hypoxaemia, cerebral signs and a petechial rash 24 to 72 hours after a long-bone fracture are the classic triad of fat embolism. Pulmonary thromboembolism also causes breathlessness, but tends to come later and does not produce petechiae.
 - id: hypertrophic-non-union
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: A tibial fracture has failed to unite despite abundant callus at both bone ends. What is the main problem?
   options: [Inadequate blood supply, Too much movement at the fracture, Lack of dietary calcium, Stress shielding]
   answerIndex: 1
-  explanation: Plentiful callus shows that the biology is working. A hypertrophic non-union lacks the stability that would let the callus bridge the gap.
+  explanation: 'Plentiful callus shows that the biology is working: this hypertrophic non-union lacks the stability that would let the callus bridge the gap. An inadequate blood supply produces the atrophic form, in which little callus appears.'
 - id: pulse-and-compartment
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which movement is proportionally most restricted in the glenohumeral capsular pattern?
   options: [Lateral rotation, Medial rotation, Horizontal adduction, Forward flexion]
   answerIndex: 0
-  explanation: The pattern is lateral rotation, then abduction, then medial rotation, reflecting contracture of the front and top of the capsule.
+  explanation: Contracture of the rotator interval and coracohumeral ligament restricts lateral rotation most, followed by abduction. Medial rotation is lost too, making it hard to reach behind the back, but is proportionally the least affected of the three.
 - id: main-risk-factor
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which condition is most strongly associated with frozen shoulder?
   options: [Osteoporosis, Generalised hypermobility, Iron deficiency, Diabetes mellitus]
   answerIndex: 3
-  explanation: Frozen shoulder is several times more common in people with diabetes, and tends to last longer.
+  explanation: 'Diabetes is the strongest risk factor: about 10 to 20% of people with it develop frozen shoulder, and they tend to recover more slowly. Generalised hypermobility predisposes to the opposite problem, a lax and unstable shoulder.'
 - id: thickened-ligament
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: Which ligament is characteristically thickened in frozen shoulder?
   options: [Coracoacromial, Coracoclavicular, Coracohumeral, Transverse humeral]
   answerIndex: 2
-  explanation: The coracohumeral ligament overlies the rotator interval and limits lateral rotation with the arm by the side.
+  explanation: The coracohumeral ligament overlies the rotator interval, and its thickening limits lateral rotation with the arm by the side. The coracoacromial ligament joins two parts of the scapula above the cuff, so it cannot tether the humerus.
 - id: irritable-shoulder-plan
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: A patient with frozen shoulder has constant night pain, and pain stops movement before any resistance is felt. Which treatment fits?
   options: [Sustained end-range stretching, Brief assisted movement in comfort, Grade IV inferior glides, Resisted overhead pressing]
   answerIndex: 1
-  explanation: These are signs of high irritability, in which end-range loading provokes pain without gaining movement.
+  explanation: Constant night pain and pain before resistance indicate high irritability, so movement is kept brief, assisted and comfortable. Sustained end-range stretching belongs to the later, stiffness-predominant phase; used now, it provokes pain without gaining range.
 - id: stiff-after-seizure
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: A 45-year-old has had no lateral rotation of one shoulder since a seizure three weeks ago. What must be excluded first?
   options: [Posterior dislocation, Primary frozen shoulder, Supraspinatus tear, Axillary nerve palsy]
   answerIndex: 0
-  explanation: A seizure can lock the humeral head behind the glenoid. Tendon tears and nerve palsies leave passive rotation free.
+  explanation: A seizure can lock the humeral head behind the glenoid and block lateral rotation, so a radiograph is needed. Primary frozen shoulder restricts the same movement, but develops over months without such a trigger.
 - id: passive-range-preserved
   type: tf
   difficulty: 1

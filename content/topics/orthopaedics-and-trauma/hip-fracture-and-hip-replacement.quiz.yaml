@@ -5,7 +5,7 @@
   prompt: How does the leg typically lie after a displaced fracture of the femoral neck?
   options: [Shortened and medially rotated, Shortened and laterally rotated, Lengthened and laterally rotated, Lengthened and medially rotated]
   answerIndex: 1
-  explanation: Muscles pull the shaft upwards, while gravity and the lateral rotators turn it outwards.
+  explanation: Once the neck is broken, muscles pull the shaft upwards while gravity and the lateral rotators turn it outwards. A leg that lies shortened and medially rotated suggests a posterior dislocation of the hip instead.
 - id: femoral-head-artery
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which artery provides most of the blood supply to the adult femoral head?
   options: [Lateral circumflex femoral, Superior gluteal, Medial circumflex femoral, Deep circumflex iliac]
   answerIndex: 2
-  explanation: Its retinacular branches run along the neck inside the capsule, where a displaced fracture tears them.
+  explanation: The medial circumflex femoral artery sends retinacular branches up the neck inside the capsule, where a displaced fracture can tear them and cause avascular necrosis. The lateral circumflex femoral artery makes only a small contribution to the adult head.
 - id: frail-patient-operation
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: A frail 88-year-old who walks indoors with a frame has a Garden IV hip fracture. Which operation is usual?
   options: [Hemiarthroplasty, Sliding hip screw, Intramedullary nail, Hip resurfacing]
   answerIndex: 0
-  explanation: The displaced head has probably lost its blood supply. Replacing it allows immediate weight bearing and avoids failed fixation.
+  explanation: Garden IV is a fully displaced intracapsular fracture, so the head has probably lost its blood supply, and replacing it allows immediate weight bearing. A sliding hip screw keeps the head, and suits trochanteric or undisplaced fractures.
 - id: posterior-risk-activity
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which activity breaks the traditional precautions after a posterior-approach hip replacement?
   options: [Lying supine with the legs apart, Bridging on the bed, Abducting the hip in standing, Bending forwards to tie a shoelace]
   answerIndex: 3
-  explanation: Reaching the foot flexes the hip beyond 90° and directs the head towards the repaired posterior capsule.
+  explanation: Reaching the foot flexes the hip beyond 90° and directs the head towards the repaired posterior capsule. Bridging may look strenuous, but it moves the hip towards extension, away from the risky combination of flexion, adduction and medial rotation.
 - id: lateral-approach-effect
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which problem is particularly associated with the direct lateral approach to the hip?
   options: [Posterior dislocation, Trendelenburg gait, Foot drop, Quadriceps paralysis]
   answerIndex: 1
-  explanation: The approach splits gluteus medius and minimus and passes near their nerve, so the abductors may stay weak.
+  explanation: The direct lateral approach splits gluteus medius and minimus near the superior gluteal nerve, so the abductors may stay too weak to level the pelvis. Posterior dislocation is associated with the posterior approach, which opens the back of the capsule.
 - id: walking-excludes-fracture
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: What best predicts the range of flexion achieved after total knee replacement?
   options: [Range of flexion before surgery, Length of the skin incision, Hours of passive motion, Age at the operation]
   answerIndex: 0
-  explanation: The soft tissues that limited the knee beforehand are still present afterwards, so stiff knees tend to remain stiffer.
+  explanation: The soft tissues that limited the knee beforehand are still present afterwards, so stiff knees tend to remain stiffer. Hours of continuous passive motion might be expected to help, but add no clinically important range.
 - id: lag-interpretation
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: After knee replacement, the knee straightens fully when moved passively but stops 15° short actively. What is the likeliest cause?
   options: [Posterior capsule tightness, Hamstring shortening, Quadriceps inhibition, An oversized implant]
   answerIndex: 2
-  explanation: Full passive range excludes a contracture or block. The shortfall is an extension lag from poor quadriceps activation.
+  explanation: Active extension that falls short of the passive range is an extension lag, caused by pain and swelling inhibiting the quadriceps. A tight posterior capsule would limit passive extension as well, and this knee straightens fully.
 - id: stalled-flexion
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: Seven weeks after knee replacement, flexion has stayed at 70° for three weeks despite good adherence. What is the best next step?
   options: [Continue and review at six months, Rest the knee in a splint, Force the knee through the pain, Request an early review by the surgeon]
   answerIndex: 3
-  explanation: Infection and mechanical causes need excluding, and manipulation under anaesthesia works best within about twelve weeks.
+  explanation: Flexion stuck below 90° after six weeks needs surgical review, to exclude infection and mechanical causes. Waiting until six months would miss the period, about twelve weeks from surgery, in which manipulation under anaesthesia works best.
 - id: swing-flexion
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: About how much knee flexion does the swing phase of level walking need?
   options: [20 to 30°, 60 to 70°, 90 to 100°, 110 to 120°]
   answerIndex: 1
-  explanation: About 60 to 70° clears the foot. Stairs and chairs need around 90° or more.
+  explanation: About 60 to 70° of knee flexion shortens the swinging leg enough for the foot to clear level ground. The larger range of 90 to 100° is needed for descending stairs and rising from a standard chair.
 - id: valgus-correction-nerve
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which nerve is most at risk when a knee replacement corrects a severe valgus deformity?
   options: [Tibial, Posterior femoral cutaneous, Common fibular, Obturator]
   answerIndex: 2
-  explanation: Straightening a valgus knee stretches the lateral structures, including the common fibular nerve, and may cause foot drop.
+  explanation: Straightening a valgus knee stretches the shortened lateral structures, including the common fibular nerve, and may cause foot drop. The tibial nerve runs down the middle of the popliteal fossa, so the correction lengthens it much less.
 - id: pillow-position
   type: tf
   difficulty: 1
@@ -65,7 +65,7 @@
   section: Stages of rehabilitation
   prompt: Guidelines recommend continuous passive motion for all patients after primary knee replacement.
   answerIndex: 1
-  explanation: Trials show no clinically important benefit over active rehabilitation.
+  explanation: Continuous passive motion is not recommended routinely, because trials show no clinically important gain in range, pain or function over active rehabilitation.
 - id: early-strength-loss
   type: card
   difficulty: 2

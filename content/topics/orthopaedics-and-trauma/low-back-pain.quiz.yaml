@@ -5,7 +5,7 @@
   prompt: About what proportion of low back pain in primary care is classed as non-specific?
   options: [30%, 50%, 70%, 90%]
   answerIndex: 3
-  explanation: Radicular syndromes make up 5 to 10% and serious disease about 1%, leaving roughly nine in ten without an identifiable source.
+  explanation: Radicular syndromes make up 5 to 10% and serious disease about 1%, leaving roughly nine in ten without an identifiable source. A figure of 70% overestimates how often clinical tests can name the painful structure.
 - id: malignancy-red-flag
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which single finding most raises the probability of spinal malignancy in a patient with back pain?
   options: [A previous history of cancer, Pain that disturbs sleep, Age over 50 years, Local spinal tenderness]
   answerIndex: 0
-  explanation: Night pain, age and tenderness are common in benign back pain. Previous cancer is the one flag that shifts the probability substantially by itself.
+  explanation: Previous cancer is the one red flag that shifts the probability substantially by itself, since breast, prostate and lung tumours often spread to the spine. Pain that disturbs sleep is common in benign back pain and means little alone.
 - id: centralising-response
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - Centralisation, so extension can continue
     - Instability, so a lumbar belt is advisable
   answerIndex: 2
-  explanation: Distal pain retreating towards the spine is centralisation, a favourable response even when central pain rises for a time.
+  explanation: Distal pain retreating towards the spine is centralisation, a favourable response even when central pain rises for a time. Peripheralisation would mean pain spreading further down the limb, whereas this patient's calf pain has gone.
 - id: start-back-group
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - Imaging followed by a surgical opinion
     - Standard physiotherapy on its own
   answerIndex: 1
-  explanation: A subscale score of 4 or 5 indicates high risk of persistent disability, for which beliefs and distress are addressed alongside movement.
+  explanation: 'A psychosocial subscale score of 4 or 5 indicates high risk of persistent disability, so beliefs and distress are addressed alongside movement. Standard physiotherapy alone matches medium risk: a total of 4 or more with a subscale of 3 or less.'
 - id: quota-based-walking
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   prompt: A patient with persistent back pain adds two minutes to a daily walk each week, on good and bad days alike. Which method is this?
   options: [Graded exposure, Motor imagery, Directional preference, Graded activity]
   answerIndex: 3
-  explanation: Progress by preset quota is graded activity. Graded exposure works through a hierarchy of feared movements to test beliefs about harm.
+  explanation: Increasing an activity by a preset quota, whatever the pain does that day, is graded activity. Graded exposure also advances in steps, but works through a hierarchy of feared movements to test the patient's beliefs about harm.
 - id: bed-rest
   type: tf
   difficulty: 1

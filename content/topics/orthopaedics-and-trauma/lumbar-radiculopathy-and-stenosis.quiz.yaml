@@ -5,7 +5,7 @@
   prompt: Which root does a posterolateral L4–L5 disc herniation usually affect?
   options: [L3, L4, L5, S1]
   answerIndex: 2
-  explanation: The L4 root has already left above the disc, so the herniation meets the traversing L5 root.
+  explanation: A posterolateral herniation meets the traversing L5 root on its way to the next foramen. The L4 root has already left above the disc, and is caught only by a foraminal or far lateral herniation at this level.
 - id: first-sacral-signs
   type: mcq
   difficulty: 2
@@ -17,15 +17,19 @@
     - Weak toe extension and normal reflexes
     - Weak hip flexion and a numb anterior thigh
   answerIndex: 0
-  explanation: S1 supplies the plantar flexors, carries the ankle jerk and serves the skin of the lateral foot.
-- id: foot-drop-source
+  explanation: S1 supplies the plantar flexors and carries the ankle jerk, so heel raises weaken and that reflex fades. Weak toe extension with normal reflexes points to L5, a root that has no routinely tested reflex.
+- id: upper-lumbar-root-test
   type: mcq
   difficulty: 3
-  section: Disc herniation and the affected root
-  prompt: In a patient with foot drop, which finding favours an L5 root lesion over a common fibular nerve palsy?
-  options: [Weak toe extension, Weak hip abduction, Weak ankle eversion, A high-stepping gait]
+  section: Nerve tension tests
+  prompt: A patient has back pain with shooting pain down the front of the thigh. Which test best loads the suspected nerve root?
+  options:
+    - Straight leg raise test
+    - Femoral nerve stretch test
+    - Crossed straight leg raise test
+    - Seated slump test
   answerIndex: 1
-  explanation: The hip abductors receive L5 through the superior gluteal nerve, so a lesion at the fibular neck cannot weaken them.
+  explanation: Anterior thigh pain suggests the L2 to L4 roots, which are loaded through the femoral nerve by knee flexion with hip extension. The straight leg raise loads mainly L5 and S1, so it may be negative in this patient.
 - id: stenosis-history
   type: mcq
   difficulty: 2
@@ -37,7 +41,7 @@
     - Weak pulses in both feet
     - Comfortable cycling for miles
   answerIndex: 3
-  explanation: Cycling flexes the spine and opens the canal, yet it still demands blood flow and would provoke ischaemic muscle.
+  explanation: Cycling flexes the spine and opens the canal, yet it still demands blood flow and would provoke ischaemic muscle. Relief on standing upright suggests vascular claudication, because muscle work stops while the lumbar canal stays narrow.
 - id: slip-grade
   type: mcq
   difficulty: 2
@@ -45,7 +49,7 @@
   prompt: L5 has slipped forwards by 40% of the depth of the sacral endplate. What is the Meyerding grade?
   options: [Grade I, Grade II, Grade III, Grade IV]
   answerIndex: 1
-  explanation: Each grade covers a quarter of the endplate, so a slip between 25 and 50% is grade II.
+  explanation: Each Meyerding grade covers a quarter of the endplate, so a slip of 40% falls in grade II, between 25 and 50%. Grade III begins only when the vertebra has slipped more than halfway.
 - id: crossed-raise
   type: tf
   difficulty: 2

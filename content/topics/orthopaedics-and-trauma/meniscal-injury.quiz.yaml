@@ -5,7 +5,7 @@
   prompt: Which meniscal tear classically causes a locked knee?
   options: [Horizontal cleavage, Small radial, Posterior root, Bucket-handle]
   answerIndex: 3
-  explanation: The inner fragment flips into the intercondylar notch and blocks extension.
+  explanation: In a bucket-handle tear, a long inner fragment flips into the intercondylar notch and causes a springy block to extension. A posterior root tear is also serious, but lets the meniscus squeeze outwards instead of jamming the joint.
 - id: best-healing-tear
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which meniscal tear has the best chance of healing after repair?
   options: [A radial tear of the inner edge, A vertical tear close to the outer rim, A degenerative horizontal split, A flap tear within the white zone]
   answerIndex: 1
-  explanation: Only the periphery has blood vessels, and a vertical longitudinal tear leaves the circumferential fibres intact.
+  explanation: Only the outer third of the meniscus has blood vessels, and a vertical longitudinal tear there leaves the circumferential fibres intact. A radial tear of the inner edge may be small, but lies in avascular tissue that seldom heals.
 - id: degenerative-first-line
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A 56-year-old has gradual medial knee pain, full extension and a horizontal meniscal tear on imaging. What is the first-line treatment?
   options: [Progressive exercise therapy, Arthroscopic meniscectomy, Meniscal repair, Six weeks on crutches]
   answerIndex: 0
-  explanation: For degenerative tears, exercise gives results similar to arthroscopy without removing tissue.
+  explanation: Gradual pain with a horizontal tear at this age is degenerative, and is treated with at least three months of exercise. Arthroscopic meniscectomy removes load-bearing tissue and has performed no better than exercise or sham surgery.
 - id: protected-repair
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Why is weight bearing restricted after repair of a meniscal root?
   options: [It closes the genicular arteries, It overstretches the cruciate ligaments, Hoop stress pulls the repair apart, It forces fluid out of the joint]
   answerIndex: 2
-  explanation: Axial load pushes the meniscus outwards and tensions its circumferential fibres, which pull directly on the root.
+  explanation: Axial load pushes the meniscus outwards and tensions its circumferential fibres, and this hoop stress pulls directly on the repaired root. Blood supply matters for healing, but standing on the leg does not close the genicular arteries.
 - id: medial-vulnerability
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Why is the medial meniscus torn more often than the lateral?
   options: [It has no blood supply, It is more firmly tethered to the capsule, It is made of hyaline cartilage, It is attached to popliteus]
   answerIndex: 1
-  explanation: Attachments to the capsule and deep medial collateral ligament stop it moving away from the twisting condyle.
+  explanation: Attachments to the capsule and deep medial collateral ligament stop the medial meniscus moving away from the twisting condyle. Popliteus is related to the lateral meniscus, separating it from its collateral ligament and leaving it about twice as mobile.
 - id: incidental-tears
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Under the Canadian C-spine rule, which finding requires imaging before neck movement is tested?
   options: [Delayed onset of neck pain, Tingling in both hands, A simple rear-end collision, Age of 55 years]
   answerIndex: 1
-  explanation: Limb paraesthesia is a high-risk factor, along with age 65 or over and a dangerous mechanism.
+  explanation: Limb paraesthesia is one of three high-risk factors that require imaging, along with a dangerous mechanism and age 65 or over. An age of 55 is below that threshold, and delayed pain and a simple rear-end collision are low-risk factors.
 - id: quebec-grade
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: After a collision, a patient has neck pain, reduced rotation and point tenderness, with normal neurology and no fracture. What is the Quebec grade?
   options: [Grade IV, Grade III, Grade II, Grade I]
   answerIndex: 2
-  explanation: Musculoskeletal signs without neurological signs or bony injury define grade II.
+  explanation: Reduced range and point tenderness are musculoskeletal signs, which define grade II when there is no neurological deficit or bony injury. Grade I means symptoms without physical signs, while grade III needs reduced reflexes, weakness or sensory loss.
 - id: triceps-root
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A patient has weak elbow extension, a numb middle finger and a reduced triceps jerk. Which disc level is the likeliest source?
   options: [C3–C4, C4–C5, C5–C6, C6–C7]
   answerIndex: 3
-  explanation: These are C7 signs, and the C7 root leaves above its own vertebra, through the C6–C7 foramen.
+  explanation: These are C7 signs, and the C7 root leaves above its own vertebra, through the C6–C7 foramen. A C5–C6 lesion would affect C6, weakening elbow flexion and wrist extension and numbing the thumb.
 - id: whiplash-predictor
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which factor most consistently predicts poor recovery after whiplash?
   options: [High initial pain and disability scores, Severe damage to the vehicle, An impact from behind, Loss of lordosis on radiographs]
   answerIndex: 0
-  explanation: Early pain and disability predict outcome much better than collision details or routine imaging.
+  explanation: High early pain and a high Neck Disability Index score are the most consistent predictors of lasting symptoms. Severe vehicle damage seems as though it should matter, but features of the collision say little about who will recover.
 - id: clumsy-hands
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: A 68-year-old with a mildly stiff neck fumbles buttons with both hands, walks unsteadily and has brisk knee jerks. What is the likeliest diagnosis?
   options: [Carpal tunnel syndrome, C8 radiculopathy, Cervical myelopathy, Diabetic polyneuropathy]
   answerIndex: 2
-  explanation: Only cord compression explains hand symptoms together with upper motor neurone signs in the legs.
+  explanation: Only cord compression explains clumsy hands together with an unsteady gait and upper motor neurone signs in the legs. Diabetic polyneuropathy can also impair dexterity and balance, but it reduces reflexes instead of making them brisk.
 - id: soft-collar
   type: tf
   difficulty: 1

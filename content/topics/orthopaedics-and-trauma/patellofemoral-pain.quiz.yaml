@@ -17,7 +17,7 @@
     - Squat 45° to 90°; seated extension 90° to 45°
     - Squat 0° to 45°; seated extension 45° to 0°
   answerIndex: 0
-  explanation: Quadriceps demand rises with depth in a squat, but rises towards full extension when lifting an ankle weight.
+  explanation: 'Quadriceps demand rises with depth in a squat, so shallow squats are gentlest. Seated extension is the reverse: working from 45° to 0° brings peak demand just when patellar contact area is smallest, so 90° to 45° is preferred.'
 - id: best-treatment
   type: mcq
   difficulty: 1
@@ -25,7 +25,7 @@
   prompt: Which treatment has the best evidence for patellofemoral pain?
   options: [Arthroscopic lateral release, Therapeutic ultrasound, Patellar mobilisation alone, Combined hip and knee strengthening]
   answerIndex: 3
-  explanation: Combined strengthening improves pain and function. Passive treatments alone and arthroscopy are not recommended.
+  explanation: Strengthening the hip and knee together improves pain and function more than knee exercise alone. Patellar mobilisation may seem to address tracking, but it builds no capacity for load and is not recommended on its own.
 - id: running-change
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which change is most likely to reduce patellofemoral load per step in a runner?
   options: [A longer stride, A higher step rate, More downhill running, A deeper knee bend in stance]
   answerIndex: 1
-  explanation: Quicker, shorter steps reduce knee flexion and quadriceps force in stance.
+  explanation: Raising step rate by about 5 to 10% shortens the stride and reduces knee flexion and quadriceps force in stance. A deeper knee bend may feel softer, but presses the patella harder against the femur.
 - id: tender-tuberosity
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: A 13-year-old footballer has anterior knee pain and a tender, prominent tibial tuberosity. What is the likeliest diagnosis?
   options: [Osgood-Schlatter disease, Patellofemoral pain, Osteochondritis dissecans, Fat pad irritation]
   answerIndex: 0
-  explanation: Focal pain at the tuberosity during growth is a traction apophysitis. Patellofemoral pain is felt around or behind the patella.
+  explanation: A tender, prominent tibial tuberosity in a growing athlete is Osgood-Schlatter disease, a traction apophysitis where the patellar tendon inserts. Patellofemoral pain is common at this age too, but is felt around or behind the patella.
 - id: isolating-vastus-medialis
   type: tf
   difficulty: 2
@@ -63,13 +63,13 @@
   prompt: Patellar taping can give short-term relief of patellofemoral pain.
   answerIndex: 0
   explanation: Tailored taping eases pain for up to about four weeks, which can make exercise easier.
-- id: dislocation-direction
+- id: duration-and-outcome
   type: tf
   difficulty: 1
-  section: Patellar instability
-  prompt: The patella usually dislocates laterally.
+  section: Contributing factors
+  prompt: People who have had patellofemoral pain for longer tend to have a poorer outcome.
   answerIndex: 0
-  explanation: The quadriceps has a lateral line of pull, and near extension the trochlea offers little restraint.
+  explanation: A longer duration of symptoms is the most consistent predictor of a poor outcome, so young people should not be left to grow out of it.
 - id: q-angle-landmarks
   type: card
   difficulty: 1

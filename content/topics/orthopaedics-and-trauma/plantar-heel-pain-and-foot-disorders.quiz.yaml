@@ -5,7 +5,7 @@
   prompt: Which symptom is most typical of plantar fasciopathy?
   options: [Burning in the sole throughout the night, Heel pain on the first few steps of the morning, Numbness between two of the toes, Calf cramp after a set distance]
   answerIndex: 1
-  explanation: The fascia hurts when it is first loaded after rest and eases with a little walking.
+  explanation: The plantar fascia hurts when first loaded after rest, eases with a little walking and aches again after prolonged standing. Burning in the sole at night suggests a nerve problem, such as tarsal tunnel syndrome.
 - id: acquired-flat-foot
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A 58-year-old has medial ankle pain, a flattening arch and a heel that does not invert on tiptoe. Which tendon is failing?
   options: [Fibularis longus, Tibialis anterior, Flexor hallucis longus, Tibialis posterior]
   answerIndex: 3
-  explanation: Tibialis posterior supports the arch and inverts the heel as it rises.
+  explanation: Tibialis posterior passes behind the medial malleolus, supports the arch and inverts the heel as it rises. Tibialis anterior also inverts the foot, but it is a dorsiflexor, so its failure causes a slapping gait or foot drop.
 - id: heel-squeeze
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A recruit's heel pain worsens throughout a march and is reproduced by squeezing the heel from both sides. What is the likeliest cause?
   options: [Stress fracture of the calcaneus, Plantar fasciopathy, Tarsal tunnel syndrome, Heel fat pad syndrome]
   answerIndex: 0
-  explanation: Side-to-side compression stresses the bone without loading the fascia or the fat pad beneath it.
+  explanation: Squeezing the heel from both sides stresses the calcaneus without loading the tissues beneath it, and bone pain builds with continued marching. Plantar fasciopathy typically hurts on the first steps and is tender under the medial heel.
 - id: plantar-bruising
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: After landing on a pointed foot, a gymnast has midfoot pain and bruising in the middle of the sole. Which injury must be excluded?
   options: [Jones fracture, Lateral ankle sprain, Lisfranc injury, Achilles rupture]
   answerIndex: 2
-  explanation: Plantar bruising after axial load on a plantar-flexed foot is characteristic of tarsometatarsal disruption.
+  explanation: Plantar bruising and midfoot pain after axial load on a plantar-flexed foot are characteristic of tarsometatarsal disruption, which non-weight-bearing radiographs can miss. A Jones fracture hurts on the lateral border, near the base of the fifth metatarsal.
 - id: rigidus-footwear
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which footwear change best relieves hallux rigidus?
   options: [A thin flexible sole, A stiff rocker sole, A higher heel, A lateral heel wedge]
   answerIndex: 1
-  explanation: A rocker lets the body roll forwards without extending the arthritic great toe joint.
+  explanation: A stiff rocker sole lets the body roll forwards without extending the arthritic great toe joint. A thin, flexible sole does the opposite, allowing the toe to bend into its painful range at every push-off.
 - id: windlass-arch
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which rotator cuff tendon is torn most often?
   options: [Subscapularis, Infraspinatus, Supraspinatus, Teres minor]
   answerIndex: 2
-  explanation: Most degenerative tears involve supraspinatus near its insertion on the greater tubercle.
+  explanation: Most degenerative cuff tears involve supraspinatus, close to its insertion on the greater tubercle. Infraspinatus inserts just behind it and is torn less often, usually when a supraspinatus tear extends backwards.
 - id: painful-arc-range
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: In which part of shoulder abduction does a subacromial painful arc typically occur?
   options: [0° to 30°, 60° to 120°, 130° to 150°, 170° to 180°]
   answerIndex: 1
-  explanation: The cuff is heavily loaded in mid-range. Pain confined to the last degrees points to the acromioclavicular joint.
+  explanation: The cuff is heavily loaded in mid-range, so subacromial pain appears between about 60° and 120° and eases above that. Pain confined to the last degrees, from 170° to 180°, points to the acromioclavicular joint.
 - id: urgent-shoulder
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - One who wakes when lying on that side
     - One with a partial tear and normal strength
   answerIndex: 0
-  explanation: Sudden weakness after trauma suggests an acute tear, which is best repaired before the tendon retracts.
+  explanation: Sudden inability to lift the arm after a fall suggests a fracture or an acute cuff tear, which is best repaired before the tendon retracts. A partial tear with normal strength sounds serious, but is treated first with progressive exercise.
 - id: subscapularis-precaution
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: Which passive shoulder movement puts most tension on a recent subscapularis repair?
   options: [Medial rotation, Horizontal adduction, Flexion to 60°, Lateral rotation]
   answerIndex: 3
-  explanation: Subscapularis crosses the front of the joint and rotates it medially, so lateral rotation stretches the repair.
+  explanation: Subscapularis crosses the front of the joint and rotates it medially, so passive lateral rotation stretches the repair. Passive medial rotation slackens the tendon; that direction threatens the repair when the muscle contracts against resistance.
 - id: full-thickness-sign
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: Which finding most strongly suggests a full-thickness rotator cuff tear?
   options: [A painful Hawkins-Kennedy test, An external rotation lag sign, Tenderness below the acromion, Clicking during elevation]
   answerIndex: 1
-  explanation: Failure to hold a position shows that force is not being transmitted. Pain provocation and clicking occur in many shoulder conditions.
+  explanation: Failure to hold the arm in lateral rotation shows that the tendon is not transmitting force, which is fairly specific for a full-thickness tear. The Hawkins-Kennedy test provokes pain in many shoulder conditions and cannot show whether a tendon is intact.
 - id: silent-tears
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: What is the smallest Cobb angle that defines scoliosis?
   options: [5°, 10°, 20°, 25°]
   answerIndex: 1
-  explanation: Curves under 10° are regarded as normal spinal asymmetry.
+  explanation: Scoliosis is defined by a Cobb angle of at least 10° with vertebral rotation; smaller curves count as normal asymmetry. The figure of 25° is a treatment threshold, at which bracing is considered in a growing child.
 - id: brace-candidate
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: Which curve pattern is typical of adolescent idiopathic scoliosis?
   options: [Right thoracic, Left thoracic, Right cervical, Left cervicothoracic]
   answerIndex: 0
-  explanation: Most adolescent thoracic curves are convex to the right. A left thoracic curve prompts a search for an underlying cause.
+  explanation: Most adolescent idiopathic curves have a thoracic apex and are convex to the right, the side that gives the curve its name. A left thoracic curve is atypical and prompts a search for a tumour, syrinx or tethered cord.
 - id: structural-sign
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
     - A rib hump appears on bending forwards
     - It corrects with a shoe raise
   answerIndex: 2
-  explanation: A rib hump in forward bending reveals fixed vertebral rotation, which a functional curve lacks.
+  explanation: A rib hump in forward bending reveals fixed vertebral rotation, which a functional curve lacks. One shoulder may sit higher with either kind of curve, for example when a short leg tilts an otherwise normal spine.
 - id: risser-site
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   prompt: Which structure is examined to grade the Risser sign?
   options: [Iliac crest apophysis, Vertebral ring apophysis, Distal radial physis, Triradiate cartilage]
   answerIndex: 0
-  explanation: The iliac apophysis ossifies from lateral to medial and then fuses, giving an estimate of the growth that remains.
+  explanation: The iliac crest apophysis ossifies from lateral to medial and then fuses, giving Risser grades 0 to 5 and an estimate of remaining growth. The triradiate cartilage also reflects maturity, but lies in the acetabulum and closes earlier.
 - id: rib-hump-side
   type: tf
   difficulty: 2

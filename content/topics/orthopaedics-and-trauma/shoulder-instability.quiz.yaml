@@ -5,7 +5,7 @@
   prompt: Which forced position typically dislocates the shoulder anteriorly?
   options: [Flexion with medial rotation, Abduction combined with lateral rotation, Adduction with axial compression, Adduction with medial rotation]
   answerIndex: 1
-  explanation: Abduction with lateral rotation levers the head against the anteroinferior capsule and labrum.
+  explanation: Abduction with lateral rotation, as in a tackle, levers the humeral head against the anteroinferior capsule and labrum. Flexion with medial rotation stresses the back of the capsule and is the position associated with posterior dislocation.
 - id: hill-sachs-site
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Where is a Hill-Sachs lesion found?
   options: [Anteroinferior glenoid labrum, Anteromedial humeral head, Posterosuperior glenoid rim, Posterolateral humeral head]
   answerIndex: 3
-  explanation: As the head dislocates forwards, its posterolateral surface is dented by the front of the glenoid rim.
+  explanation: As the humeral head dislocates forwards, its posterolateral surface is dented by the front of the glenoid rim. Detachment of the anteroinferior labrum often happens in the same injury, but that is the Bankart lesion.
 - id: nerve-at-risk
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: Which nerve is most often injured in anterior shoulder dislocation?
   options: [Axillary, Radial, Suprascapular, Long thoracic]
   answerIndex: 0
-  explanation: The axillary nerve passes directly below the capsule and is stretched by the displaced head.
+  explanation: The axillary nerve passes directly below the capsule and is stretched by the displaced head, weakening deltoid and numbing the lateral upper arm. The radial nerve is typically injured further down, by a fracture of the humeral shaft.
 - id: bone-loss-operation
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: A rugby player has recurrent anterior shoulder dislocation and has lost 25% of the glenoid width. Which operation is most suitable?
   options: [Soft-tissue Bankart repair, Inferior capsular shift, Latarjet procedure, Biceps tenodesis]
   answerIndex: 2
-  explanation: Soft-tissue repair often fails with this much bone loss. Transferring the coracoid rebuilds the socket and adds a tendon sling.
+  explanation: With glenoid loss of about 20% or more, the Latarjet procedure transfers the coracoid to rebuild the socket and add a tendon sling. A soft-tissue Bankart repair reattaches the labrum but leaves the bone defect, so it often fails.
 - id: inferior-laxity-test
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which test demonstrates inferior glenohumeral laxity?
   options: [Jerk test, Sulcus sign, Relocation test, Lift-off test]
   answerIndex: 1
-  explanation: Downward traction opens a hollow beneath the acromion when the superior capsule and ligaments are lax.
+  explanation: In the sulcus sign, pulling the arm downwards opens a hollow beneath the acromion when the superior capsule and ligaments are lax. The jerk test loads the flexed arm backwards along its axis, looking for a posteroinferior lesion.
 - id: age-and-recurrence
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: A 21-year-old has snuffbox tenderness after a fall on the hand. The first radiographs are normal. What should happen next?
   options: [Begin grip and wrist strengthening, Discharge with advice on sprains, Mobilise the carpal joints, Splint the wrist and arrange more imaging]
   answerIndex: 3
-  explanation: Early films can miss a scaphoid fracture, and an untreated one risks non-union and avascular necrosis.
+  explanation: Early films can miss a scaphoid fracture, so snuffbox tenderness is splinted as a fracture until further imaging settles the question. Discharging it as a sprain risks non-union and avascular necrosis of the proximal pole.
 - id: spared-skin
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which area of median nerve skin keeps normal sensation in carpal tunnel syndrome?
   options: [The thenar eminence, The tip of the thumb, The index fingertip, The middle fingertip]
   answerIndex: 0
-  explanation: The palmar cutaneous branch leaves the nerve in the forearm and passes outside the tunnel.
+  explanation: The thenar skin is served by the palmar cutaneous branch, which leaves the median nerve in the forearm and passes outside the tunnel. The tip of the thumb depends on fibres that run through the tunnel, so it can become numb.
 - id: central-slip-deformity
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which deformity follows an untreated rupture of the central slip of a finger's extensor tendon?
   options: [Swan neck, Mallet finger, Boutonnière, Trigger finger]
   answerIndex: 2
-  explanation: The lateral bands slip towards the palm, flexing the proximal interphalangeal joint and hyperextending the distal one.
+  explanation: 'Without the central slip, the lateral bands slide towards the palm, flexing the proximal interphalangeal joint and hyperextending the distal one: a boutonnière. Mallet finger is also an extensor injury, but involves the terminal tendon, so only the fingertip droops.'
 - id: late-tendon-rupture
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Six weeks after an undisplaced distal radius fracture, a patient suddenly cannot lift the thumb off a table. Which tendon has ruptured?
   options: [Abductor pollicis longus, Extensor pollicis longus, Extensor pollicis brevis, Flexor pollicis longus]
   answerIndex: 1
-  explanation: Extensor pollicis longus turns around the dorsal tubercle, where swelling and callus compromise it.
+  explanation: Extensor pollicis longus lifts the thumb off a table and turns around the dorsal tubercle, where swelling and callus compromise it. Extensor pollicis brevis runs in the first dorsal compartment, away from the tubercle, and mainly extends the metacarpophalangeal joint.
 - id: night-splint-position
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: In which wrist position is a night splint for carpal tunnel syndrome set?
   options: [Close to neutral, In 30° of flexion, In 45° of extension, In full flexion]
   answerIndex: 0
-  explanation: Pressure in the tunnel is lowest near neutral and rises with both flexion and extension.
+  explanation: Pressure in the carpal tunnel is lowest near neutral, so the splint holds the wrist there during sleep. Many hand splints use some extension, but 45° raises tunnel pressure on the median nerve, as flexion does.
 - id: colles-direction
   type: tf
   difficulty: 1
