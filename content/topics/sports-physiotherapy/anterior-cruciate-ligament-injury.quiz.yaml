@@ -9,7 +9,7 @@
   - Lachman test
   - McMurray test
   answerIndex: 2
-  explanation: At 20–30° of flexion the hamstrings cannot easily mask forward translation, and a swollen knee tolerates the position.
+  explanation: The Lachman test uses 20–30° of flexion, which a swollen knee tolerates and where the hamstrings cannot easily mask forward translation. The pivot shift is the most specific test, but guarding makes it insensitive in an awake patient.
 - id: first-range-goal
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Full tibial rotation
   - Heel-to-buttock flexion
   answerIndex: 0
-  explanation: Lost extension is hard to regain later, and it impairs gait and quadriceps function.
+  explanation: 'Lost extension is hard to regain later and impairs both gait and quadriceps function, so it comes first. Flexion beyond 130° can wait: about 90° is enough at two weeks, with full flexion following by around twelve.'
 - id: kneeling-graft
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Quadriceps tendon
   - Patellar tendon
   answerIndex: 3
-  explanation: Harvesting bone plugs from the patella and tibial tuberosity leaves a tender donor site at the front of the knee.
+  explanation: Harvesting bone plugs from the patella and tibial tuberosity leaves a tender donor site exactly where the knee meets the floor. A quadriceps tendon graft is also taken from the front, but above the patella, and causes little kneeling pain.
 - id: open-chain-range
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - 45° to 15°
   - 60° to 30°
   answerIndex: 1
-  explanation: The quadriceps draws the tibia forwards mainly near extension. Beyond about 60° of flexion it produces almost no ACL strain.
+  explanation: Beyond about 60° of flexion, the pull of the quadriceps produces almost no ACL strain. The arc from 30° to 0° looks gentle, but this is where the muscle draws the tibia forwards most and loads the graft.
 - id: segond
   type: mcq
   difficulty: 3
@@ -57,14 +57,14 @@
   - Anterior cruciate ligament
   - Proximal patellar tendon
   answerIndex: 2
-  explanation: This is a Segond fracture, produced by the same rotational force that ruptures the anterior cruciate ligament.
+  explanation: This is a Segond fracture, produced by the same rotational force that ruptures the anterior cruciate ligament. The medial patellofemoral ligament can also tear in a twist, but any fragment it avulses typically comes from the medial patella.
 - id: non-contact
   type: tf
   difficulty: 1
   section: Mechanism and risk factors
   prompt: Most ACL ruptures occur without a direct blow to the knee.
   answerIndex: 0
-  explanation: About 70% happen during cutting, deceleration or landing.
+  explanation: About 70% are non-contact injuries, in which the nearly straight knee collapses into valgus during cutting, deceleration or landing.
 - id: prevents-arthritis
   type: tf
   difficulty: 2

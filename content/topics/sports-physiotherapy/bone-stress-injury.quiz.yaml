@@ -9,7 +9,7 @@
   - Third metatarsal shaft
   - Tarsal navicular
   answerIndex: 3
-  explanation: The central navicular has a poor blood supply and bears high shear forces. The other sites usually heal with modified activity.
+  explanation: The central navicular has a poor blood supply and bears high shear forces, so it is prone to non-union and needs a specialist opinion. The posteromedial tibia usually heals with modified activity; the high-risk tibial site is the anterior cortex.
 - id: best-imaging
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Ultrasound
   - Densitometry
   answerIndex: 1
-  explanation: MRI shows periosteal and marrow oedema before any change is visible on a radiograph.
+  explanation: MRI shows periosteal and marrow oedema at the stage of a stress reaction, before any fracture line exists. Radiographs are often taken first, but tend to be normal for two to three weeks and may never show the injury.
 - id: triad-cause
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - Raised oestrogen levels
   - Generalised joint laxity
   answerIndex: 0
-  explanation: Too little energy for the training load suppresses reproductive hormones and bone formation.
+  explanation: Too little energy for the training load suppresses reproductive hormones and bone formation, producing menstrual dysfunction and low bone density. Oestrogen is involved, but its level falls instead of rising, as a result of the energy deficit.
 - id: diffuse-shin
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Medial tibial stress syndrome
   - Popliteal artery entrapment
   answerIndex: 2
-  explanation: Diffuse tenderness over 5 cm or more of this border is typical. A stress fracture is focal.
+  explanation: Diffuse tenderness over 5 cm or more of the posteromedial border is typical of medial tibial stress syndrome. An anterior tibial stress fracture gives focal tenderness, under 5 cm, on the front of the shin.
 - id: pain-on-return
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Take an analgesic before each run
   - Let it settle and resume one level lower
   answerIndex: 3
-  explanation: Pain at the site means that the bone is being overloaded. The allowance used for tendons does not apply.
+  explanation: Any pain at the site means that the healing bone is being overloaded, so the athlete rests until it has gone and steps back a level. Carrying on with pain below 5 is the rule for tendons, and is unsafe for bone.
 - id: men-reds
   type: tf
   difficulty: 1
@@ -65,13 +65,13 @@
   prompt: Relative energy deficiency in sport can affect male athletes.
   answerIndex: 0
   explanation: Low energy availability suppresses hormones and bone formation in both sexes.
-- id: normal-radiograph
+- id: tuning-fork-accuracy
   type: tf
   difficulty: 1
   section: Presentation and imaging
-  prompt: A normal radiograph in the first week of symptoms excludes a stress fracture.
+  prompt: A vibrating tuning fork held on the bone is accurate enough to diagnose a stress fracture.
   answerIndex: 1
-  explanation: Radiographic changes lag by weeks and sometimes never appear.
+  explanation: Neither a tuning fork nor therapeutic ultrasound is accurate enough for diagnosis. MRI is the investigation of choice for a suspected bone stress injury.
 - id: tension-side
   type: tf
   difficulty: 3

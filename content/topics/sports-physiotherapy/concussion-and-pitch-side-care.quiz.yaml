@@ -9,7 +9,7 @@
   - Wait for the seizure to end
   - Raise his legs and observe
   answerIndex: 0
-  explanation: Agonal gasps and brief jerks are common in cardiac arrest. Compressions and early defibrillation must not be delayed.
+  explanation: Collapse without contact, unresponsiveness and gasping mean cardiac arrest, so compressions and defibrillation must not be delayed. Brief jerks are common as the brain loses its blood flow, and waiting for a supposed seizure to end wastes vital minutes.
 - id: airway-technique
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Two-hand jaw thrust
   - Neck rotation
   answerIndex: 2
-  explanation: A jaw thrust lifts the tongue forwards with the least movement of the neck.
+  explanation: A jaw thrust lifts the tongue forwards with the least movement of the neck. Head tilt and chin lift extends the cervical spine, so it is used only if the jaw thrust fails to open the airway.
 - id: relative-rest
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - 7 to 10 days
   - 3 to 4 weeks
   answerIndex: 1
-  explanation: After 24 to 48 hours, gradually increasing activity helps recovery more than continued rest.
+  explanation: Relative rest lasts 24 to 48 hours, with light walking and reduced screen time, after which activity is increased in steps. Resting for 7 to 10 days brings no extra benefit and may slow recovery.
 - id: mild-exacerbation
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Move straight to contact practice
   - Continue graded aerobic work
   answerIndex: 3
-  explanation: A rise of no more than 2 points that settles within an hour is acceptable in the early steps.
+  explanation: A rise of no more than 2 points that settles within an hour is acceptable in the early steps, and this was 1 point for 20 minutes. A week of strict rest would remove exercise that helps recovery.
 - id: lucid-interval
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Post-traumatic migraine
   - Positional vertigo
   answerIndex: 1
-  explanation: Deterioration after a lucid interval suggests an expanding intracranial bleed and is an emergency.
+  explanation: Vomiting and drowsiness after a lucid interval suggest an expanding extradural haematoma, which needs an ambulance at once. Symptoms of an uncomplicated concussion can also emerge late, but falling consciousness must never be put down to it.
 - id: needs-unconsciousness
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
   - Adductor-related
   - Pubic-related
   answerIndex: 2
-  explanation: Kicking and cutting load adductor longus heavily, and this entity accounts for about two-thirds of groin injuries.
+  explanation: Kicking and cutting load adductor longus heavily, and adductor-related pain accounts for about two-thirds of groin injuries in footballers. Iliopsoas also works hard in kicking, but it is a much less frequent source.
 - id: cough-pain
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Hip joint-related
   - Iliopsoas-related
   answerIndex: 0
-  explanation: Tenderness of the inguinal canal, aggravated by abdominal loading and without a palpable hernia, defines inguinal-related pain.
+  explanation: Tenderness of the inguinal canal, aggravated by abdominal loading and without a palpable hernia, defines inguinal-related pain. Iliopsoas also works in a sit-up, but that entity is tender over the muscle and hurts on resisted hip flexion or stretch.
 - id: cam-shape
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - A retroverted hip socket
   - An aspherical head–neck junction
   answerIndex: 3
-  explanation: Extra bone at the head–neck junction makes the head aspherical. Over-coverage by the socket is pincer morphology.
+  explanation: In cam morphology, extra bone at the femoral head–neck junction makes the head aspherical, so it meets the socket rim early. An abnormally deep acetabulum can also cause impingement, but over-coverage by the socket is pincer morphology.
 - id: avulsion-muscle
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Adductor longus
   - Tensor fasciae latae
   answerIndex: 1
-  explanation: The straight head of rectus femoris arises there. Sartorius arises from the anterior superior iliac spine.
+  explanation: The straight head of rectus femoris arises from the anterior inferior iliac spine, and a hard kick can pull off the unfused apophysis. Sartorius arises just above it and avulses the anterior superior iliac spine.
 - id: runner-night-pain
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Stop weight bearing and image urgently
   - Mobilise the hip with a belt
   answerIndex: 2
-  explanation: A femoral neck stress fracture must be excluded, because displacement threatens the blood supply of the femoral head.
+  explanation: Groin pain with impact and at night suggests a femoral neck stress fracture, whose displacement threatens the blood supply of the femoral head. Halving her distance might suit a tendon problem, but would keep loading a bone that could break.
 - id: imaging-alone
   type: tf
   difficulty: 1

@@ -9,19 +9,19 @@
   - Posterior talofibular
   - Anterior tibiofibular
   answerIndex: 1
-  explanation: The anterior talofibular ligament is the weakest lateral band and is tight in plantarflexion, so it takes the load first.
-- id: ottawa-finding
+  explanation: The anterior talofibular ligament is the weakest lateral band and is tight in plantarflexion, so it takes the load first. The calcaneofibular ligament tightens in neutral and dorsiflexion, and usually tears second, when the force is greater.
+- id: persistent-deep-pain
   type: mcq
   difficulty: 2
-  section: Ruling out a fracture
-  prompt: After an inversion injury with midfoot pain, which finding calls for a radiograph under the Ottawa rules?
+  section: When progress stalls
+  prompt: Eight weeks after an ankle sprain, an athlete still has a deep ache, catching and recurrent swelling. What is the likeliest cause?
   options:
-  - Bruising below the malleolus
-  - A limp over four steps
-  - Laxity on anterior drawer
-  - Tenderness of the navicular
+    - Superficial peroneal nerve traction
+    - Functional ankle instability
+    - Peroneal tendon dislocation
+    - Talar osteochondral lesion
   answerIndex: 3
-  explanation: The foot rule uses bone tenderness at the navicular or fifth metatarsal base, or inability to take four steps. Limping counts as walking.
+  explanation: Deep pain, catching and repeated effusion point to damage to the joint surface of the talus, which radiographs can miss and MRI shows. A dislocating peroneal tendon can also click, but it snaps superficially behind the malleolus on resisted eversion.
 - id: high-sprain
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Fifth metatarsal base fracture
   - Plantar fascia rupture
   answerIndex: 0
-  explanation: External rotation of the talus forces the tibia and fibula apart, injuring the ligaments that join them above the joint line.
+  explanation: External rotation of the dorsiflexed talus forces the tibia and fibula apart, injuring the ligaments that join them above the joint line. A calcaneofibular tear follows inversion and is tender below the lateral malleolus.
 - id: delayed-examination
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Four to five days after injury
   - On the morning after the injury
   answerIndex: 2
-  explanation: By four to five days the diffuse pain and guarding have eased, bruising has appeared and the drawer test can be trusted.
+  explanation: By four to five days the diffuse pain has eased, bruising has appeared and the anterior drawer test can be trusted. On the morning after the injury, pain and muscle guarding still hide laxity.
 - id: functional-instability
   type: mcq
   difficulty: 3
@@ -57,21 +57,21 @@
   - Six weeks in a walking boot
   - A course of pulsed ultrasound
   answerIndex: 1
-  explanation: Giving way without laxity is functional instability, a sensorimotor problem that responds to training.
-- id: ottawa-confirms
+  explanation: Giving way without laxity is functional instability, a problem of proprioception, strength and postural control that responds to training. Surgical repair is kept for mechanical laxity that persists after three to six months of rehabilitation.
+- id: brace-weakening
   type: tf
   difficulty: 2
-  section: Ruling out a fracture
-  prompt: A positive result on the Ottawa ankle rules confirms a fracture.
+  section: Chronic ankle instability and prevention
+  prompt: Wearing a brace for sport in the year after an ankle sprain has been shown to weaken the ankle.
   answerIndex: 1
-  explanation: The rules are sensitive but not specific. Most people with a positive result have a normal radiograph.
+  explanation: Neither a brace nor tape has been shown to weaken the ankle. Both reduce recurrence, and are used alongside balance training.
 - id: functional-treatment
   type: tf
   difficulty: 1
   section: Early management
   prompt: After a lateral ankle sprain, early supported weight bearing restores activity sooner than several weeks in a cast.
   answerIndex: 0
-  explanation: Functional treatment protects the ligament while limiting stiffness and weakness.
+  explanation: A brace with early walking and exercise protects the healing ligament while limiting the stiffness and weakness that follow weeks in a cast.
 - id: talar-tilt
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - Proximal semimembranosus
   - Long head of biceps femoris
   answerIndex: 3
-  explanation: The long head of biceps femoris undergoes the greatest stretch while braking the leg in late swing.
+  explanation: The long head of biceps femoris undergoes the greatest stretch while braking the leg in late swing. Proximal semimembranosus is the usual site of the stretching type of injury, which follows a high kick, split or slide.
 - id: regenerating-cell
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Tissue macrophages
   - Myofibroblasts
   answerIndex: 0
-  explanation: Satellite cells are the stem cells of muscle. Macrophages clear debris and fibroblasts make scar.
+  explanation: Satellite cells are the stem cells of muscle, lying between the sarcolemma and basal lamina until injury activates them. Macrophages are also essential to repair, but their job is to clear debris, and they form no new fibres.
 - id: hard-lump
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Meralgia paraesthetica
   - Quadriceps tendinopathy
   answerIndex: 1
-  explanation: A hardening mass and worsening range after a contusion suggest bone forming in the haematoma.
+  explanation: A firm, warm mass with worsening range two to three weeks after a contusion suggests bone forming in the haematoma. A femoral stress fracture follows repeated loading, and would not explain a lump in the muscle after one blow.
 - id: suffix-c
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Intratendinous
   - Subperiosteal
   answerIndex: 2
-  explanation: The suffix marks extension into the tendon, which tends to heal more slowly than myofascial or musculotendinous tissue.
+  explanation: The suffix c marks a tear that extends into the tendon, which tends to mean a slower return. The musculotendinous junction is the commonest site of strain, but takes the suffix b, while a denotes a myofascial injury.
 - id: slow-recovery
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - A short area of mid-belly tenderness
   - A purely myofascial lesion on MRI
   answerIndex: 0
-  explanation: Proximal tenderness suggests involvement of the free tendon, which recovers slowly.
+  explanation: Tenderness near the ischial tuberosity suggests involvement of the proximal tendon, and the closer it lies, the longer recovery tends to take. A purely myofascial lesion may be visible on MRI, but spares the tendon and usually settles sooner.
 - id: concentric-strain
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
   - 40%
   - 90%
   answerIndex: 1
-  explanation: The injured value is divided by the uninjured value, so 160 ÷ 200 × 100 = 80%, below the usual 90% criterion.
+  explanation: The injured value is divided by the uninjured value, so 160 ÷ 200 × 100 = 80%, below the usual 90% criterion. Inverting the ratio gives 125%, which would wrongly make the injured leg the stronger one.
 - id: continuum-stage
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Return to sport
   - Return to participation
   answerIndex: 3
-  explanation: Participation means being active in training at a level below the athlete's goal.
+  explanation: Return to participation means training or playing in a modified form, below the athlete's goal level. Return to sport is the next stage, reached when the player is back in the chosen sport but not yet performing as desired.
 - id: risk-tolerance
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - The athlete's playing position
   - The use of protective padding
   answerIndex: 0
-  explanation: The importance of a match changes how much risk is acceptable. It does not change tissue health or the stress applied.
+  explanation: 'The importance of a match changes how much risk is acceptable, without altering tissue health or the stress applied. Playing position is different: it decides what stresses the tissue will meet, and so changes the risk itself.'
 - id: most-chaotic
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Small-sided games against opponents
   - Passing from a standing position
   answerIndex: 2
-  explanation: Opponents force unplanned, high-speed decisions, which is closest to the demands of a match.
+  explanation: Field rehabilitation moves from control to chaos, and opponents force the unplanned, high-speed decisions of a match. Turns around cones also involve cutting, but the athlete can prepare for each one, so they come earlier.
 - id: hesitant-athlete
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - Immediate return to full matches
   - A repeat scan for reassurance
   answerIndex: 1
-  explanation: Practising the feared task in manageable steps builds confidence, which physical tests do not measure.
+  explanation: Practising the feared task in manageable steps builds confidence, which strength and hop tests do not measure. An immediate return to full matches ignores psychological readiness, and demands at full speed the very movement that the athlete is avoiding.
 - id: time-alone
   type: tf
   difficulty: 1
@@ -85,7 +85,7 @@
   section: Who decides
   prompt: A team physiotherapist may give a player's clinical details to the coach without the player's consent.
   answerIndex: 1
-  explanation: Confidentiality applies in sport as elsewhere, whoever pays the clinician.
+  explanation: Confidentiality applies in sport as elsewhere, whoever pays the clinician, so the player must agree before clinical details go to a coach.
 - id: hop-battery
   type: card
   difficulty: 2

@@ -9,7 +9,7 @@
   - Over the lateral femoral condyle
   - Deep in the popliteal fossa
   answerIndex: 1
-  explanation: The lesion usually lies in the deep proximal tendon, and the athlete can point to it with one finger.
+  explanation: The lesion usually lies in the deep proximal tendon, so the athlete points with one finger to the inferior pole of the patella. Pain over the lateral femoral condyle in a runner suggests iliotibial band syndrome instead.
 - id: histology
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Fewer small blood vessels
   - More type III collagen
   answerIndex: 3
-  explanation: The matrix becomes disorganised, with more type III collagen, ground substance and vessels but few acute inflammatory cells.
+  explanation: The matrix becomes disorganised, with more type III collagen, more ground substance and new vessels. Dense neutrophil infiltration would indicate acute inflammation, and its absence is the reason that the name tendinitis was dropped.
 - id: insertional-exercise
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - Sustained calf wall stretches
   - Repeated uphill bounding
   answerIndex: 0
-  explanation: Staying out of dorsiflexion loads the tendon without compressing it against the calcaneus.
+  explanation: Heel raises from the floor load the tendon while keeping it out of dorsiflexion. Heel drops below a step suit mid-portion tendinopathy, but at the insertion they compress the painful tendon against the calcaneus.
 - id: antibiotic
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Fluoroquinolones
   - Aminoglycosides
   answerIndex: 2
-  explanation: Fluoroquinolones damage tendon matrix, particularly in older people and those taking corticosteroids.
+  explanation: Fluoroquinolones such as ciprofloxacin damage tendon matrix and can cause rupture, particularly in older people and those taking corticosteroids. Aminoglycosides also have serious adverse effects, but these fall on the inner ear and kidneys.
 - id: acceptable-pain
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Change to stretching only
   - Ask for a steroid injection
   answerIndex: 1
-  explanation: Pain up to 5 out of 10 is acceptable if it settles by the next morning and is not rising from week to week.
+  explanation: Pain up to 5 out of 10 is acceptable if it settles by the next morning and is not rising from week to week. Two weeks of full rest would ease the pain but lower the tendon's capacity.
 - id: painless-changes
   type: tf
   difficulty: 1

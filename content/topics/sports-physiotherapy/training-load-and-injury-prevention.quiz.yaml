@@ -9,7 +9,7 @@
   - Mean heart rate
   - Weight lifted
   answerIndex: 2
-  explanation: Internal load is the body's response. Distance, jumps and weight describe the work done.
+  explanation: Internal load is the body's response to work, and heart rate reflects it, rising for the same run in heat or illness. Distance covered describes the work done, whatever it cost the athlete, so it is external load.
 - id: rpe-load
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - 30 units
   - 600 units
   answerIndex: 0
-  explanation: The rating is multiplied by the duration in minutes, so 6 × 50 = 300 arbitrary units.
+  explanation: Session RPE load is the rating multiplied by the duration in minutes, so 6 × 50 = 300 arbitrary units. A total of 56 comes from adding the two numbers instead of multiplying them.
 - id: workload-ratio
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - About 1.3
   - About 1.6
   answerIndex: 3
-  explanation: Acute load is divided by chronic load, so 2,400 ÷ 1,500 = 1.6, a sharp rise on what the athlete is used to.
+  explanation: Acute load is divided by chronic load, so 2,400 ÷ 1,500 = 1.6, a sharp rise on what the athlete is used to. Dividing the other way round gives about 0.6, which would wrongly suggest an easy week.
 - id: injury-burden
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - 2.4 days
   - 120 days
   answerIndex: 1
-  explanation: Burden is incidence multiplied by mean severity, so 5 × 12 = 60 days lost per 1,000 hours.
+  explanation: Burden is incidence multiplied by mean severity, so 5 × 12 = 60 days lost per 1,000 hours. The figure of 2.4 comes from dividing 12 by 5, although each of the five injuries costs 12 days.
 - id: least-effective
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
   - Static stretching alone
   - Regular balance training
   answerIndex: 2
-  explanation: Trials of stretching alone show little or no effect, whereas strength, balance and combined programmes reduce injuries.
+  explanation: Trials of static stretching alone show little or no effect on overall injury rates. A neuromuscular warm-up is also done before play, but trains strength, balance and landing, and cuts football injuries by about 30–40%.
 - id: previous-injury
   type: tf
   difficulty: 1
@@ -85,7 +85,7 @@
   section: Overreaching and overtraining
   prompt: A taper before competition reduces training volume while maintaining intensity.
   answerIndex: 0
-  explanation: Cutting volume removes fatigue, and keeping intensity preserves fitness.
+  explanation: Cutting volume by about 40–60% lets fatigue clear before competition, while keeping the intensity preserves the fitness already gained.
 - id: van-mechelen
   type: card
   difficulty: 2
