@@ -9,7 +9,7 @@
   - Relief with exercise, not rest
   - Stiffness for five minutes
   answerIndex: 2
-  explanation: Inflammatory pain builds during inactivity and eases with movement.
+  explanation: Inflammatory back pain builds during inactivity and eases with movement, so patients wake late in the night and feel better on getting up. Stiffness for five minutes is usual in mechanical pain; inflammatory stiffness lasts more than 30 minutes.
 - id: commonest-extra
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Upper-lobe lung fibrosis
   - Renal amyloidosis
   answerIndex: 0
-  explanation: About a quarter of patients have uveitis at some time. The others are uncommon late complications.
+  explanation: About a quarter of patients develop acute anterior uveitis, and a painful red eye needs assessment the same day. Aortic regurgitation is a recognised association too, but like upper-lobe fibrosis it is uncommon and appears late.
 - id: schober-result
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - Restricted hip flexion
   - Reduced lumbar flexion
   answerIndex: 3
-  explanation: The distance increased by only 2 cm, whereas 5 cm or more is expected.
+  explanation: The gap grew by only 2 cm, whereas normal lumbar flexion adds 5 cm or more. Restricted hip flexion would limit how far the patient reaches, but both marks lie over the spine, so it cannot explain this result.
 - id: exercise-emphasis
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Hip and knee flexors
   - Shoulder internal rotators
   answerIndex: 1
-  explanation: The disease draws the trunk and hips into flexion, so training emphasises extension.
+  explanation: The disease draws the trunk and hips into flexion, so the spinal and hip extensors are strengthened to keep the patient upright. The pectorals and upper abdominals pull further into the stoop, and the front of the body needs stretching.
 - id: minor-fall
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Support the neck and call an ambulance
   - Begin active neck rotation
   answerIndex: 2
-  explanation: A rigid, osteoporotic spine can sustain an unstable fracture from trivial force, so he needs emergency imaging with the neck supported in its usual posture.
+  explanation: A rigid, osteoporotic spine can sustain an unstable fracture from trivial force, so he needs emergency imaging with the neck supported in its usual posture. Reviewing him after a week of rest would leave the spinal cord at risk.
 - id: hla-diagnostic
   type: tf
   difficulty: 2
@@ -71,7 +71,7 @@
   section: Complications and precautions
   prompt: Advanced ankylosing spondylitis causes a restrictive ventilatory defect.
   answerIndex: 0
-  explanation: Stiff rib joints and kyphosis limit expansion of the chest.
+  explanation: Stiff costovertebral joints and kyphosis limit expansion of the chest, so lung volumes fall and breathing comes to depend on the diaphragm.
 - id: radiograph-excludes
   type: tf
   difficulty: 1

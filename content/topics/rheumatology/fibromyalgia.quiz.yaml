@@ -9,7 +9,7 @@
   - Ischaemic
   - Nociplastic
   answerIndex: 3
-  explanation: Pain processing is altered without tissue damage or a nerve lesion that would explain the symptoms.
+  explanation: 'Fibromyalgia is nociplastic: pain processing is altered without tissue damage that would explain the symptoms. Neuropathic pain can produce similar allodynia, but the term requires a lesion or disease of the somatosensory system that accounts for the pain.'
 - id: strong-recommendation
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Deep friction massage
   - Long-acting strong opioids
   answerIndex: 0
-  explanation: Exercise improves pain and function with little harm, and is the only strongly recommended treatment in the EULAR guideline.
+  explanation: Graded exercise improves pain and function with little harm, and is the only strongly recommended treatment in the EULAR guideline. Strong opioids might seem to suit severe pain, but they lack evidence of benefit here and are not recommended.
 - id: unexpected-finding
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - A raised creatine kinase level
   - Poor concentration
   answerIndex: 2
-  explanation: Fibromyalgia does not damage muscle. A raised creatine kinase suggests myositis or another myopathy.
+  explanation: Fibromyalgia does not damage muscle, so a raised creatine kinase suggests myositis or another myopathy. Poor concentration may sound like a separate neurological problem, but it is a core symptom, along with unrefreshing sleep and widespread tenderness.
 - id: tender-points
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - 9 of 12
   - 14 of 28
   answerIndex: 1
-  explanation: Tenderness at 11 or more of 18 sites was required, together with three months of widespread pain.
+  explanation: The 1990 criteria required tenderness at 11 or more of 18 sites, with three months of widespread pain. The figure of 7 of 19 belongs to the later widespread pain index, which counts painful areas instead of tender points.
 - id: boom-bust
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Save all tasks for the best days
   - Do a modest and steady amount every day
   answerIndex: 3
-  explanation: A steady quota below her flare threshold breaks the boom and bust cycle and can then be increased.
+  explanation: A steady daily quota below her flare threshold breaks the boom and bust cycle and can then be increased. Working until pain forces a stop is the habit that causes her flares, and over time it lowers what she can do.
 - id: markers-raised
   type: tf
   difficulty: 1

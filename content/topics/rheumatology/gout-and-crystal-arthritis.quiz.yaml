@@ -9,7 +9,7 @@
   - Second proximal interphalangeal
   - Medial tibiofemoral
   answerIndex: 1
-  explanation: The great toe is cool and heavily loaded, which favours crystal formation. Gout there is called podagra.
+  explanation: The first metatarsophalangeal joint is cool and heavily loaded, which favours urate crystals, and gout there is called podagra. The similarly named first carpometacarpal joint, at the base of the thumb, is a typical site of osteoarthritis.
 - id: urate-crystal
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   - Needle-like, negatively birefringent
   - Rhomboid, negatively birefringent
   answerIndex: 2
-  explanation: Urate forms needles with strong negative birefringence. Weakly positive rhomboids are calcium pyrophosphate.
+  explanation: Monosodium urate forms needles with strong negative birefringence, and finding them in joint fluid confirms gout. Rhomboid crystals with weak positive birefringence are calcium pyrophosphate, which is the cause of pseudogout.
 - id: flare-care
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - Deep massage
   - End-range mobilisation
   answerIndex: 0
-  explanation: Cold and rest ease the inflammation. Heat and mechanical treatment tend to aggravate it.
+  explanation: Wrapped ice packs, elevation and a day or two of rest ease the intense inflammation of a flare. Hot packs and wax comfort a stiff, quiet joint, but tend to aggravate one that is already hot and swollen.
 - id: drug-risk
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Bisphosphonates
   - Thiazide diuretics
   answerIndex: 3
-  explanation: Thiazides reduce the excretion of urate by the kidneys.
+  explanation: Thiazide diuretics reduce the excretion of urate by the kidneys, so its serum level rises and crystals can form. Bisphosphonates are also common in older patients, but they act on osteoclasts and are not a recognised cause of gout.
 - id: chondrocalcinosis
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - Haemarthrosis
   - Prepatellar bursitis
   answerIndex: 1
-  explanation: Chondrocalcinosis with an acute arthritis of the knee after illness is typical of calcium pyrophosphate crystals.
+  explanation: Calcified menisci are chondrocalcinosis, and an acute knee arthritis after illness at this age is typical of calcium pyrophosphate crystals. Rheumatoid arthritis usually develops over weeks, affects small joints symmetrically and does not calcify cartilage.
 - id: normal-urate
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - Ultraviolet therapy
   - Static cycling
   answerIndex: 2
-  explanation: Ultraviolet light can provoke both the rash and a systemic flare.
+  explanation: People with lupus are often photosensitive, and ultraviolet light can provoke both the rash and a systemic flare. Light resistance training is sometimes feared too, but in stable disease it improves fitness and fatigue without causing flares.
 - id: heliotrope
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Fibromyalgia
   - Polymyalgia rheumatica
   answerIndex: 0
-  explanation: A heliotrope rash and Gottron's papules with proximal weakness are characteristic of dermatomyositis.
+  explanation: A heliotrope rash on the eyelids and Gottron's papules over the knuckles, with proximal weakness, are characteristic of dermatomyositis. Polymyalgia rheumatica also affects the limb girdles, but causes aching and stiffness with normal strength and no rash.
 - id: jaw-pain
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Review in two weeks
   - Arrange medical assessment the same day
   answerIndex: 3
-  explanation: These are symptoms of giant cell arteritis, which can cause sudden, permanent blindness.
+  explanation: New headache and jaw pain on chewing in someone with polymyalgia suggest giant cell arteritis, which can cause sudden, permanent blindness. Teaching jaw relaxation mistakes ischaemic pain for a temporomandibular problem and delays urgent treatment.
 - id: sclerosis-stretch
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Adduction of the thumb
   - Ulnar deviation of the fingers
   answerIndex: 1
-  explanation: The hand tends to fix with the knuckles extended, the fingers flexed and the thumb adducted.
+  explanation: The hand tends to fix with the knuckles extended, the fingers flexed and the thumb adducted, so metacarpophalangeal flexion must be kept for grip. Stretching those joints into extension would only reinforce the position in which they are stiffening.
 - id: steroid-groin
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Osteonecrosis of the femoral head
   - Meralgia paraesthetica
   answerIndex: 2
-  explanation: Corticosteroids are a major cause of avascular necrosis, which shows on MRI before radiographs change.
+  explanation: High-dose corticosteroids are a major cause of osteonecrosis of the femoral head, which shows on MRI before radiographs change. Adductor tendinopathy also gives groin pain with a normal film, but assuming it could allow the head to collapse.
 - id: lupus-erosive
   type: tf
   difficulty: 2
@@ -71,21 +71,21 @@
   section: Systemic sclerosis
   prompt: Ice treatment should be avoided in a patient with Raynaud's phenomenon.
   answerIndex: 0
-  explanation: Cold provokes vasospasm and can worsen ischaemia of the fingers.
+  explanation: Cold provokes the vasospasm of Raynaud's phenomenon and can worsen ischaemia of the fingers, so the patient is kept warm during treatment.
 - id: myositis-rest
   type: tf
   difficulty: 2
   section: Inflammatory myopathies
   prompt: Resistance exercise is contraindicated in medically controlled myositis.
   answerIndex: 1
-  explanation: Graded training improves strength and function without increasing inflammation.
+  explanation: Once medical treatment has begun, graded resistance training improves strength and function in myositis without increasing muscle inflammation.
 - id: polymyalgia-ck
   type: tf
   difficulty: 3
   section: Polymyalgia rheumatica and giant cell arteritis
   prompt: Creatine kinase is normal in polymyalgia rheumatica.
   answerIndex: 0
-  explanation: The condition causes pain and stiffness without damaging muscle fibres.
+  explanation: The condition causes pain and stiffness without damaging muscle fibres, so inflammatory markers rise but creatine kinase does not. A raised level suggests myositis.
 - id: crest
   type: card
   difficulty: 2

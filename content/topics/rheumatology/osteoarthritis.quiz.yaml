@@ -9,7 +9,7 @@
   - Metacarpophalangeal
   - First carpometacarpal
   answerIndex: 1
-  explanation: Heberden's nodes are bony swellings of the distal joints. Those at the proximal joints are Bouchard's nodes.
+  explanation: Heberden's nodes are the hard, bony swellings that osteoarthritis produces at the distal interphalangeal joints. The same change at the proximal interphalangeal joints has a different name, Bouchard's nodes, and the metacarpophalangeal joints are usually spared.
 - id: radiographic-sign
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Bridging syndesmophytes
   - Subchondral sclerosis
   answerIndex: 3
-  explanation: Bone thickens beneath the failing cartilage. Erosions and periarticular osteopenia suggest rheumatoid arthritis.
+  explanation: Bone thickens beneath the failing cartilage, giving subchondral sclerosis alongside joint space loss, osteophytes and cysts. Marginal erosions are bone destroyed by inflamed synovium and, like periarticular osteopenia, suggest rheumatoid arthritis.
 - id: hip-movement
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Adduction in flexion
   - Flexion below 90°
   answerIndex: 0
-  explanation: Painful, restricted internal rotation is the most useful early sign of hip osteoarthritis.
+  explanation: Painful, restricted internal rotation is the most useful early sign of hip osteoarthritis, usually with groin pain. Flexion is also lost, making socks hard to reach, but the range below 90° is generally kept until the disease is advanced.
 - id: first-management
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Therapeutic exercise and education
   - Ultrasound and massage
   answerIndex: 2
-  explanation: This is a clinical diagnosis of osteoarthritis, and core treatment can start without imaging.
+  explanation: Age over 45, activity-related pain and brief morning stiffness give a clinical diagnosis of osteoarthritis, so exercise and education can start without imaging. MRI would not change this plan, and a surgical opinion follows only if non-surgical care fails.
 - id: kellgren-lawrence
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Grade 3
   - Grade 4
   answerIndex: 1
-  explanation: Definite osteophytes mark grade 2. Definite narrowing is needed for grade 3.
+  explanation: Definite osteophytes with only possible narrowing mark grade 2. Grade 3 needs definite narrowing with multiple osteophytes and some sclerosis, while in grade 1 even the presence of an osteophyte is uncertain.
 - id: cartilage-pain
   type: tf
   difficulty: 2

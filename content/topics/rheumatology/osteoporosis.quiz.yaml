@@ -9,7 +9,7 @@
   - Osteoporosis
   - Osteomalacia
   answerIndex: 1
-  explanation: A T-score between −1.0 and −2.5 is osteopenia.
+  explanation: A T-score between −1.0 and −2.5 is osteopenia, and hers lies 1.8 standard deviations below the young adult mean. Osteoporosis requires a score of −2.5 or below, although fragility fractures can still occur above that threshold.
 - id: exercise-to-avoid
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Sit-to-stand from a chair
   - Weighted twisting sit-ups
   answerIndex: 3
-  explanation: Loaded flexion with rotation concentrates force on the front of weakened vertebral bodies.
+  explanation: Weighted twisting sit-ups combine load, flexion and rotation, concentrating force on the front of weakened vertebral bodies. Gentle prone extension also works the spine, but is encouraged, because stronger back extensors oppose the kyphosis.
 - id: bone-stimulus
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Static cycling at low load
   - Slow walking in a warm pool
   answerIndex: 0
-  explanation: Bone adapts to large, rapidly applied loads, which supported exercise does not provide.
+  explanation: Bone adapts to large, rapidly applied loads at the site that is loaded, which resistance training and jumping provide at the hip. Swimming improves fitness, but the water supports body weight, so it does little for bone density.
 - id: thigh-pain
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Atypical femoral fracture
   - Quadriceps muscle strain
   answerIndex: 2
-  explanation: Long-term suppression of remodelling can cause a stress fracture of the femoral shaft, often preceded by weeks of pain.
+  explanation: Years of bisphosphonate treatment suppress remodelling and can cause an atypical fracture of the femoral shaft, often preceded by weeks of thigh pain. Trochanteric bursitis is commoner, but assuming it risks missing a fracture before it becomes complete.
 - id: frax-output
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - Annual rate of bone loss
   - Lifetime peak bone mass
   answerIndex: 1
-  explanation: It combines clinical risk factors, with or without bone density, into a ten-year probability of fracture.
+  explanation: 'FRAX combines clinical risk factors, with or without bone density, into a ten-year probability of fracture. It does not estimate the risk of a fall: the standard version omits falls altogether, so ask about them separately.'
 - id: silent-fractures
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - Metatarsophalangeal
   - Distal interphalangeal
   answerIndex: 3
-  explanation: Disease of the distal joints points towards osteoarthritis or psoriatic arthritis.
+  explanation: Rheumatoid arthritis usually spares the distal interphalangeal joints, so disease there points towards osteoarthritis or psoriatic arthritis. The metatarsophalangeal joints are easily overlooked, but are often affected early, giving a feeling of walking on pebbles.
 - id: boutonniere
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Mallet finger deformity
   - Dupuytren's contracture
   answerIndex: 0
-  explanation: Failure of the central slip lets the lateral bands slide forwards, flexing the proximal joint and extending the distal one.
+  explanation: In a boutonnière deformity, failure of the central slip lets the lateral bands slide towards the palm, flexing the proximal joint and hyperextending the distal one. A swan neck is the reverse, with proximal hyperextension and distal flexion.
 - id: specific-antibody
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Anti-CCP antibodies
   - C-reactive protein
   answerIndex: 2
-  explanation: Anti-CCP antibodies have a specificity of about 95%. Rheumatoid factor occurs in many other conditions.
+  explanation: Anti-CCP antibodies have a specificity of about 95% and also predict erosive disease. Rheumatoid factor is about as sensitive but, despite its name, occurs in many other conditions and in some healthy older people.
 - id: flare-exercise
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Heavy resisted leg presses
   - Repeated step-down landings
   answerIndex: 1
-  explanation: Submaximal isometric work maintains activation without stressing a distended capsule.
+  explanation: Submaximal isometric work keeps the muscles active without moving or heavily loading the inflamed joint. Sustained end-range stretching may seem a way to prevent contracture, but it strains a capsule that is already distended and weak.
 - id: neck-ligament
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Transverse ligament
   - Ligamentum flavum
   answerIndex: 2
-  explanation: The transverse ligament holds the dens against the anterior arch of the atlas.
+  explanation: The transverse ligament holds the dens against the anterior arch of the atlas, so when synovitis weakens it the atlas slides forwards in flexion. The anterior longitudinal ligament runs in front of the vertebral bodies and mainly limits extension.
 - id: normal-bloods
   type: tf
   difficulty: 2
