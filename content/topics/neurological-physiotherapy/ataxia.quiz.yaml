@@ -5,7 +5,7 @@
   prompt: A patient stands steadily with the feet together but topples on closing the eyes. Which structure is most likely affected?
   options: [Cerebellar vermis, Substantia nigra, Primary motor cortex, Dorsal columns]
   answerIndex: 3
-  explanation: Vision was compensating for lost proprioception. A cerebellar lesion causes unsteadiness with the eyes open too.
+  explanation: 'This is a positive Romberg test: vision was compensating for lost proprioception, which travels in the dorsal columns. A lesion of the cerebellar vermis also disturbs stance, but the patient is already unsteady with the eyes open.'
 - id: alternating-movements
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
     - Naming an object placed in the hand
     - Holding both arms out horizontally
   answerIndex: 1
-  explanation: Dysdiadochokinesia is difficulty with rapid alternating movements.
+  explanation: Dysdiadochokinesia is irregularity of rapid alternating movements, so fast pronation and supination expose it. Standing still with the eyes closed is the Romberg test, which looks for sensory ataxia and involves no alternating movement.
 - id: truncal-ataxia-site
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: A patient sways in sitting and staggers when walking, but finger-to-nose testing is normal. Where is the likely lesion?
   options: [Cerebellar hemisphere, Internal capsule, Cerebellar vermis, Subthalamic nucleus]
   answerIndex: 2
-  explanation: The midline cerebellum controls the trunk and gait, whereas the hemispheres coordinate the limbs.
+  explanation: The midline vermis controls the trunk and gait, so its lesions can leave limb tests normal. Damage to a cerebellar hemisphere would cause dysmetria and intention tremor on finger-to-nose testing, on the same side as the lesion.
 - id: friedreich-screening
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: Which associated condition matters most before prescribing aerobic exercise in Friedreich's ataxia?
   options: [Cardiomyopathy, Pulmonary fibrosis, Aortic aneurysm, Renal failure]
   answerIndex: 0
-  explanation: Cardiomyopathy, with arrhythmia and heart failure, is common and is the main cause of death.
+  explanation: Cardiomyopathy, with arrhythmia and heart failure, is the main cause of death in Friedreich's ataxia, so cardiac review precedes training. Aortic aneurysm is the concern in Marfan syndrome, another inherited condition that causes scoliosis.
 - id: frenkel-progression
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: How are Frenkel's exercises progressed?
   options: [By adding heavier ankle weights, By making the movements more complex, By working to exhaustion, By holding longer stretches]
   answerIndex: 1
-  explanation: They train precision under visual control, so the movements become more intricate and the positions less supported.
+  explanation: Frenkel's exercises train precision under visual control, so the movements become more intricate and the positions less supported. Heavier ankle weights would train strength, whereas the problem in sensory ataxia is lost position sense.
 - id: cerebellar-side
   type: tf
   difficulty: 1

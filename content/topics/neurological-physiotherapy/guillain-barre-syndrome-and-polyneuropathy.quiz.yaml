@@ -9,7 +9,7 @@
     - Fatigable weakness with normal reflexes
     - Spastic weakness with a sensory level
   answerIndex: 1
-  explanation: The syndrome affects peripheral nerves and roots symmetrically, usually beginning in the legs.
+  explanation: The syndrome attacks peripheral nerves and roots, so weakness is flaccid and symmetrical, usually climbs from the legs and abolishes reflexes. Spastic weakness with a sensory level can also affect both legs, but points to the spinal cord.
 - id: respiratory-monitoring
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: Which measurement gives the earliest warning of ventilatory failure in Guillain-Barré syndrome?
   options: [Resting oxygen saturation, Arterial oxygen tension, Daily chest radiograph, Serial vital capacity]
   answerIndex: 3
-  explanation: Vital capacity falls as the respiratory muscles weaken, well before gas exchange changes.
+  explanation: Vital capacity falls as the respiratory muscles weaken, so it is measured several times a day while weakness advances. Oxygen saturation is falsely reassuring, because the lungs themselves are healthy and gas exchange stays normal until late.
 - id: vital-capacity-threshold
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: By the 20/30/40 rule, below what vital capacity is a 70 kg patient with Guillain-Barré syndrome at risk of respiratory failure?
   options: [1.4 L, 2.1 L, 2.8 L, 3.5 L]
   answerIndex: 0
-  explanation: The threshold is 20 mL/kg, and 20 × 70 = 1,400 mL. The 30 and 40 refer to pressures.
+  explanation: The vital capacity threshold is 20 mL/kg, and 20 × 70 = 1,400 mL. Using 30 mL/kg gives 2.1 L, but the 30 and 40 in the rule refer to inspiratory and expiratory pressures.
 - id: inherited-neuropathy
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: A teenager has high arches, thin calves and bilateral foot drop, as does one parent. What is the likely diagnosis?
   options: [Duchenne dystrophy, Miller Fisher syndrome, Charcot-Marie-Tooth disease, Diabetic neuropathy]
   answerIndex: 2
-  explanation: Slow distal wasting with pes cavus and dominant inheritance is the classic picture of this hereditary neuropathy.
+  explanation: Slow wasting below the knee, pes cavus and an affected parent are the classic picture of Charcot-Marie-Tooth disease, which is usually autosomal dominant. Duchenne dystrophy is also inherited, but is X-linked and causes proximal weakness with enlarged calves.
 - id: hot-neuropathic-foot
   type: mcq
   difficulty: 3
@@ -45,14 +45,14 @@
     - Mobilise the joints of the midfoot
     - Fit an insole and review in a month
   answerIndex: 1
-  explanation: This may be Charcot neuroarthropathy or infection. Continued walking can collapse the foot.
+  explanation: A hot, swollen neuropathic foot may be Charcot neuroarthropathy or infection, and numbness hides its severity, so it needs offloading and urgent specialist assessment. Applying ice and continuing gait training could let the midfoot collapse.
 - id: steroid-treatment
   type: tf
   difficulty: 2
   section: Recognising Guillain-Barré syndrome
   prompt: Corticosteroids are the first-line treatment for Guillain-Barré syndrome.
   answerIndex: 1
-  explanation: They are ineffective. Intravenous immunoglobulin or plasma exchange is used.
+  explanation: Corticosteroids do not help the acute syndrome. It is treated with intravenous immunoglobulin or plasma exchange, which are equally effective.
 - id: suction-bradycardia
   type: tf
   difficulty: 2

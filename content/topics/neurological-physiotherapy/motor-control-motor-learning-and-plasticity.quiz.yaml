@@ -9,7 +9,7 @@
     - It is smooth when guided by the therapist
     - It can be described in the correct order
   answerIndex: 0
-  explanation: Learning is a lasting change, so it is judged after a delay and without help. Gains during practice may be temporary.
+  explanation: Learning is a lasting change, so it is judged by retention after a delay and without help. Improvement over ten trials in a row shows only better performance, which may have gone by the next morning.
 - id: knowledge-of-results
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: Which comment gives a patient knowledge of results?
   options: [Your trunk leaned to the left, Your heel landed first, Your walk took 14 seconds, Your knee bent too early]
   answerIndex: 2
-  explanation: Knowledge of results describes the outcome. Comments on the movement pattern are knowledge of performance.
+  explanation: Knowledge of results reports the outcome of an attempt, such as the time that a walk took. Saying that the heel landed first may sound like a result, but it describes the movement pattern, which is knowledge of performance.
 - id: open-skill
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
     - Climbing an empty flight of stairs
     - Stepping between parallel bars
   answerIndex: 1
-  explanation: An open skill takes place in surroundings that change unpredictably, so the movement must be adjusted as it happens.
+  explanation: A busy market changes unpredictably, so the walker must adjust each movement as it happens, which defines an open skill. Climbing empty stairs may be physically harder, but the surroundings stay the same, making it a closed skill.
 - id: diaschisis
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: After a cortical stroke, activity falls in the undamaged opposite cerebellar hemisphere. What is this called?
   options: [Unmasking, Potentiation, Transference, Diaschisis]
   answerIndex: 3
-  explanation: Diaschisis is depressed function in an intact region that has lost input from the damaged area.
+  explanation: Diaschisis is depressed function in an intact region that has lost input from the damaged area, and its reversal explains some early recovery. Unmasking is a gain in activity, as existing but silent connections come into use.
 - id: part-practice-task
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   prompt: Which task is best suited to being practised in separate parts?
   options: [Pedalling a static bicycle, A wheelchair transfer, Walking on a treadmill, Catching a thrown ball]
   answerIndex: 1
-  explanation: A transfer is a series of distinct steps. Continuous or very rapid tasks lose their timing when they are split.
+  explanation: A wheelchair transfer is a series of distinct steps with natural breaks, so each can be practised alone and then joined. Treadmill walking has named phases, but it is continuous and loses its timing when split.
 - id: constant-feedback
   type: tf
   difficulty: 2

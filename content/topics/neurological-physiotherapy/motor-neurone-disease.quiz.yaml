@@ -5,7 +5,7 @@
   prompt: Which function is usually preserved in amyotrophic lateral sclerosis?
   options: [Skin sensation, Cough strength, Hand dexterity, Clarity of speech]
   answerIndex: 0
-  explanation: The disease attacks motor neurones. Marked sensory loss should prompt a search for another diagnosis.
+  explanation: The disease attacks motor neurones and spares sensory pathways, so marked sensory loss should prompt a search for another diagnosis. Cough strength is not preserved, because it depends on bulbar and respiratory muscles that progressively weaken.
 - id: morning-headache
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A person with motor neurone disease reports morning headaches, sleepiness and dislike of lying flat. What is most likely?
   options: [Neck extensor muscle fatigue, Postural hypotension, Nocturnal hypoventilation, Frontotemporal dementia]
   answerIndex: 2
-  explanation: A weak diaphragm causes orthopnoea and carbon dioxide retention during sleep. Ventilation assessment is needed.
+  explanation: A weak diaphragm causes orthopnoea and carbon dioxide retention during sleep, giving morning headache and sleepiness, so ventilation assessment is needed. Neck extensor fatigue can cause aching, but builds through the day and is eased by lying down.
 - id: cough-threshold
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Below which peak cough flow is cough augmentation usually introduced in an adult with neuromuscular disease?
   options: [600 L/min, 270 L/min, 450 L/min, 520 L/min]
   answerIndex: 1
-  explanation: Below 270 L/min there is too little reserve, and a chest infection can make the cough ineffective.
+  explanation: Below 270 L/min there is so little reserve that a chest infection can make the cough ineffective, so assistance is taught. A flow of 450 L/min needs no help, since a healthy adult's cough is anything above about 360 L/min.
 - id: upper-neurone-form
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Which form of motor neurone disease affects only upper motor neurones?
   options: [Progressive muscular atrophy, Amyotrophic lateral sclerosis, Progressive bulbar palsy, Primary lateral sclerosis]
   answerIndex: 3
-  explanation: Primary lateral sclerosis causes slowly progressive spasticity without significant denervation.
+  explanation: Primary lateral sclerosis affects only upper motor neurones, causing slowly progressive spasticity without significant denervation. The similarly named amyotrophic lateral sclerosis involves lower motor neurones as well, and so adds wasting and fasciculation.
 - id: weak-dorsiflexor-plan
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: A person with motor neurone disease trips because of grade 2 dorsiflexors. What is the best intervention?
   options: [Heavy eccentric ankle training, Daily band exercise to exhaustion, Fitting a light ankle-foot orthosis, Walking with ankle weights]
   answerIndex: 2
-  explanation: A severely denervated muscle has no reserve to train. An orthosis improves safety and saves energy.
+  explanation: A light orthosis lifts the foot in swing, preventing trips and saving energy. Band exercise to exhaustion would risk overwork, because a muscle below grade 3 has few motor units left and already works near its maximum.
 - id: brisk-wasted-limb
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which course of multiple sclerosis is most common at onset?
   options: [Primary progressive, Secondary progressive, Rapidly fulminant, Relapsing-remitting]
   answerIndex: 3
-  explanation: About 85% of patients begin with attacks followed by full or partial recovery.
+  explanation: About 85% of patients begin with relapsing-remitting disease, in which attacks are followed by full or partial recovery. Primary progressive disease is also present from the outset, as its name says, but accounts for only 10–15%.
 - id: heat-related-blurring
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A person with multiple sclerosis gets blurred vision while cycling, which clears after 20 minutes of rest. What is the likely cause?
   options: [An acute optic nerve relapse, Uhthoff's phenomenon, Lhermitte's phenomenon, Secondary progression]
   answerIndex: 1
-  explanation: A rise in temperature temporarily blocks conduction in demyelinated axons. A relapse lasts more than 24 hours.
+  explanation: In Uhthoff's phenomenon, a rise in body temperature briefly blocks conduction in demyelinated axons, and vision returns on cooling. An optic nerve relapse reflects new inflammation, is usually painful and lasts more than 24 hours.
 - id: disability-landmark
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: A person with multiple sclerosis needs one stick to walk 100 m. Which Expanded Disability Status Scale score fits?
   options: [EDSS 2.0, EDSS 4.0, EDSS 6.0, EDSS 8.0]
   answerIndex: 2
-  explanation: A unilateral aid marks 6.0. At 4.0 the person walks 500 m unaided, and from 7.0 they rely on a wheelchair.
+  explanation: Needing one stick or crutch to cover about 100 m is the landmark for a score of 6.0. At 4.0 the person still walks at least 500 m without aid or rest, and from 7.0 they rely on a wheelchair.
 - id: target-cell
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which cells make the myelin that is destroyed in multiple sclerosis?
   options: [Oligodendrocytes, Schwann cells, Astrocytes, Ependymal cells]
   answerIndex: 0
-  explanation: Oligodendrocytes myelinate central axons. Schwann cells myelinate peripheral nerves, which are spared.
+  explanation: Oligodendrocytes make the myelin of the brain, optic nerves and spinal cord, where the plaques of multiple sclerosis form. Schwann cells myelinate peripheral nerves, which are spared in this disease but attacked in Guillain-Barré syndrome.
 - id: heat-sensitive-programme
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
     - A hot bath before treadmill work
     - Passive stretching in place of training
   answerIndex: 1
-  explanation: Rest intervals and air movement limit the rise in temperature while still giving an aerobic stimulus.
+  explanation: Rest intervals and moving air limit the rise in body temperature while still giving an aerobic stimulus. Swimming can also suit heat-sensitive people, but the pool should be below about 29 °C; water at 35 °C prevents cooling.
 - id: exercise-relapses
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: A patient cannot extend the wrist after a humeral shaft fracture. Which nerve is injured?
   options: [Median, Axillary, Radial, Ulnar]
   answerIndex: 2
-  explanation: The radial nerve lies against the shaft in the spiral groove and supplies the wrist and finger extensors.
+  explanation: The radial nerve lies against the shaft in the spiral groove and supplies the wrist and finger extensors, so its injury causes wrist drop. The axillary nerve is at risk higher up, at the surgical neck, and its loss weakens abduction.
 - id: regrowth-time
   type: mcq
   difficulty: 2
@@ -13,15 +13,19 @@
   prompt: An axonotmesis lies 120 mm from the nearest paralysed muscle. Roughly when should that muscle begin to recover?
   options: [After 4 months, After 12 days, After 4 weeks, After 24 months]
   answerIndex: 0
-  explanation: At about 1 mm a day, axons need around 120 days to cover the distance.
-- id: root-or-nerve
+  explanation: Regenerating axons grow at about 1 mm a day, so 120 mm takes around 120 days, or four months. Recovery within four weeks would suggest neurapraxia, in which the axons are intact and have no distance to regrow.
+- id: electromyography-timing
   type: mcq
   difficulty: 3
-  section: The classic palsies
-  prompt: In a patient with foot drop, which finding favours an L5 root lesion over a common fibular nerve palsy?
-  options: [Weak ankle eversion, Weak great toe extension, A numb dorsum of the foot, Weak ankle inversion]
+  section: Degeneration and regrowth
+  prompt: How long after a closed nerve injury does electromyography first become a useful test for denervation?
+  options:
+    - About twelve hours
+    - About three days
+    - About twelve months
+    - About three weeks
   answerIndex: 3
-  explanation: Tibialis posterior receives L5 fibres through the tibial nerve, so it is spared in a fibular nerve palsy.
+  explanation: Signs of denervation take about three weeks to appear, because the distal axons must first degenerate. At three days they are still absent, so the test cannot separate a conduction block from loss of axons.
 - id: facial-palsy-priority
   type: mcq
   difficulty: 1
@@ -29,7 +33,7 @@
   prompt: Alongside early corticosteroids, what is the first priority in a complete Bell's palsy?
   options: [Electrical stimulation, Protection of the exposed eye, Forceful facial exercise, Chewing gum every hour]
   answerIndex: 1
-  explanation: An eye that cannot close dries out and may develop a corneal ulcer.
+  explanation: An eye that cannot close dries out and may develop a corneal ulcer, so it needs lubricants and taping at night. Electrical stimulation is not recommended routinely, and it does nothing to protect the patient's sight.
 - id: ulnar-splint
   type: mcq
   difficulty: 3
@@ -41,7 +45,7 @@
     - Carpometacarpal abduction of the thumb
     - Metacarpophalangeal flexion
   answerIndex: 0
-  explanation: With the knuckles held in some flexion, the long extensors can straighten the interphalangeal joints.
+  explanation: With hyperextension of the knuckles blocked, the long extensors can straighten the interphalangeal joints in place of the paralysed intrinsic muscles. Blocking metacarpophalangeal flexion would hold the knuckles in the clawed position and prevent grasp.
 - id: neurapraxia-degeneration
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - It comes with reduced tendon jerks
     - It increases with the speed of stretch
   answerIndex: 3
-  explanation: Spasticity is a velocity-dependent stretch reflex. Rigidity is present at any speed and in both directions.
+  explanation: Spasticity is an exaggerated stretch reflex, so resistance grows with the speed of movement and mainly affects one direction. Resistance that is equal in both directions, and present at any speed, describes rigidity.
 - id: ashworth-grade
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: An elbow shows increased tone through most of its range but is still easy to move. What is its Modified Ashworth grade?
   options: [Grade 1, Grade 1+, Grade 2, Grade 3]
   answerIndex: 2
-  explanation: Grade 2 covers most of the range with easy movement. Grade 1+ covers less than half, and at grade 3 movement is difficult.
+  explanation: Grade 2 means clear resistance through most of the range in a limb that still moves easily. Grade 1+ is a catch followed by slight resistance through less than half of the range, and at grade 3 movement is difficult.
 - id: tardieu-interpretation
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: An ankle stops at 22° of plantar flexion on fast stretch and at 20° of plantar flexion on slow stretch. What is the main problem?
   options: [Fixed contracture, Dynamic spasticity, Cogwheel rigidity, Antagonist co-contraction]
   answerIndex: 0
-  explanation: Range is badly restricted and hardly changes with speed, so the limit is structural rather than reflex.
+  explanation: Range is badly restricted and changes by only 2° with speed, so the limit lies in shortened tissue. Dynamic spasticity would give an early catch on fast stretch, but much more range when the ankle is moved slowly.
 - id: dantrolene-site
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which oral drug for spasticity acts directly on skeletal muscle?
   options: [Tizanidine, Dantrolene, Baclofen, Gabapentin]
   answerIndex: 1
-  explanation: Dantrolene reduces calcium release from the sarcoplasmic reticulum. The others act in the central nervous system.
+  explanation: Dantrolene works within the muscle fibre, reducing calcium release from the sarcoplasmic reticulum. Baclofen is the more familiar muscle relaxant, but it is a GABA-B agonist that acts in the central nervous system.
 - id: sudden-increase
   type: mcq
   difficulty: 2
@@ -45,14 +45,14 @@
     - Double the daily stretching time
     - Check bladder, bowel and skin
   answerIndex: 3
-  explanation: A sudden change usually reflects a noxious stimulus such as infection, constipation or skin damage, and settles when that is treated.
+  explanation: A sudden increase in spasms usually reflects a noxious stimulus, such as urinary infection, constipation or skin damage, and settles when that is treated. Botulinum toxin suits a persistent focal problem and would leave the cause undiscovered.
 - id: strengthening-safety
   type: tf
   difficulty: 1
   section: Physical management
   prompt: Resistance training should be avoided in a spastic limb because it causes a lasting rise in tone.
   answerIndex: 1
-  explanation: Trials show that strengthening improves force without worsening spasticity.
+  explanation: Trials show that strengthening improves force without worsening spasticity, and it addresses the weakness that causes most of the disability.
 - id: useful-tone
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which key muscle group represents C7 in spinal cord injury classification?
   options: [Wrist extensors, Elbow extensors, Long finger flexors, Elbow flexors]
   answerIndex: 1
-  explanation: The sequence is elbow flexors at C5, wrist extensors at C6, elbow extensors at C7 and finger flexors at C8.
+  explanation: The elbow extensors are the key muscles for C7, and working triceps is what makes independent level transfers realistic. The wrist extensors represent C6, one segment higher, where they provide a tenodesis grip.
 - id: dysreflexia-first-action
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A patient with a T4 cord injury develops a pounding headache and a flushed face during mat work. What do you do first?
   options: [Sit the patient upright, Raise the legs in supine, Apply an abdominal binder, Turn the patient prone]
   answerIndex: 0
-  explanation: This suggests autonomic dysreflexia. Sitting pools blood in the legs and lowers the pressure while the trigger is found.
+  explanation: Headache and flushing with a lesion at T6 or above suggest autonomic dysreflexia, and sitting lowers the pressure while the trigger is found. Raising the legs in supine treats postural hypotension, and here would drive the pressure higher.
 - id: central-cord-pattern
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: After a fall that hyperextends the neck, a 76-year-old has very weak hands but can stand. Which syndrome is likely?
   options: [Anterior cord, Brown-Séquard, Conus medullaris, Central cord]
   answerIndex: 3
-  explanation: Central cord syndrome affects the arms more than the legs and typically follows hyperextension of a spondylotic neck.
+  explanation: Central cord syndrome weakens the arms more than the legs, and typically follows hyperextension of a spondylotic neck in an older adult. An anterior cord lesion causes marked paralysis below its level, so standing would be unlikely.
 - id: impairment-grade
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: A patient with a cord injury has voluntary anal contraction, and a quarter of the key muscles below the level reach grade 3. What is the ASIA grade?
   options: [Grade A, Grade B, Grade C, Grade D]
   answerIndex: 2
-  explanation: Voluntary anal contraction makes the injury motor incomplete, and fewer than half of the key muscles have antigravity power.
+  explanation: Voluntary anal contraction makes the injury motor incomplete, and it is grade C because fewer than half of the key muscles below the level have antigravity power. Grade D would need at least half to reach grade 3.
 - id: hemisection-findings
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: What is lost in the left leg after hemisection of the right side of the thoracic cord?
   options: [Position and vibration sense, Pain and temperature sensation, Voluntary muscle power, Tendon reflexes]
   answerIndex: 1
-  explanation: Spinothalamic fibres cross soon after entering the cord. The motor and dorsal column pathways cross in the medulla, so their loss is on the right.
+  explanation: Spinothalamic fibres cross soon after entering the cord, so a right hemisection removes pain and temperature sensation on the left. Position and vibration sense travel uncrossed until the medulla, so they are lost in the right leg, along with power.
 - id: tenodesis-stretch
   type: tf
   difficulty: 2
@@ -58,7 +58,7 @@
   section: Complete or incomplete
   prompt: Neurogenic shock typically causes hypertension with a rapid pulse.
   answerIndex: 1
-  explanation: Loss of sympathetic outflow causes hypotension with bradycardia.
+  explanation: Loss of sympathetic outflow dilates the vessels and leaves the vagus unopposed, so neurogenic shock causes hypotension with a slow pulse.
 - id: dysreflexia-trigger
   type: tf
   difficulty: 1

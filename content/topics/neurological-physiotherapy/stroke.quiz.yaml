@@ -5,7 +5,7 @@
   prompt: A stroke leaves the left leg much weaker than the left arm. Which artery is most likely blocked?
   options: [Right middle cerebral, Right anterior cerebral, Right posterior cerebral, Left anterior cerebral]
   answerIndex: 1
-  explanation: The leg is represented on the medial surface of the opposite hemisphere, which the anterior cerebral artery supplies.
+  explanation: The left leg is represented on the medial surface of the right hemisphere, which the anterior cerebral artery supplies. A right middle cerebral stroke affects the same side of the body, but weakens the face and arm most.
 - id: thrombolysis-window
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: What is the standard time limit for intravenous thrombolysis after the onset of ischaemic stroke?
   options: [1.5 hours, 12 hours, 48 hours, 4.5 hours]
   answerIndex: 3
-  explanation: Benefit falls as the penumbra dies. Beyond 4.5 hours, treatment is reserved for patients selected by advanced imaging.
+  explanation: The standard window is 4.5 hours, because benefit falls as the penumbra dies while the risk of bleeding remains. At 12 hours, treatment to reopen the artery is reserved for patients whose imaging shows salvageable brain.
 - id: constraint-therapy-candidate
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - One with a fixed flexion contracture of the fingers
     - One with a shoulder shrug but no hand movement
   answerIndex: 0
-  explanation: The method forces use of movement that is present but neglected, so the patient must be able to open the hand enough to practise.
+  explanation: The method forces use of movement that is present but neglected, classically at least 20° of wrist and 10° of finger extension. Someone with only a shoulder shrug cannot practise grasp and release, so restraining the better hand achieves nothing.
 - id: pusher-management
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - Have them align themselves with a visible vertical
     - Practise sitting with the eyes kept closed
   answerIndex: 2
-  explanation: In pusher syndrome the felt upright is tilted but vision remains useful. Active correction to a visual reference avoids the resistance that pulling provokes.
+  explanation: In pusher syndrome the felt upright is tilted but vision remains useful, so the patient can correct actively against a door frame. Pulling the trunk to the midline feels to them like being tipped over, and provokes more pushing.
 - id: hand-recovery-predictor
   type: mcq
   difficulty: 3
@@ -49,7 +49,7 @@
     - Shoulder adduction and forearm pronation
     - Elbow flexion and finger flexion
   answerIndex: 1
-  explanation: Early shoulder abduction and finger extension indicate that enough of the corticospinal tract has survived.
+  explanation: Shoulder abduction and finger extension within about 72 hours indicate that enough of the corticospinal tract has survived. Elbow and finger flexion often return as part of the mass flexor synergy, so they say less about selective hand control.
 - id: very-early-mobilisation
   type: tf
   difficulty: 2

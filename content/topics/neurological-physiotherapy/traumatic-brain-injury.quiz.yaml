@@ -5,7 +5,7 @@
   prompt: Mean arterial pressure is 85 mmHg and intracranial pressure is 30 mmHg. What is the cerebral perfusion pressure?
   options: [115 mmHg, 70 mmHg, 55 mmHg, 25 mmHg]
   answerIndex: 2
-  explanation: Perfusion pressure is 85 − 30 = 55 mmHg, which is below the usual target of 60–70 mmHg.
+  explanation: Perfusion pressure is mean arterial minus intracranial pressure, so 85 − 30 = 55 mmHg, below the usual target of 60–70. Adding them to get 115 mmHg overlooks that pressure inside the skull opposes blood flow.
 - id: raised-pressure-position
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
     - Head up 30° with the neck fully rotated
     - Lying flat with both hips fully flexed
   answerIndex: 0
-  explanation: Elevation and a straight neck both help venous blood to leave the skull.
+  explanation: Raising the head by 30° and keeping the neck straight both help venous blood to leave the skull. The same elevation with the neck fully rotated compresses the jugular veins, hindering drainage and raising intracranial pressure.
 - id: lucid-interval
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: A cyclist is struck on the temple, talks normally for an hour and then becomes unconscious. What is the likely lesion?
   options: [Diffuse axonal injury, Chronic subdural haematoma, Uncomplicated concussion, Extradural haematoma]
   answerIndex: 3
-  explanation: A torn middle meningeal artery bleeds outside the dura, and consciousness falls once the skull's reserve is exhausted.
+  explanation: A blow to the temple can tear the middle meningeal artery, and the patient stays lucid until the extradural clot exhausts the skull's reserve. A chronic subdural haematoma also presents after a delay, but of weeks, usually in an older adult.
 - id: agitated-patient
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - A written programme to follow alone
     - New dual tasks with varied staff
   answerIndex: 1
-  explanation: Stimulation increases agitation and new information is not retained, so short, familiar activities in calm surroundings work best.
+  explanation: At level IV, stimulation increases agitation and new information is not retained, so short, familiar activities in calm surroundings work best. A circuit class might seem an outlet for restlessness, but its noise and changing tasks would overwhelm the patient.
 - id: severe-coma-score
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   prompt: Which range of Glasgow Coma Scale scores defines severe traumatic brain injury?
   options: [0–2, 13–15, 3–8, 9–12]
   answerIndex: 2
-  explanation: Severe is 3–8, moderate is 9–12 and mild is 13–15. The scale has no score below 3.
+  explanation: A score of 3–8 defines severe injury and usually calls for airway protection, while 9–12 is moderate. A range of 0–2 is impossible, because each of the scale's three parts scores at least 1.
 - id: normal-scan-coma
   type: tf
   difficulty: 2
@@ -53,13 +53,13 @@
   prompt: Diffuse axonal injury can cause deep coma despite a nearly normal CT scan.
   answerIndex: 0
   explanation: The shearing damage is microscopic and widespread, so CT may show little.
-- id: carbon-dioxide-effect
+- id: procedural-learning
   type: tf
   difficulty: 2
-  section: Pressure inside the skull
-  prompt: A rise in arterial carbon dioxide tends to raise intracranial pressure.
+  section: Later rehabilitation
+  prompt: After a traumatic brain injury, a patient can master a transfer without remembering the lessons.
   answerIndex: 0
-  explanation: Carbon dioxide dilates cerebral vessels and increases the volume of blood inside the skull.
+  explanation: Procedural learning often survives when memory for events does not, so the whole team should repeat one method and prevent errors from being rehearsed.
 - id: nasal-suction
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which finding in a weak limb points to a lower motor neurone lesion?
   options: [Sustained clonus, A spastic catch, Fasciculation, Spreading reflexes]
   answerIndex: 2
-  explanation: Fasciculation is spontaneous firing of a motor unit. Clonus, a catch and reflex spread all reflect an intact but poorly regulated reflex arc.
+  explanation: Fasciculation is the visible twitch of a motor unit whose diseased lower motor neurone fires spontaneously. Sustained clonus is also involuntary, but needs an intact reflex arc released from descending control, so it is an upper motor neurone sign.
 - id: cervical-cord-pattern
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: A patient has reduced biceps jerks, brisk triceps and knee jerks, and extensor plantar responses. Where is the lesion?
   options: [Cord at C5–C6, Cord at T5–T6, Internal capsule, Brachial plexus]
   answerIndex: 0
-  explanation: The reflex is lost at the level of a cord lesion and exaggerated below it. The biceps jerk uses C5 and C6.
+  explanation: A cord lesion reduces reflexes at its own level and exaggerates those below, and the biceps jerk uses C5 and C6. A brachial plexus lesion could reduce that reflex, but cannot cause brisk knee jerks or extensor plantar responses.
 - id: forehead-sparing
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: The right corner of a patient's mouth droops, but both eyebrows rise normally. Which site is most likely damaged?
   options: [Right facial nerve, Right motor cortex, Left facial nucleus, Left motor cortex]
   answerIndex: 3
-  explanation: The lower face depends on the opposite hemisphere, whereas the forehead has a supply from both hemispheres and is spared.
+  explanation: The lower face depends on the opposite motor cortex, whereas the forehead is supplied by both hemispheres and is spared. A lesion of the right facial nerve would paralyse that whole side, including the eyebrow.
 - id: anterior-horn-condition
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which condition causes purely lower motor neurone weakness?
   options: [Multiple sclerosis, Poliomyelitis, Cervical myelopathy, Lacunar stroke]
   answerIndex: 1
-  explanation: Poliovirus destroys anterior horn cells. The other conditions damage descending tracts.
+  explanation: Poliovirus destroys anterior horn cells, which are lower motor neurones even though they lie inside the cord. Cervical myelopathy can damage these cells at its own level, but also interrupts descending tracts and gives upper motor neurone signs below.
 - id: stimulator-suitability
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
     - A completely severed common fibular nerve
     - A contusion of the motor cortex
   answerIndex: 2
-  explanation: Standard stimulators act through the peripheral nerve. Once its axons have degenerated, short pulses cannot contract the muscle.
+  explanation: Standard stimulators act through the peripheral nerve, so once severed axons have degenerated, short pulses cannot contract the muscle. A plaque in the cervical cord interrupts the command from above, but leaves the nerve to the dorsiflexors excitable.
 - id: acute-cord-flaccidity
   type: tf
   difficulty: 2

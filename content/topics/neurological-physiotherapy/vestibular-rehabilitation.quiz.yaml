@@ -5,7 +5,7 @@
   prompt: A patient has 20-second spells of spinning on lying down or looking up. Which test is most useful?
   options: [Dix-Hallpike test, Head impulse test, Finger-to-nose test, Romberg test]
   answerIndex: 0
-  explanation: Brief positional vertigo suggests posterior canal BPPV, which this test provokes by moving debris in the plane of that canal.
+  explanation: Brief positional vertigo suggests posterior canal BPPV, which the Dix-Hallpike test provokes by moving debris in the plane of that canal. The head impulse test detects an underactive labyrinth, as in neuritis, and is usually normal in BPPV.
 - id: central-sign
   type: mcq
   difficulty: 3
@@ -17,7 +17,7 @@
     - A normal head impulse test on both sides
     - No skew on alternate covering
   answerIndex: 2
-  explanation: Vestibular neuritis would impair the vestibulo-ocular reflex. An intact reflex in this setting points to a central lesion.
+  explanation: Vestibular neuritis would impair the vestibulo-ocular reflex, so a normal head impulse test during continuous vertigo points to a central lesion. Nystagmus that always beats one way is the peripheral pattern; central nystagmus may change direction with gaze.
 - id: horizontal-canal-treatment
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: Which treatment is designed for horizontal canal BPPV?
   options: [Epley manoeuvre, Semont manoeuvre, Gaze stabilisation, Barbecue roll]
   answerIndex: 3
-  explanation: Rolling about the long axis of the body moves debris along the horizontal canal. The Epley and Semont manoeuvres treat the posterior canal.
+  explanation: The barbecue roll turns the patient about the long axis of the body, moving debris along the horizontal canal and back to the utricle. The better-known Epley manoeuvre, like the Semont, is designed for the posterior canal.
 - id: episodic-hearing-loss
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   prompt: Which disorder causes repeated hours-long attacks of vertigo with tinnitus and fluctuating hearing loss?
   options: [Vestibular neuritis, Ménière's disease, Posterior canal BPPV, Postural hypotension]
   answerIndex: 1
-  explanation: Ménière's disease affects both the cochlea and the vestibular organs, in attacks lasting 20 minutes to 12 hours.
+  explanation: Ménière's disease affects both the cochlea and the vestibular organs, in attacks lasting 20 minutes to 12 hours. Vestibular neuritis also causes severe vertigo, but as one continuous episode lasting days, with normal hearing.
 - id: gaze-exercise
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - The head moves while the target stays still
     - The head and target move in the same direction
   answerIndex: 2
-  explanation: Fixing on a stationary target during head turns gives the error signal that drives recovery of gaze stability.
+  explanation: In ×1 viewing, the patient keeps a stationary target in focus while turning the head, which gives the error signal that drives recovery. Moving the head and target in opposite directions is the harder ×2 exercise.
 - id: long-term-suppressants
   type: tf
   difficulty: 2
