@@ -9,7 +9,7 @@
     - 4 ATP
     - 32 ATP
   answerIndex: 1
-  explanation: Glycolysis makes four ATP but spends two. The much larger yield needs the mitochondria.
+  explanation: Glycolysis spends two ATP and makes four, leaving a net gain of two, and turning pyruvate into lactate adds none. Four is therefore only the gross yield, while about 32 requires complete oxidation in the mitochondria.
 - id: chain-site
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Inner mitochondrial membrane
     - Cytoplasm around the nucleus
   answerIndex: 2
-  explanation: Its proteins sit in the folded inner membrane and pump protons across it.
+  explanation: The chain sits in the folded inner mitochondrial membrane and pumps protons out of the matrix, so that their return can drive ATP synthase. The outer membrane lets small ions through freely and could not hold such a gradient.
 - id: new-glucose
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Joining glucose units into glycogen
     - Splitting glucose to form pyruvate
   answerIndex: 0
-  explanation: The liver builds new glucose from lactate, glycerol and amino acids.
+  explanation: Gluconeogenesis is the making of new glucose from lactate, glycerol or amino acids, mainly in the liver. Breaking glycogen down also supplies glucose, but that only releases units which were already stored, and is called glycogenolysis.
 - id: fat-quotient
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Amino acids
     - Fatty acids
   answerIndex: 3
-  explanation: Fat needs more oxygen for each carbon dioxide produced. Pure carbohydrate gives a quotient of 1.0.
+  explanation: The respiratory quotient is carbon dioxide produced divided by oxygen used, and fat needs so much oxygen that its value is only 0.7. Blood glucose and muscle glycogen are both carbohydrate, and would give a quotient of 1.0.
 - id: not-glucogenic
   type: mcq
   difficulty: 3
@@ -57,14 +57,14 @@
     - Palmitate
     - Glutamine
   answerIndex: 2
-  explanation: Palmitate is broken down to acetyl-CoA, which cannot be turned back into pyruvate.
+  explanation: Palmitate is a fatty acid that is broken down to acetyl-CoA, which cannot be turned back into pyruvate and so cannot become glucose. Glycerol also comes from stored fat, but it is the part of a triglyceride that the liver can convert.
 - id: muscle-glycogen
   type: tf
   difficulty: 3
   section: Keeping blood glucose steady
   prompt: Muscle glycogen can be released directly into the blood as glucose.
   answerIndex: 1
-  explanation: Muscle lacks glucose-6-phosphatase, so it uses its glycogen itself.
+  explanation: Muscle lacks glucose-6-phosphatase, so its glycogen serves only the fibre that stores it. Liver glycogen is what maintains blood glucose.
 - id: lactate-fuel
   type: tf
   difficulty: 2
@@ -85,7 +85,7 @@
   section: Protein turnover
   prompt: Urea is made mainly in the kidneys.
   answerIndex: 1
-  explanation: The liver makes urea from ammonia. The kidneys excrete it.
+  explanation: The liver makes urea from the toxic ammonia released by amino acid breakdown. The kidneys only excrete it.
 - id: cori-cycle
   type: card
   difficulty: 3

@@ -9,7 +9,7 @@
     - Meniscus of the knee
     - Growth plate
   answerIndex: 2
-  explanation: The menisci are rich in type I collagen. The epiglottis is elastic cartilage, and the trachea and growth plate are hyaline.
+  explanation: A meniscus must resist tension as well as compression, so it is made of fibrocartilage rich in type I collagen. The epiglottis has to spring back into shape and is elastic cartilage, while the trachea and growth plate are hyaline.
 - id: resorbing-cell
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Osteocyte
     - Chondrocyte
   answerIndex: 1
-  explanation: Osteoclasts form by fusion of cells of the monocyte line, and dissolve bone with acid and enzymes.
+  explanation: Osteoclasts have many nuclei because they form by fusion of cells of the monocyte line, and they dissolve bone with acid and enzymes. Osteoblasts have a single nucleus and do the opposite job, laying down osteoid and mineralising it.
 - id: membranous-bone
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Calcaneus
     - Metacarpal
   answerIndex: 0
-  explanation: The flat bones of the skull vault form directly in mesenchyme. The others replace a cartilage model.
+  explanation: The parietal is a flat bone of the skull vault, where mesenchymal cells turn directly into osteoblasts. The calcaneus has no shaft, but like the humerus and metacarpals it replaces a cartilage model, which is endochondral ossification.
 - id: weak-zone
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Ossifying
     - Hypertrophic
   answerIndex: 3
-  explanation: Its enlarged cells leave little matrix between them, making it the weakest layer.
+  explanation: The swollen cells of the hypertrophic zone leave little matrix between them, making it the weakest layer of the plate. The proliferative zone is where cells divide, but it has more matrix and usually stays intact, so growth can continue.
 - id: bone-stimulus
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Short bouts of hopping and jumping
     - Short bouts of stretching
   answerIndex: 2
-  explanation: Bone responds best to large, rapid and unfamiliar strains, and needs only a few repetitions.
+  explanation: Bone responds best to large, rapid and unfamiliar strains in short bouts, which hopping and jumping deliver to the hip. Easy cycling repeats a small, familiar load with the body weight supported, and a longer ride does not make up for that.
 - id: cartilage-nutrition
   type: tf
   difficulty: 1
@@ -71,7 +71,7 @@
   section: Articular cartilage
   prompt: A cartilage defect that reaches the underlying bone heals with normal hyaline cartilage.
   answerIndex: 1
-  explanation: It fills with fibrocartilage, which is less durable.
+  explanation: Bleeding from the bone forms a clot that is replaced by fibrocartilage, which wears less well than the original hyaline cartilage.
 - id: spongy-turnover
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - Mitochondrion
     - Peroxisome
   answerIndex: 1
-  explanation: The Golgi apparatus receives proteins from the rough endoplasmic reticulum, modifies them and sends them on in vesicles.
+  explanation: The Golgi apparatus receives proteins from the rough endoplasmic reticulum, modifies and sorts them, and sends them to the surface in vesicles. The nucleolus is also prominent in cells that build much protein, but its job is making the parts of ribosomes.
 - id: glucose-entry
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Facilitated diffusion
     - Secondary active transport
   answerIndex: 2
-  explanation: A carrier protein lets glucose move down its concentration gradient without using ATP.
+  explanation: Glucose cannot cross the fatty membrane unaided, so a carrier protein lets it run down its gradient without using ATP. Secondary active transport is how the gut absorbs glucose, using the sodium gradient to move it against its own.
 - id: dna-copying
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Prophase
     - Metaphase
   answerIndex: 0
-  explanation: DNA is synthesised during the S phase of interphase, before mitosis begins.
+  explanation: DNA is copied in the S, or synthesis, phase of interphase, between the growth of G1 and the checks of G2. The doubled chromosomes first become visible in prophase, but they are only condensing then, and copying is already complete.
 - id: cilia-core
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Myosin filaments
     - Microtubules
   answerIndex: 3
-  explanation: Microtubules are hollow tubes of tubulin along which motor proteins move.
+  explanation: Microtubules are hollow tubes of tubulin along which motor proteins move, carrying supplies down an axon or making a cilium beat. Actin filaments form the core of microvilli, which enlarge the surface for absorption and do not beat.
 - id: digestive-organelle
   type: mcq
   difficulty: 1
@@ -57,14 +57,14 @@
     - Lysosome
     - Centriole
   answerIndex: 2
-  explanation: Lysosomes break down old organelles and material that the cell has engulfed.
+  explanation: Lysosomes hold acid enzymes that break down engulfed material and the cell's own old organelles, a process called autophagy. Ribosomes have a similar name but the opposite task, building proteins from the instructions in messenger RNA.
 - id: mitochondrial-inheritance
   type: tf
   difficulty: 2
   section: Mitochondria
   prompt: Mitochondrial DNA is normally inherited from the mother.
   answerIndex: 0
-  explanation: The embryo's mitochondria come from the egg.
+  explanation: Mitochondria carry their own DNA, and those of the embryo come from the egg rather than the sperm.
 - id: translation-site
   type: tf
   difficulty: 1

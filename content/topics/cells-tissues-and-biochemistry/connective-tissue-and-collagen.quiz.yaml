@@ -9,7 +9,7 @@
     - Type III
     - Type IV
   answerIndex: 0
-  explanation: Type I forms the thick fibres that resist tension. Type II belongs to cartilage, type III to early repair and type IV to basement membranes.
+  explanation: Type I collagen forms the thick, strong fibres that let a tendon resist tension. The thinner type III is laid down early in repair, so it is prominent in a healing tendon but only a minor part of a healthy one.
 - id: hydroxylation-vitamin
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Vitamin C
     - Vitamin K
   answerIndex: 2
-  explanation: The hydroxylating enzymes need vitamin C. Without it the triple helix is unstable and scurvy develops.
+  explanation: The enzymes that hydroxylate proline and lysine need vitamin C, and without it the triple helix is unstable and scurvy develops. Vitamin D also matters to the skeleton, but for absorbing calcium and mineralising the matrix after its collagen is made.
 - id: dense-irregular
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Heel fat pad
     - Ligamentum flavum
   answerIndex: 1
-  explanation: The dermis is pulled in many directions, so its collagen bundles are interwoven instead of parallel.
+  explanation: Skin is pulled in many directions, so the thick collagen bundles of the deep dermis are interwoven. The Achilles tendon is also dense, but it is pulled along one line and has parallel bundles, which makes it dense regular tissue.
 - id: marfan-protein
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Type III collagen
     - Fibrillin
   answerIndex: 3
-  explanation: Fibrillin forms the scaffold of elastic fibres, including those of the aorta.
+  explanation: Marfan syndrome is a defect of fibrillin, the scaffold of elastic fibres, which explains the widening aorta and dislocated lenses. Faulty type III collagen also endangers the arteries, but it causes the vascular form of Ehlers-Danlos syndrome.
 - id: compression-component
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Reticular fibres
     - Metalloproteinases
   answerIndex: 1
-  explanation: Their negatively charged sugar chains draw in sodium and water to form a swollen gel.
+  explanation: The negatively charged sugar chains of proteoglycans attract sodium, and water follows to form a swollen gel that resists compression. Elastic fibres also help tissue to regain its shape, but they do so by recoiling after a stretch.
 - id: toe-region
   type: tf
   difficulty: 2

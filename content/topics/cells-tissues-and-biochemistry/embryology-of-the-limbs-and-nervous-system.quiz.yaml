@@ -9,7 +9,7 @@
     - Mesoderm
     - Neural crest
   answerIndex: 2
-  explanation: Their cells migrate into the limb from the somites, which are blocks of mesoderm.
+  explanation: Limb muscle cells migrate into the limb bud from the somites, which are blocks of mesoderm beside the neural tube. Neural crest cells also migrate into the limb, but they become Schwann cells and melanocytes instead of muscle.
 - id: crest-derivative
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - Anterior horn cells
     - Cortical astrocytes
   answerIndex: 0
-  explanation: The crest forms peripheral glia and ganglia. The other cells arise from the neural tube.
+  explanation: Neural crest cells leave the neural folds and form peripheral structures, including Schwann cells and the sensory and autonomic ganglia. Oligodendrocytes also make myelin, but they belong to the central nervous system and arise from the neural tube.
 - id: closure-week
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Eighth
     - Twelfth
   answerIndex: 1
-  explanation: Both ends close by about day 28, which is why folic acid must be started before conception.
+  explanation: The cranial end closes at about day 25 and the caudal end by about day 28, so folic acid must be started before conception. The eighth week marks the end of the embryonic period, a month after the tube has closed.
 - id: cerebellar-vesicle
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Myelencephalon
     - Metencephalon
   answerIndex: 3
-  explanation: The metencephalon is the upper part of the hindbrain. The myelencephalon below it becomes the medulla.
+  explanation: The hindbrain divides in two, and its upper part, the metencephalon, forms the pons and cerebellum. Its lower part, the myelencephalon, becomes the medulla, while the similarly named mesencephalon stays undivided as the midbrain.
 - id: notochord-remnant
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Filum terminale
     - Ligamentum flavum
   answerIndex: 1
-  explanation: The notochord disappears within the vertebral bodies but persists at the centre of each disc.
+  explanation: The notochord disappears where the vertebral bodies form but persists between them, giving rise to the nucleus pulposus at the centre of each disc. The annulus fibrosus around it develops from the sclerotomes, as the vertebrae do.
 - id: lower-limb-rotation
   type: tf
   difficulty: 2
@@ -85,7 +85,7 @@
   section: Building a limb
   prompt: The fingers separate through programmed death of the cells between them.
   answerIndex: 0
-  explanation: Apoptosis removes the webbing, and its failure causes syndactyly.
+  explanation: The hand begins as a paddle, and apoptosis removes the webbing by the end of week eight. Its failure causes syndactyly.
 - id: somite-parts
   type: card
   difficulty: 2

@@ -9,7 +9,7 @@
     - Stratified squamous
     - Stratified cuboidal
   answerIndex: 0
-  explanation: A single layer of flat cells gives the shortest path for diffusion.
+  explanation: Simple squamous epithelium is a single layer of flat cells, which gives gases the shortest path between air and blood. Stratified squamous epithelium also has a flat surface, but its many layers suit protection against abrasion instead of exchange.
 - id: dividing-layer
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Stratum basale
     - Stratum lucidum
   answerIndex: 2
-  explanation: The dividing cells sit on the basement membrane, closest to the blood supply in the dermis.
+  explanation: The stratum basale is the row of dividing cells on the basement membrane, closest to the blood supply in the dermis. By the time keratinocytes rise to the stratum granulosum they have stopped dividing and are releasing lipids that waterproof the skin.
 - id: antigen-cell
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Sensing sustained touch
     - Secreting surface lipid
   answerIndex: 1
-  explanation: They capture foreign material and display it to lymphocytes. Melanocytes make pigment and Merkel cells sense touch.
+  explanation: Langerhans cells capture foreign material and present it to the immune system, which is how an allergy to adhesive tape begins. Producing pigment is the work of melanocytes, and sustained touch is sensed by Merkel cells.
 - id: anchoring-junction
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Gap junction
     - Hemidesmosome
   answerIndex: 3
-  explanation: Hemidesmosomes fasten the basal surface to the matrix. The other junctions link one cell to another.
+  explanation: Hemidesmosomes lie on the basal surface of the cell and fasten it to the basement membrane beneath. An adherens junction also provides anchorage, but it joins neighbouring cells to each other by linking their actin filaments in a belt.
 - id: skin-resistance
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Reticular dermis
     - Stratum spinosum
   answerIndex: 1
-  explanation: Its dry, dead cells and lipid conduct poorly, which is why moistening the skin helps.
+  explanation: The stratum corneum is made of dry, dead cells set in lipid and conducts poorly, which is why skin is moistened before stimulation. The reticular dermis is far thicker, but its water and ions let current pass easily.
 - id: epidermal-vessels
   type: tf
   difficulty: 1
@@ -78,7 +78,7 @@
   section: Depth of injury and healing
   prompt: The centre of a full-thickness burn is typically numb to pinprick.
   answerIndex: 0
-  explanation: The nerve endings in the dermis have been destroyed.
+  explanation: A full-thickness burn destroys the whole dermis with its nerve endings, whereas a superficial partial-thickness burn is very painful.
 - id: melanocyte-number
   type: tf
   difficulty: 3

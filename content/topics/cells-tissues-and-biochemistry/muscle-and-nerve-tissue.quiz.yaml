@@ -9,7 +9,7 @@
     - Central nuclei
     - Actin filaments
   answerIndex: 1
-  explanation: Intercalated discs join cardiac cells end to end. Skeletal muscle is also striated, and smooth muscle also has central nuclei.
+  explanation: Intercalated discs join cardiac cells end to end, with desmosomes for strength and gap junctions to pass the impulse. Central nuclei separate cardiac from skeletal muscle, but they are not unique, because smooth muscle cells have them too.
 - id: peripheral-myelin
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Microglial cell
     - Schwann cell
   answerIndex: 3
-  explanation: Each Schwann cell wraps one segment of one peripheral axon. Oligodendrocytes make central myelin.
+  explanation: Each Schwann cell wraps its membrane round a single segment of one peripheral axon, and also guides regrowth after injury. Oligodendrocytes make myelin too, but only in the central nervous system, where each one serves many axons.
 - id: regrowth-time
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Six months
     - Eighteen months
   answerIndex: 2
-  explanation: At about 1 mm a day, the axons need roughly 180 days.
+  explanation: Peripheral axons regrow at about 1 mm a day, so 180 mm takes roughly 180 days, or six months. Recovery within six weeks would fit a neurapraxia, in which conduction is blocked but the axons stay intact.
 - id: sensory-shape
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Bipolar
     - Pyramidal
   answerIndex: 0
-  explanation: A single process leaves the cell body and divides into a peripheral and a central branch.
+  explanation: These neurones are pseudounipolar, because a single process leaves the cell body and then splits into a peripheral and a central branch. Bipolar neurones have two separate processes and serve the special senses of vision, smell, hearing and balance.
 - id: fascicle-sheath
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Epineurium
     - Neurilemma
   answerIndex: 1
-  explanation: The perineurium encloses each fascicle, adding tensile strength and a diffusion barrier.
+  explanation: The perineurium binds axons into a fascicle, providing much of the nerve's tensile strength and a diffusion barrier. The epineurium lies outside it, cushioning the fascicles and wrapping the whole nerve, while the endoneurium surrounds single axons.
 - id: skeletal-nuclei
   type: tf
   difficulty: 1
