@@ -9,7 +9,7 @@
     - Hypertrophy
     - Metaplasia
   answerIndex: 3
-  explanation: One mature cell type has replaced another. Dysplasia would mean disordered, atypical cells.
+  explanation: Metaplasia is the reversible replacement of one mature cell type by another, here giving a tougher lining that cannot clear mucus. It would be dysplasia only if the new cells were disordered, varying in size, shape and arrangement.
 - id: brain-necrosis
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Kidney
     - Spleen
   answerIndex: 0
-  explanation: Dead brain tissue is digested and leaves a cavity. Infarcts in the other organs are coagulative.
+  explanation: Dead brain tissue is digested to liquid, so a cerebral infarct eventually leaves a fluid-filled cavity. An infarct in the heart, like one in the kidney or spleen, undergoes coagulative necrosis and keeps its firm outline for days.
 - id: reversible-sign
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Rupture of the lysosomes
     - Rupture of the membrane
   answerIndex: 1
-  explanation: Swelling reflects slowing of the sodium-potassium pump, and resolves if ATP production returns.
+  explanation: A cell swells because its sodium-potassium pump slows for lack of ATP, and it recovers if blood flow returns in time. Rupture of the lysosomes comes later and is irreversible, because their enzymes digest the cell from within.
 - id: valve-calcium
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Dystrophic calcification
     - Endochondral ossification
   answerIndex: 2
-  explanation: Dystrophic calcification affects damaged tissue at normal calcium levels. The metastatic form needs a raised level.
+  explanation: Calcium deposited in damaged tissue while the blood level is normal is dystrophic calcification, as in ageing valves and atherosclerotic arteries. Metastatic calcification is the reverse situation, in which a high blood level causes deposits in healthy tissue.
 - id: ischaemia-tolerance
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
     - Cardiac muscle cells
     - Dermal fibroblasts
   answerIndex: 1
-  explanation: Neurones have a high demand and almost no fuel store, and begin to die within about five minutes.
+  explanation: Cerebral neurones have a high energy demand and almost no fuel store, so they begin to die within 3 to 5 minutes. Cardiac muscle cells also depend heavily on oxygen, but survive for about 20 to 40 minutes.
 - id: apoptosis-inflammation
   type: tf
   difficulty: 2
@@ -85,7 +85,7 @@
   section: Atrophy
   prompt: Hypoplasia is the shrinkage of an organ that had reached its normal size.
   answerIndex: 1
-  explanation: That is atrophy. A hypoplastic organ never developed fully.
+  explanation: Shrinkage from a normal size is atrophy, as in a muscle inside a cast. A hypoplastic organ never developed fully.
 - id: hypertrophy-hyperplasia
   type: card
   difficulty: 1

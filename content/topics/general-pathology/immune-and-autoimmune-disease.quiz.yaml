@@ -9,7 +9,7 @@
     - Neutrophils
     - Dendritic cells
   answerIndex: 0
-  explanation: Plasma cells develop from activated B cells and release large amounts of one antibody.
+  explanation: Plasma cells develop from activated B cells, and each releases large amounts of one specific antibody. Helper T cells coordinate the response and stimulate the B cells, but they make no antibody themselves.
 - id: tape-rash
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Type III
     - Type IV
   answerIndex: 3
-  explanation: Allergic contact dermatitis is a delayed reaction mediated by T cells.
+  explanation: Allergic contact dermatitis is a type IV reaction, mediated by T cells that take 48 to 72 hours to produce their peak effect. A type I allergy depends on IgE and mast cells, and would cause wheals within minutes.
 - id: placental-antibody
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - IgM
     - IgE
   answerIndex: 1
-  explanation: Maternal IgG gives the newborn passive protection for the first few months.
+  explanation: IgG is carried across the placenta and gives the newborn passive protection for the first few months. IgA also passes from mother to baby, but in breast milk after birth, and it protects the mucosal surfaces.
 - id: mimicry
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Molecular mimicry
     - Opportunistic infection
   answerIndex: 2
-  explanation: Antibodies raised against the bacterium also fit similar molecules on peripheral nerves.
+  explanation: Antibodies raised against the bacterium also fit similar molecules on peripheral nerves, so the immune response damages them by mistake. The bacteria do not invade the nerves, and the weakness usually begins after the gastroenteritis has settled.
 - id: b27
   type: mcq
   difficulty: 2
@@ -57,14 +57,14 @@
     - Rheumatoid arthritis
     - Multiple sclerosis
   answerIndex: 1
-  explanation: Most people with axial spondyloarthritis carry HLA-B27, although most carriers stay well.
+  explanation: Most people with axial spondyloarthritis carry HLA-B27, although most carriers never develop the disease. Rheumatoid arthritis is also an inflammatory joint disease, but it is linked with other HLA types and its markers are anti-CCP antibody and rheumatoid factor.
 - id: vaccination
   type: tf
   difficulty: 1
   section: Lymphocytes and antibodies
   prompt: Vaccination produces active immunity.
   answerIndex: 0
-  explanation: The person's own lymphocytes respond and form memory cells.
+  explanation: The person's own lymphocytes respond and form memory cells, whereas passive immunity comes from receiving ready-made antibody.
 - id: antinuclear
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - Staphylococcus aureus
     - Streptococcus pneumoniae
   answerIndex: 2
-  explanation: Staphylococcus aureus is the leading cause of both joint and bone infection.
+  explanation: Staphylococcus aureus is often carried on the skin and readily seeds joints through the blood, making it the leading cause of septic arthritis and osteomyelitis. Streptococcus pneumoniae can also infect a joint, but is chiefly a cause of chest infection.
 - id: sepsis-feature
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - A positive blood culture
     - A raised white cell count
   answerIndex: 0
-  explanation: Sepsis is defined by life-threatening organ dysfunction. The other findings may be present or absent in either.
+  explanation: Sepsis is defined as life-threatening organ dysfunction caused by a dysregulated response to infection. A positive blood culture shows only bacteraemia, which can occur without sepsis, and cultures are often negative in patients who do have it.
 - id: quick-sofa
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Heart rate
     - Respiratory rate
   answerIndex: 3
-  explanation: The criteria are a respiratory rate of 22 or more, altered mental state and systolic pressure of 100 mmHg or less.
+  explanation: The three criteria are a respiratory rate of 22 or more, altered mental state and systolic pressure of 100 mmHg or less. Temperature, which may be high, normal or low in sepsis, belongs to the older systemic inflammatory response criteria.
 - id: dead-bone
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Osteophyte
     - Granuloma
   answerIndex: 1
-  explanation: The sequestrum has lost its blood supply. The involucrum is the living new bone that forms around it.
+  explanation: Pus raises the pressure in the bone and cuts off its blood supply, leaving a dead fragment called a sequestrum. The involucrum is the shell of living new bone that forms around that fragment.
 - id: implant-infection
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - The metal inactivates the drugs
     - The cement releases endotoxin
   answerIndex: 0
-  explanation: Bacteria attached to the implant are protected from both drugs and immune cells by the film that they produce.
+  explanation: Bacteria on an implant produce a slimy biofilm that shields them from drugs and immune cells, so the prosthesis often has to be removed. The metal does not inactivate antibiotics; it simply provides the surface on which the film grows.
 - id: spinal-fever
   type: tf
   difficulty: 2

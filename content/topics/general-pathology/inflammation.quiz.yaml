@@ -9,7 +9,7 @@
     - Neutrophil
     - Plasma cell
   answerIndex: 2
-  explanation: Neutrophils are the most numerous white cells and respond fastest. Macrophages take over after a day or two.
+  explanation: Neutrophils are the most numerous white cells in the blood and respond fastest, so they dominate the first day. Macrophages arrive more slowly as monocytes and take over at about 24 to 48 hours, as the short-lived neutrophils die.
 - id: redness-cause
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Sensitisation of nociceptors
     - Obstruction of the lymphatics
   answerIndex: 0
-  explanation: Dilated arterioles bring more warm blood into the tissue.
+  explanation: Mediators such as histamine dilate the arterioles and open more capillaries, bringing extra warm, red blood to the tissue. Sensitised nociceptors can make the area feel as if it is burning, but they cause the pain and not the colour or temperature.
 - id: drug-target
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Lipoxygenase
     - Lysyl oxidase
   answerIndex: 1
-  explanation: Non-steroidal anti-inflammatory drugs block the conversion of arachidonic acid to prostaglandins by cyclo-oxygenase.
+  explanation: Ibuprofen blocks cyclo-oxygenase, which converts arachidonic acid to the prostaglandins that cause vasodilatation, pain and fever. Phospholipase A2 acts one step earlier, freeing arachidonic acid from the membrane, and is suppressed by corticosteroids instead.
 - id: leucocyte-order
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Transmigration, rolling, adhesion, chemotaxis
     - Rolling, adhesion, transmigration, chemotaxis
   answerIndex: 3
-  explanation: Selectins slow the cell, integrins stop it, and it then crosses the wall and follows a chemical gradient.
+  explanation: Selectins slow the cell to a roll, integrins stop it, and it then crosses the wall and follows a chemical gradient to the injury. Firm adhesion cannot come first, because integrins can grip only a cell that has already been slowed.
 - id: immediate-mediator
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
     - Prostaglandin
     - Complement
   answerIndex: 1
-  explanation: Histamine is released from granules within seconds. Prostaglandins must be made, and the other two come from plasma proteins.
+  explanation: Histamine is kept in mast cell granules, so it can be released within seconds to cause immediate dilatation and leakage. Prostaglandins also dilate vessels, but they are not stored and must first be made from membrane lipid.
 - id: always-infection
   type: tf
   difficulty: 1

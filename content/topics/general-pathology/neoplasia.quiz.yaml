@@ -9,7 +9,7 @@
     - Large size
     - Local pain
   answerIndex: 1
-  explanation: Benign tumours can be large, painful or fast-growing, but they do not spread to distant sites.
+  explanation: Only a malignant tumour can spread and grow at a distant site, so metastasis is the surest evidence. Rapid growth raises suspicion but proves nothing, because some benign tumours enlarge quickly and some cancers grow slowly.
 - id: malignant-name
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Adenoma
     - Myeloma
   answerIndex: 3
-  explanation: Myeloma, like melanoma and lymphoma, is malignant despite a name that sounds benign.
+  explanation: Myeloma is a cancer of plasma cells and, like melanoma and lymphoma, is malignant despite a name that sounds benign. A chondroma follows the usual naming rule, being the benign cartilage tumour whose malignant counterpart is a chondrosarcoma.
 - id: sclerotic-deposits
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Thyroid
     - Melanoma
   answerIndex: 0
-  explanation: Prostate deposits stimulate bone formation. Those from the other cancers are usually lytic.
+  explanation: Prostate deposits stimulate bone formation, so they look dense on a radiograph although the bone is abnormal and can still fracture. Kidney and thyroid cancers also commonly spread to bone, but their deposits are usually lytic and dissolve it.
 - id: best-red-flag
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - A previous history of cancer
     - Pain lasting over a month
   answerIndex: 2
-  explanation: A previous cancer is the most informative red flag. The others are common in people with ordinary back pain.
+  explanation: Most malignant tumours in the spine are metastases, so a previous cancer is the most informative single red flag. Pain that disturbs sleep is also common in ordinary back pain, and on its own changes the probability very little.
 - id: suppressor-gene
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - HER2
     - MYC
   answerIndex: 1
-  explanation: TP53 halts or kills cells with damaged DNA. The others promote growth and act as oncogenes when overactive.
+  explanation: TP53 acts as a brake by halting or killing cells with damaged DNA, and is mutated in about half of cancers. RAS is also often mutated, but it is a growth gene that becomes an oncogene when overactive.
 - id: sarcoma-origin
   type: tf
   difficulty: 1
@@ -78,7 +78,7 @@
   section: Routes of spread
   prompt: In older adults, a malignant tumour in bone is more likely to be a metastasis than an osteosarcoma.
   answerIndex: 0
-  explanation: Secondary deposits are far commoner than primary bone sarcomas.
+  explanation: In adults, secondary deposits are far commoner than tumours that start in bone, and osteosarcoma mainly affects teenagers.
 - id: cachexia
   type: tf
   difficulty: 3

@@ -9,7 +9,7 @@
     - Increased vessel permeability
     - Obstructed lymph drainage
   answerIndex: 1
-  explanation: Albumin provides most of the osmotic pull that opposes filtration from the capillaries.
+  explanation: Albumin provides most of the oncotic pressure that opposes filtration, so more fluid leaves the capillaries when its level falls. Increased permeability causes the oedema of inflammation, but a low albumin causes swelling even when the vessel walls are normal.
 - id: embolus-destination
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
     - Lung
     - Foot
   answerIndex: 2
-  explanation: It passes through ever larger veins and the right heart until the pulmonary arteries narrow around it.
+  explanation: The embolus passes through ever larger veins and the right heart, and stops when the pulmonary arteries narrow around it. It could reach the brain only by bypassing the lungs through an opening such as a patent foramen ovale.
 - id: fracture-confusion
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Lobar pneumonia
     - Hypovolaemic shock
   answerIndex: 0
-  explanation: The timing and the combination of lung, brain and skin signs are typical of fat embolism syndrome.
+  explanation: Breathlessness, confusion and petechiae 24 to 72 hours after a long bone fracture are the classic triad of fat embolism syndrome. Hypovolaemic shock can also follow a femoral fracture, but it appears in the first hours and causes no rash.
 - id: bed-rest-factor
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
     - A rise in the platelet count
     - Stasis of blood flow
   answerIndex: 3
-  explanation: Without the calf muscle pump, blood moves slowly in the deep veins.
+  explanation: Without the calf muscle pump, blood moves slowly in the deep veins, which is the stasis of Virchow's triad. Endothelial injury is another part of the triad, but it comes from surgery or trauma and not from lying still.
 - id: embolus-shock
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Obstructive
     - Neurogenic
   answerIndex: 2
-  explanation: The embolus physically blocks the flow of blood from the right ventricle.
+  explanation: A massive embolus physically blocks the outflow of the right ventricle, so little blood reaches the left heart and the shock is obstructive. The left heart is also underfilled in hypovolaemic shock, but there the cause is loss of blood or fluid.
 - id: homans
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - Dead neutrophils and bacteria
     - Dense, aligned type I collagen
   answerIndex: 1
-  explanation: In the proliferative phase, sprouting vessels and fibroblasts replace the clot with a loose new matrix.
+  explanation: In the proliferative phase, sprouting capillaries and fibroblasts fill the wound with a loose, red, moist tissue rich in type III collagen. Dense, aligned type I collagen belongs to the mature scar that replaces it during remodelling.
 - id: scar-strength
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - 70% to 80%
     - 100% to 110%
   answerIndex: 2
-  explanation: Strength rises for about three months and then levels off below that of normal skin.
+  explanation: Collagen becomes cross-linked and aligned over about three months, and strength then levels off at 70% to 80% of normal. A scar may feel tougher than the skin around it, but it never regains 100% of the original tensile strength.
 - id: poorest-healing
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
     - Spongy bone
     - Collateral ligament
   answerIndex: 0
-  explanation: It has no blood vessels, so an injury confined to it produces no clot and no inflammatory response.
+  explanation: Articular cartilage has no blood vessels, so an injury confined to it produces no clot and no inflammation to start repair. A collateral ligament is poorly supplied and slow to recover, but it does bleed and usually heals by scar.
 - id: callus-order
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Haematoma, remodelling, soft callus, hard callus
     - Haematoma, soft callus, hard callus, remodelling
   answerIndex: 3
-  explanation: The clot is replaced by fibrous tissue and cartilage, then by woven bone, which is finally remodelled into lamellar bone.
+  explanation: The haematoma is replaced by a soft callus of fibrous tissue and cartilage, then by a hard callus of woven bone, which is finally remodelled. Hard callus cannot bridge the gap first, because the soft callus must steady the fragments.
 - id: plate-no-callus
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
     - Deep implant infection
     - Secondary bone healing
   answerIndex: 1
-  explanation: With absolute stability, osteons cross the fracture directly and no external callus is expected.
+  explanation: Rigid compression lets osteons tunnel straight across the fracture, so primary healing is expected to show no callus. Atrophic non-union also lacks callus, but the fracture line would persist instead of fading and the site would usually still hurt.
 - id: collagen-switch
   type: tf
   difficulty: 2
