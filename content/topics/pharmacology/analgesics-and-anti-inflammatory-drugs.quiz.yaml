@@ -1,11 +1,11 @@
-- id: ibuprofen-target
+- id: persistent-opioid-effect
   type: mcq
   difficulty: 1
-  section: Non-steroidal anti-inflammatory drugs
-  prompt: Which enzyme does ibuprofen inhibit?
-  options: [Phospholipase A2, Cyclo-oxygenase, Lipoxygenase, Xanthine oxidase]
+  section: Opioids
+  prompt: Which unwanted effect of opioids usually persists because little tolerance develops to it?
+  options: [Drowsiness, Constipation, Nausea, Urinary retention]
   answerIndex: 1
-  explanation: NSAIDs block cyclo-oxygenase, which reduces the prostaglandins that cause inflammation, pain and fever.
+  explanation: Opioids slow the bowel, and so little tolerance develops to this that constipation usually lasts as long as the treatment. Nausea is also a common digestive effect, but it belongs mainly to the first days and tends to settle.
 - id: opioid-overdose
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A drowsy patient on a surgical ward has pinpoint pupils and takes 6 breaths a minute. Which drug reverses the likely cause?
   options: [Acetylcysteine, Flumazenil, Atropine, Naloxone]
   answerIndex: 3
-  explanation: These are the signs of opioid overdose, and naloxone displaces the opioid from its receptors.
+  explanation: Drowsiness, slow breathing and pinpoint pupils indicate opioid overdose, and naloxone displaces the opioid from its receptors. Flumazenil reverses benzodiazepines, which also cause sedation but do not typically produce pinpoint pupils.
 - id: paracetamol-organ
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: Which organ is chiefly damaged by a paracetamol overdose?
   options: [Liver, Heart, Stomach, Lung]
   answerIndex: 0
-  explanation: A toxic metabolite accumulates in the liver once its glutathione has been used up.
+  explanation: The liver converts a small share of paracetamol to a toxic metabolite, and in overdose the glutathione that neutralises it runs out. Stomach ulcers and bleeding are harms of anti-inflammatory drugs, whereas paracetamol has little effect on the stomach lining.
 - id: neuropathic-choice
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which drug is a first-line choice for painful diabetic neuropathy?
   options: [Naproxen, Paracetamol, Duloxetine, Prednisolone]
   answerIndex: 2
-  explanation: Duloxetine strengthens descending inhibition. Simple analgesics and anti-inflammatory drugs do little for neuropathic pain.
+  explanation: Duloxetine blocks the reuptake of serotonin and noradrenaline, strengthening the descending pathways that inhibit pain in the dorsal horn. Naproxen reduces prostaglandins in inflamed tissue, so it does little for pain that comes from damaged nerves.
 - id: selective-advantage
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: What is the main advantage of a selective COX-2 inhibitor over a non-selective NSAID?
   options: [Less kidney injury, Fewer peptic ulcers, Fewer heart attacks, Less fluid retention]
   answerIndex: 1
-  explanation: It spares the COX-1 prostaglandins that protect the stomach. Renal and cardiovascular risks remain.
+  explanation: A selective drug spares COX-1, whose prostaglandins protect the stomach lining, so it causes fewer ulcers. It is no safer for the kidneys, because COX-2 also helps to maintain their blood flow.
 - id: paracetamol-inflammation
   type: tf
   difficulty: 1

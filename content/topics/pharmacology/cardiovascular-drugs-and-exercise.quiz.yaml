@@ -5,7 +5,7 @@
   prompt: A patient taking bisoprolol has had no exercise test. What is the best guide to exercise intensity?
   options: [Age-predicted heart rate, Oxygen saturation, Diastolic pressure, Rating of perceived exertion]
   answerIndex: 3
-  explanation: The drug blunts the heart rate response, but the sense of effort still tracks relative intensity.
+  explanation: The sense of effort still tracks intensity on a beta blocker, so a rating of about 11 to 14 on the 6 to 20 Borg scale is used. The drug lowers heart rate, so chasing an age-predicted target could mean working dangerously hard.
 - id: dry-cough
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which cardiovascular drug commonly causes a persistent dry cough?
   options: [Ramipril, Amlodipine, Digoxin, Furosemide]
   answerIndex: 0
-  explanation: ACE inhibitors slow the breakdown of bradykinin, which irritates the airways.
+  explanation: Ramipril inhibits angiotensin-converting enzyme, which also breaks down bradykinin, so bradykinin accumulates and irritates the airways. Amlodipine lowers blood pressure by blocking calcium channels instead, and its typical side effect is ankle swelling.
 - id: angina-first-step
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - Stop, stand still and take a beta blocker
     - Carry on and recheck in five minutes
   answerIndex: 1
-  explanation: Stopping lowers the heart's oxygen demand, and sitting guards against the hypotension that the nitrate may cause.
+  explanation: Stopping lowers the heart's oxygen demand, and sitting guards against the hypotension that the nitrate may cause. Merely slowing the belt keeps the ischaemic heart working and leaves the patient at risk of fainting on a moving treadmill.
 - id: yellow-vision
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: An older patient has nausea, yellow-tinged vision and a pulse of 44 beats/min. Toxicity from which drug is most likely?
   options: [Warfarin, Losartan, Digoxin, Aspirin]
   answerIndex: 2
-  explanation: Gastrointestinal upset, visual change and bradycardia are the classic signs of digoxin toxicity.
+  explanation: Digoxin slows conduction through the atrioventricular node and has a narrow safety margin, so nausea, yellow vision and bradycardia suggest toxicity. Warfarin also has a narrow margin, but an excess causes bleeding without slowing the pulse.
 - id: rate-limiting-drug
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: Which of these drugs lowers the heart rate during exercise?
   options: [Amlodipine, Diltiazem, Ramipril, Furosemide]
   answerIndex: 1
-  explanation: Diltiazem blocks calcium channels in the sinus and atrioventricular nodes as well as in the arteries.
+  explanation: Diltiazem blocks calcium channels in the sinus and atrioventricular nodes as well as in the arteries, so it slows the heart. Amlodipine is also a calcium channel blocker, but acts mainly on arterial muscle and changes the rate little.
 - id: training-on-beta-blocker
   type: tf
   difficulty: 2
@@ -55,7 +55,7 @@
   section: Beta blockers
   prompt: Beta blockers can hide some of the warning signs of hypoglycaemia.
   answerIndex: 0
-  explanation: They suppress the tremor and palpitations caused by adrenaline.
+  explanation: They suppress the tremor and palpitations that adrenaline produces when glucose falls, although sweating remains as a warning.
 - id: loop-potassium
   type: tf
   difficulty: 2

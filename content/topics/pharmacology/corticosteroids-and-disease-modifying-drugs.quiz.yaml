@@ -9,7 +9,7 @@
     - Fatigable weakness of the eyelids
     - One-sided weakness with brisk reflexes
   answerIndex: 0
-  explanation: Steroids waste the type II fibres of proximal muscles, so stairs and low chairs become difficult.
+  explanation: Corticosteroids waste the type II fibres of proximal muscles without causing pain, so stairs and low chairs become difficult. Painful weakness of the hands and feet is a distal pattern, which suggests a peripheral neuropathy instead.
 - id: methotrexate-frequency
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: How often is methotrexate taken for rheumatoid arthritis?
   options: [Twice a day, Once a day, Once a week, Once a month]
   answerIndex: 2
-  explanation: It is a weekly drug. Daily dosing by mistake can cause fatal marrow suppression.
+  explanation: Methotrexate for rheumatoid arthritis is taken once a week, with folic acid on a different day. Taking it once a day, like most other tablets, is a well-known error that can cause fatal suppression of the bone marrow.
 - id: biological-screening
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: Which condition is screened for before a tumour necrosis factor inhibitor is started?
   options: [Open-angle glaucoma, Latent tuberculosis, Peptic ulcer disease, Hypothyroidism]
   answerIndex: 1
-  explanation: Tumour necrosis factor helps to contain the bacteria, so blocking it can reactivate the infection.
+  explanation: Tumour necrosis factor helps to keep dormant tuberculosis bacteria walled off, so blocking it can reactivate the infection. Peptic ulcer disease matters before starting a non-steroidal anti-inflammatory drug, but is not the particular risk of biological treatment.
 - id: groin-pain
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: A 35-year-old who has had months of high-dose prednisolone develops deep groin pain on weight-bearing. Which diagnosis most needs excluding?
   options: [Adductor tendinopathy, Steroid myopathy, Meralgia paraesthetica, Femoral head osteonecrosis]
   answerIndex: 3
-  explanation: High-dose steroids are a leading cause of osteonecrosis of the femoral head. Steroid myopathy is painless.
+  explanation: High-dose corticosteroids are a leading cause of osteonecrosis of the femoral head, so new groin pain on weight-bearing needs referral. Steroid myopathy also affects the muscles around the hip, but it causes weakness without pain.
 - id: retinal-monitoring
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: Which disease-modifying drug calls for monitoring of the retina during long-term use?
   options: [Methotrexate, Sulfasalazine, Hydroxychloroquine, Leflunomide]
   answerIndex: 2
-  explanation: Hydroxychloroquine can accumulate and damage the retina. The others are monitored mainly with blood tests.
+  explanation: Hydroxychloroquine can damage the retina after years of use, so the eyes are checked to detect this before sight is lost. Methotrexate also needs regular monitoring, but with blood counts and liver tests, because it can harm the marrow and liver.
 - id: abrupt-stop
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which antispasticity drug acts directly on the muscle fibre?
   options: [Baclofen, Dantrolene, Tizanidine, Diazepam]
   answerIndex: 1
-  explanation: Dantrolene reduces calcium release from the sarcoplasmic reticulum. The others act in the central nervous system.
+  explanation: Dantrolene reduces calcium release from the sarcoplasmic reticulum, so it weakens contraction within the fibre itself. Baclofen is often called a muscle relaxant, but it acts on GABA-B receptors in the spinal cord to damp reflexes.
 - id: toxin-duration
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: About how long does a botulinum toxin injection reduce spasticity?
   options: [3–4 days, 3–4 weeks, 3–4 months, 12–18 months]
   answerIndex: 2
-  explanation: The nerve endings regain the ability to release acetylcholine over about three months.
+  explanation: The effect lasts about three to four months, until the nerve endings regain the ability to release acetylcholine. At three to four weeks it is still near its peak, which is the time for stretching, strengthening and task practice.
 - id: carbidopa-purpose
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - To slow the loss of dopamine neurones
     - To speed its conversion inside the brain
   answerIndex: 0
-  explanation: Carbidopa inhibits peripheral dopa decarboxylase, so more levodopa reaches the brain and there is less nausea.
+  explanation: Carbidopa stops levodopa from being converted to dopamine in the rest of the body, so more reaches the brain and there is less nausea. It cannot alter conversion inside the brain, because it does not cross the blood-brain barrier.
 - id: writhing-after-dose
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: An hour after levodopa, a patient walks freely but has irregular writhing of the neck and trunk. What is this?
   options: [End-of-dose wearing off, Off-period dystonia, Re-emergent rest tremor, Peak-dose dyskinesia]
   answerIndex: 3
-  explanation: Irregular involuntary movement during good mobility coincides with the highest level of the drug.
+  explanation: Irregular writhing while mobility is good, about an hour after a dose, coincides with the highest level of levodopa. Off-period dystonia is a sustained, painful posture, often of the foot, that appears when the level is low and walking is poor.
 - id: gambling
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: Which drug for Parkinson's disease is most strongly linked with compulsive gambling?
   options: [Entacapone, Pramipexole, Trihexyphenidyl, Benserazide]
   answerIndex: 1
-  explanation: Dopamine agonists stimulate reward pathways and carry the highest risk of impulse control disorders.
+  explanation: Pramipexole is a dopamine agonist, a class that directly stimulates reward pathways and carries the highest risk of impulse control disorders. Entacapone does not stimulate dopamine receptors itself, and only prolongs the effect of each dose of levodopa.
 - id: toxin-contracture
   type: tf
   difficulty: 2

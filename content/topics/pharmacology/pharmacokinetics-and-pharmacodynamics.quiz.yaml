@@ -5,7 +5,7 @@
   prompt: Which route of administration has a bioavailability of 100% by definition?
   options: [Intramuscular, Sublingual, Intravenous, Transdermal]
   answerIndex: 2
-  explanation: The whole dose is placed directly in the circulation, with no absorption step.
+  explanation: Bioavailability is the fraction of a dose that reaches the systemic circulation unchanged, and an intravenous dose is placed there whole. A sublingual dose also bypasses the liver, but it must first be absorbed and some is lost or swallowed.
 - id: half-life-calculation
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A drug has a half-life of 4 hours and a plasma level of 80 mg/L. With no further doses, what is the level 12 hours later?
   options: [10 mg/L, 20 mg/L, 27 mg/L, 40 mg/L]
   answerIndex: 0
-  explanation: Twelve hours is three half-lives, so the level halves to 40, then 20 and then 10.
+  explanation: Twelve hours is three half-lives, so the level halves to 40, then 20 and then 10 mg/L. Dividing 80 by three gives about 27 mg/L, which overlooks the fact that each half-life removes half of whatever remains.
 - id: sublingual-reason
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - To increase its binding to albumin
     - To keep it out of the brain
   answerIndex: 1
-  explanation: Veins under the tongue drain to the systemic circulation. A swallowed dose would be almost entirely destroyed by the liver.
+  explanation: Veins under the tongue drain straight into the systemic circulation, whereas a swallowed dose goes through the portal vein and is largely destroyed by the liver. The route changes how the drug enters the blood, and does not delay its excretion.
 - id: narrow-index
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which of these drugs has a narrow therapeutic index?
   options: [Amoxicillin, Omeprazole, Cetirizine, Phenytoin]
   answerIndex: 3
-  explanation: The toxic level of phenytoin is close to its effective level, and its metabolism saturates, so blood levels are monitored.
+  explanation: The toxic level of phenytoin is close to its effective level, and its metabolism saturates, so a small extra dose can cause toxicity. Amoxicillin can provoke a dangerous allergy, but that is unrelated to dose and its safety margin is wide.
 - id: potency-comparison
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: Two analgesics give the same maximal relief, one at 5 mg and the other at 50 mg. What can be said of the first?
   options: [It has greater efficacy, It has greater potency, It has a longer half-life, It has fewer side effects]
   answerIndex: 1
-  explanation: It needs a smaller dose for the same effect. Efficacy is equal, and dose alone says nothing about duration or safety.
+  explanation: Potency describes how little drug is needed for a given effect, so the one that works at 5 mg is ten times as potent. Efficacy is the greatest effect that a drug can produce, and here it is the same for both.
 - id: kinetics-definition
   type: tf
   difficulty: 1

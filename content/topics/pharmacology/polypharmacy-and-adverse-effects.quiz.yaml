@@ -5,7 +5,7 @@
   prompt: Polypharmacy is most often defined as regularly taking at least how many medicines?
   options: [Two, Three, Five, Twelve]
   answerIndex: 2
-  explanation: Five is the usual threshold, although whether each drug is appropriate matters more than the count.
+  explanation: The usual threshold is five regular medicines, counting inhalers, patches and anything bought over the counter. Two or three drugs can already interact, but fall short of the definition, and the count is only a prompt to check that each is appropriate.
 - id: tendon-antibiotic
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A 72-year-old develops pain in both Achilles tendons during a course of antibiotics. Which drug is the likely cause?
   options: [Ciprofloxacin, Amoxicillin, Nitrofurantoin, Flucloxacillin]
   answerIndex: 0
-  explanation: Fluoroquinolones can cause tendinopathy and rupture, particularly in older people.
+  explanation: Ciprofloxacin is a fluoroquinolone, a class that can cause tendinopathy and rupture, most often of the Achilles tendon in people over 60. Flucloxacillin has a similar-sounding name but is a penicillin, and does not carry this risk.
 - id: type-b-example
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - Bradycardia with bisoprolol
     - Anaphylaxis with penicillin
   answerIndex: 3
-  explanation: Allergy cannot be predicted from the drug's action. The others are exaggerations of the intended effect.
+  explanation: A type B reaction is rare and cannot be predicted from the drug's known action, as with allergy to penicillin. Hypoglycaemia with gliclazide can also be sudden and severe, but it is an excess of the intended effect, which makes it type A.
 - id: falls-drug
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   prompt: Which of these medicines most increases an older person's risk of falling?
   options: [Paracetamol, Temazepam, Atorvastatin, Aspirin]
   answerIndex: 1
-  explanation: Benzodiazepines cause sedation, slower reactions and poorer balance, often into the next day.
+  explanation: Temazepam is a benzodiazepine, and causes sedation, slower reactions and poorer balance, often into the next day. Aspirin can worsen the bleeding that follows a fall, but it does not sedate the patient or slow their reactions.
 - id: thigh-pain
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - A quadriceps tendon rupture
     - An acute attack of gout
   answerIndex: 0
-  explanation: Long-term bisphosphonate use is linked with stress fractures of the femoral shaft, which often ache before they break.
+  explanation: Long-term bisphosphonate use is linked with atypical fractures of the femoral shaft, which often cause a dull ache before the bone breaks. A quadriceps tendon rupture would be sudden and would leave her unable to straighten the knee.
 - id: diazepam-duration
   type: tf
   difficulty: 3

@@ -9,7 +9,7 @@
     - It stimulates beta-2 receptors
     - It stimulates alpha-1 receptors
   answerIndex: 2
-  explanation: Stimulating beta-2 receptors relaxes airway smooth muscle within minutes.
+  explanation: Salbutamol is a short-acting agonist at beta-2 receptors, which relax airway smooth muscle within minutes. Blocking muscarinic receptors also widens the airways, by opposing constriction from the vagus nerve, but that is how ipratropium works.
 - id: treatment-order
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - Clearance, inhaled antibiotic, bronchodilator
     - Bronchodilator, inhaled antibiotic, clearance
   answerIndex: 0
-  explanation: Open airways clear more easily, and an antibiotic given last is not coughed out with the sputum.
+  explanation: The bronchodilator opens the airways so that clearance is more effective, and the antibiotic then reaches a clean surface. If the antibiotic is inhaled before clearance, much of it lands on sputum and is coughed out again.
 - id: oral-thrush
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which inhaled drug is most likely to cause oral thrush?
   options: [Salbutamol, Ipratropium, Salmeterol, Budesonide]
   answerIndex: 3
-  explanation: It is a corticosteroid, and what lands in the mouth suppresses local defences against Candida.
+  explanation: Budesonide is a corticosteroid, and what lands in the mouth suppresses local defences against Candida, so a spacer and rinsing help. Ipratropium also affects the mouth, but as an antimuscarinic drug its typical effect is dryness.
 - id: dornase-action
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
     - It shrinks the mucous glands
     - It kills the bacteria
   answerIndex: 1
-  explanation: DNA from dead neutrophils makes the sputum viscous, and the enzyme cuts it into shorter strands.
+  explanation: DNA released by dead neutrophils makes cystic fibrosis sputum viscous, and dornase alfa is an enzyme that cuts it into shorter strands. Drawing water into the airway also loosens sputum, but that is the action of hypertonic saline.
 - id: long-acting-antimuscarinic
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
   prompt: Which drug is a long-acting antimuscarinic bronchodilator?
   options: [Formoterol, Ipratropium, Tiotropium, Montelukast]
   answerIndex: 2
-  explanation: Tiotropium blocks muscarinic receptors for about 24 hours. Ipratropium acts for only a few hours.
+  explanation: Tiotropium blocks the muscarinic receptors of airway muscle for about 24 hours, so it suits daily maintenance treatment. Ipratropium works at the same receptors but lasts only 4 to 6 hours, and formoterol is a long-acting beta-2 agonist.
 - id: powder-technique
   type: tf
   difficulty: 2
