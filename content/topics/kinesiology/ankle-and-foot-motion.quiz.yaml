@@ -9,7 +9,7 @@
     - Eversion, adduction and dorsiflexion
     - Inversion, abduction and dorsiflexion
   answerIndex: 1
-  explanation: Turning about the oblique axis takes the sole outwards, the toes outwards and the foot upwards together.
+  explanation: Turning about the oblique axis takes the sole outwards, the toes outwards and the foot upwards together, which is eversion, abduction and dorsiflexion. Inversion, adduction and plantarflexion is the opposite movement about that axis, called supination.
 - id: tibial-coupling
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - Dorsiflexion of the talus
     - Medial rotation of the tibia
   answerIndex: 3
-  explanation: The talus adducts and plantarflexes on the everting calcaneus, and the mortise turns inwards with it.
+  explanation: The talus adducts and plantarflexes on the everting calcaneus, and because it is gripped in the mortise it turns the tibia medially. Lateral rotation of the tibia is coupled with supination, in which the heel inverts and the arch rises.
 - id: windlass-trigger
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which movement tightens the plantar fascia in the windlass mechanism?
   options: [Extension of the toes, Flexion of the toes, Ankle inversion, Knee extension]
   answerIndex: 0
-  explanation: The fascia attaches to the toes, so extending them winds it around the metatarsal heads and raises the arch.
+  explanation: The plantar fascia attaches to the toes, so extending them winds it around the metatarsal heads, raising the arch and stiffening the foot for push-off. Flexing the toes works the muscles of the sole but slackens the fascia.
 - id: plantarflex-and-evert
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Which muscle both plantarflexes and everts the foot?
   options: [Tibialis posterior, Fibularis tertius, Fibularis longus, Gastrocnemius]
   answerIndex: 2
-  explanation: Its tendon passes behind the ankle axis and lateral to the subtalar axis. Fibularis tertius everts but dorsiflexes.
+  explanation: The fibularis longus tendon passes behind the ankle axis, so it plantarflexes, and lateral to the subtalar axis, so it everts. Fibularis tertius also everts, but it passes in front of the ankle and therefore dorsiflexes.
 - id: chopart-joints
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
     - Talocrural and talocalcaneal
     - Cuneonavicular and calcaneocuboid
   answerIndex: 1
-  explanation: Together they form the line between hindfoot and midfoot, also called the Chopart joint.
+  explanation: The talonavicular and calcaneocuboid joints lie side by side between hindfoot and midfoot, forming the transverse tarsal, or Chopart, joint. The cuneonavicular joint is one row further forwards and lies entirely within the midfoot.
 - id: stable-position
   type: tf
   difficulty: 1
@@ -63,7 +63,7 @@
   section: The subtalar joint
   prompt: The subtalar joint normally allows more inversion than eversion.
   answerIndex: 0
-  explanation: The heel inverts about twice as far as it everts.
+  explanation: The heel inverts about twice as far as it everts, roughly 20° against 10°.
 - id: rupture-plantarflexion
   type: tf
   difficulty: 3

@@ -5,7 +5,7 @@
   prompt: Which arc of elbow flexion is classically said to allow most daily activities?
   options: [0° to 90°, 10° to 100°, 30° to 130°, 70° to 150°]
   answerIndex: 2
-  explanation: This 100° arc covers most feeding, dressing and reaching, so a modest loss of extension is usually well tolerated.
+  explanation: The arc from 30° to 130° covers most feeding, dressing and reaching, so a modest loss of extension is well tolerated. An arc from 10° to 100° is just as large, but lacks the flexion to bring the hand easily to the face.
 - id: position-independent-flexor
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which elbow flexor is unaffected by rotation of the forearm?
   options: [Brachialis, Biceps brachii, Brachioradialis, Pronator teres]
   answerIndex: 0
-  explanation: Brachialis inserts on the ulna, which does not rotate. The other three attach to the radius.
+  explanation: Brachialis inserts on the ulna, which hardly moves as the forearm turns, so its pull is the same in every position. Biceps brachii inserts on the radius, and loses effect in pronation as its tendon wraps around that bone.
 - id: valgus-restraint
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which structure is the main restraint to valgus stress at the flexed elbow?
   options: [Radial collateral ligament, Ulnar collateral ligament, Interosseous membrane, Annular ligament]
   answerIndex: 1
-  explanation: Valgus opens the medial side, where the anterior bundle of the ulnar collateral ligament resists it.
+  explanation: Valgus opens the medial side of the elbow, and in flexion the anterior bundle of the ulnar collateral ligament resists most of it. The radial collateral ligament lies on the side that is being compressed, and its role is to resist varus.
 - id: biceps-supination-angle
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: At about what angle of elbow flexion is biceps brachii most effective as a supinator?
   options: [0°, 30°, 145°, 90°]
   answerIndex: 3
-  explanation: Its tendon then meets the radius at a right angle, so nearly all its force can turn the bone.
+  explanation: At about 90° the biceps tendon meets the radius at a right angle, so nearly all its force can turn the bone. At 0° the muscle is longer, but its tendon lies almost parallel to the radius and can hardly rotate it.
 - id: distal-joint-glide
   type: mcq
   difficulty: 3
@@ -37,14 +37,14 @@
   prompt: With the hand free, how does the distal radius glide on the ulnar head during pronation?
   options: [Posteriorly, Proximally, Anteriorly, Distally]
   answerIndex: 2
-  explanation: The ulnar notch of the radius is concave, so it glides in the direction in which the radius travels, across the front of the ulna.
+  explanation: The ulnar notch of the radius is concave, so it glides anteriorly, the way the radius travels as it crosses the ulna. A posterior glide in pronation occurs at the proximal joint, where the moving radial head is convex.
 - id: extension-end-feel
   type: tf
   difficulty: 1
   section: The hinge
   prompt: A hard end-feel is normal at full elbow extension.
   answerIndex: 0
-  explanation: The olecranon meets the olecranon fossa of the humerus.
+  explanation: Extension ends when the olecranon meets the olecranon fossa of the humerus, so the stop is bone against bone.
 - id: ulna-crosses
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: What is the typical angle between the neck and shaft of the adult femur?
   options: [95°, 110°, 125°, 150°]
   answerIndex: 2
-  explanation: It is about 125°. A clearly smaller angle is coxa vara and a clearly larger one is coxa valga.
+  explanation: The angle of inclination is about 125° in an adult, having fallen from its value at birth with growth and weight-bearing. An angle of 150° in an adult would be coxa valga, which shortens the abductor moment arm.
 - id: posterior-tilt-couple
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
     - Back extensors and hip flexors
     - Back extensors and hip extensors
   answerIndex: 0
-  explanation: The abdominals pull the front of the pelvis up while the hip extensors pull the back of it down.
+  explanation: The abdominals pull the front of the pelvis up while the hip extensors pull the back of it down, so both turn it posteriorly. The back extensors and hip flexors form the opposite couple, producing anterior tilt and a deeper lordosis.
 - id: extension-restraint
   type: mcq
   difficulty: 1
@@ -25,7 +25,7 @@
   prompt: Which ligament is the main restraint to hip extension?
   options: [Sacrotuberous, Inguinal, Sacrospinous, Iliofemoral]
   answerIndex: 3
-  explanation: The iliofemoral ligament crosses the front of the joint and winds tight as the hip extends.
+  explanation: The iliofemoral ligament crosses the front of the hip and winds tight in extension, which allows standing with little muscular effort. The sacrotuberous ligament does not attach to the femur, and restrains nutation at the sacroiliac joint instead.
 - id: pelvic-drop-hip
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: A person stands on the right leg and lets the left side of the pelvis drop. What movement occurs at the right hip?
   options: [Abduction, Adduction, Extension, Lateral rotation]
   answerIndex: 1
-  explanation: The pelvis tips towards the inner side of the standing thigh, which closes the angle between them as adduction does.
+  explanation: The pelvis tips towards the inner side of the standing thigh, closing the angle between them just as adduction of the femur would. Abduction of the stance hip occurs when the unsupported side of the pelvis is hitched up.
 - id: anteversion-signs
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - In-toeing with increased medial rotation
     - In-toeing with reduced medial rotation
   answerIndex: 2
-  explanation: The thigh turns inwards to seat the forward-pointing head, and the arc of rotation is shifted medially.
+  explanation: The thigh turns inwards to seat the forward-pointing femoral head, so the toes point in and the arc of rotation is shifted medially. Out-toeing with increased lateral rotation is the opposite picture and suggests retroversion.
 - id: anterior-tilt-lordosis
   type: tf
   difficulty: 1

@@ -1,11 +1,11 @@
-- id: unlocking-muscle
+- id: cycling-flexion
   type: mcq
   difficulty: 1
-  section: The screw-home mechanism
-  prompt: Which muscle unlocks the fully extended knee?
-  options: [Plantaris, Biceps femoris, Popliteus, Vastus medialis]
+  section: Flexion, extension and rotation
+  prompt: About how much knee flexion is needed to ride a bicycle?
+  options: [65°, 85°, 110°, 140°]
   answerIndex: 2
-  explanation: Popliteus reverses the screw-home rotation, turning the tibia medially or the femur laterally.
+  explanation: The knee must bend to about 110° to carry the pedal over the top of its circle. About 85° is the least needed for stairs, so a patient may manage those before being able to complete a turn of the pedals.
 - id: closed-chain-lock
   type: mcq
   difficulty: 3
@@ -17,7 +17,7 @@
     - Medial rotation of the tibia on the femur
     - Lateral rotation of the fibula on the tibia
   answerIndex: 0
-  explanation: The tibia is fixed by the foot, so the femur turns medially. This equals lateral rotation of a free tibia.
+  explanation: The planted foot fixes the tibia, so the screw-home movement occurs as medial rotation of the femur, equivalent to lateral rotation of a free tibia. Lateral rotation of the femur unlocks the knee and is produced by popliteus.
 - id: q-angle-landmarks
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
     - Centre of the pubic symphysis
     - Anterior superior iliac spine
   answerIndex: 3
-  explanation: A line from the anterior superior iliac spine to the patella approximates the pull of the quadriceps.
+  explanation: A line from the anterior superior iliac spine to the centre of the patella approximates the overall pull of the quadriceps. Rectus femoris arises from the anterior inferior iliac spine, but that point lies too deep to serve as the landmark.
 - id: highest-compression
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Which activity produces the greatest patellofemoral compression?
   options: [Level walking, Deep squatting, Stair ascent, Standing]
   answerIndex: 1
-  explanation: Compression rises with both quadriceps force and knee flexion, and a deep squat has the most of each.
+  explanation: Compression rises with both quadriceps force and knee flexion, and reaches seven times body weight or more in a deep squat. Stair ascent often provokes pain too, but it loads a less flexed knee and produces about three times body weight.
 - id: squat-arthrokinematics
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
     - They roll backwards and glide backwards
     - They roll forwards and glide forwards
   answerIndex: 0
-  explanation: They are convex, so the glide opposes the roll and keeps them on the plateau.
+  explanation: The convex condyles roll backwards as the knee flexes, and a simultaneous forward glide stops them from rolling off the plateau. Rolling and gliding backwards together is what the concave tibia does when the knee bends with the foot free.
 - id: meniscal-mobility
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - The flexors, working eccentrically
     - The flexors, working isometrically
   answerIndex: 2
-  explanation: Gravity extends the elbow, and the flexors lengthen under tension to control the speed.
+  explanation: Gravity extends the elbow, and the flexors lengthen under tension to control the speed, which is eccentric work. The extensors would work concentrically only if the mug had to be driven down faster than gravity would take it.
 - id: isokinetic-constant
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: What is held constant in isokinetic exercise?
   options: [Angular velocity, External load, Muscle tension, Muscle length]
   answerIndex: 0
-  explanation: The machine fixes the speed and varies its resistance to match the patient's effort.
+  explanation: An isokinetic machine fixes the angular velocity and varies its resistance to match the patient's effort at every point in the range. A constant external load defines isotonic exercise, in which the speed is free to vary.
 - id: abdominal-role
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: What role do the abdominal muscles play in an active straight-leg raise?
   options: [Agonists, Antagonists, Prime movers, Fixators]
   answerIndex: 3
-  explanation: They hold the pelvis still, so that the hip flexors lift the leg instead of tilting the pelvis forwards.
+  explanation: The abdominal muscles act as fixators, holding the pelvis still so that the hip flexors lift the leg instead of tilting the pelvis forwards. They cannot be the agonists, however hard they work, because they do not cross the hip.
 - id: screwdriver-triceps
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - To brake the rotation of the radius
     - To inhibit the two pronator muscles
   answerIndex: 1
-  explanation: Biceps both supinates and flexes. Triceps inserts on the ulna, so it cancels the flexion without opposing the rotation.
+  explanation: Biceps flexes the elbow as well as supinating, so triceps acts as a neutraliser and cancels the unwanted flexion. It can add no supination torque of its own, because it inserts on the ulna and it is the radius that turns.
 - id: reversed-action
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
     - Elbow flexors lifting the body in a pull-up
     - Dorsiflexors lifting the foot in swing
   answerIndex: 2
-  explanation: The hands are fixed, so the proximal attachment moves towards the distal one.
+  explanation: In a pull-up the hands are fixed, so the elbow flexors draw the humerus towards the forearm and the proximal attachment moves. When the hamstrings bend the knee in prone lying, the free distal segment moves, which is their ordinary action.
 - id: isotonic-tension
   type: tf
   difficulty: 2

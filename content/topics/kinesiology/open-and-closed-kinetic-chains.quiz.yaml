@@ -5,7 +5,7 @@
   prompt: Which of these is a closed-chain exercise?
   options: [Biceps curl, Straight-leg raise, Seated knee extension, Press-up against a wall]
   answerIndex: 3
-  explanation: The hands are fixed on the wall and the body moves over them. In the others the distal segment moves freely.
+  explanation: In a wall press-up the hands are fixed and the body moves over them, so the wrist, elbow and shoulder must move together. In seated knee extension the thigh is supported, but the foot swings freely, which leaves the chain open.
 - id: cruciate-strain-range
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: In which arc of resisted seated knee extension is the anterior cruciate ligament most strained?
   options: [120° to 90°, 30° to 10°, 90° to 70°, 70° to 50°]
   answerIndex: 1
-  explanation: Near extension the quadriceps force is high and the patellar tendon is angled to pull the tibia forwards.
+  explanation: Near extension the quadriceps force is high and the patellar tendon is angled to pull the tibia forwards against the ligament. That forward pull disappears beyond about 60° of flexion, so work from 90° to 70° hardly strains it.
 - id: knee-extension-substitute
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
     - Popliteus and sartorius
     - Gracilis and gluteus minimus
   answerIndex: 0
-  explanation: Soleus draws the tibia backwards and gluteus maximus draws the femur backwards, so the knee between them straightens.
+  explanation: With the foot fixed, soleus draws the top of the tibia backwards and gluteus maximus draws the femur backwards, so the knee between them straightens. Tibialis anterior and iliopsoas pull those bones forwards and would tend to bend it.
 - id: low-patellofemoral-stress
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
     - Squatting between 0° and 45°
     - Holding a wall sit at 90°
   answerIndex: 2
-  explanation: In a shallow squat body weight has a short moment arm at the knee, so quadriceps force and patellar compression are small.
+  explanation: In a shallow squat, body weight has a short moment arm at the knee, so quadriceps force and patellar compression are small. Resisted extension from 30° to 0° uses a similar range, but combines a high quadriceps force with a small contact area.
 - id: posterior-cruciate-load
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   prompt: Which exercise is usually delayed after a posterior cruciate ligament injury?
   options: [Static quadriceps setting, Resisted leg curls in prone, Straight-leg raises, Ankle pumps]
   answerIndex: 1
-  explanation: Isolated hamstring work pulls the tibia backwards, the very movement that the ligament resists.
+  explanation: A resisted leg curl isolates the hamstrings, which pull the tibia backwards, the very movement that the healing ligament resists. Static quadriceps setting is safe early on, because near extension the patellar tendon draws the tibia forwards and unloads it.
 - id: swing-open-chain
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: In which direction does the humeral head glide during shoulder abduction?
   options: [Superiorly, Inferiorly, Anteriorly, Posteriorly]
   answerIndex: 1
-  explanation: The head is convex, so it glides in the opposite direction to the upward swing of the shaft.
+  explanation: The humeral head is convex, so it glides inferiorly as the shaft swings upwards, which keeps it centred on the glenoid. It is the roll that goes superiorly, and a glide in that direction would drive the head into the coracoacromial arch.
 - id: seated-knee-extension
   type: mcq
   difficulty: 2
@@ -17,15 +17,19 @@
     - It rolls backwards and glides backwards
     - It rolls forwards and glides forwards
   answerIndex: 3
-  explanation: The tibial plateau is the concave partner, so both roll and glide follow the forward swing of the shin.
-- id: ankle-close-packed
+  explanation: The moving surface is the concave tibial plateau, so both roll and glide follow the forward swing of the shin. Rolling forwards while gliding backwards is what the convex femoral condyles do when a person rises from a squat.
+- id: kinetic-measure
   type: mcq
   difficulty: 2
-  section: Close-packed and loose-packed positions
-  prompt: What is the close-packed position of the talocrural joint?
-  options: [Full dorsiflexion, Full plantarflexion, Slight plantarflexion, Full inversion]
+  section: Describing motion
+  prompt: Which of these is a kinetic rather than a kinematic measurement?
+  options:
+    - Ground reaction force
+    - Knee flexion angle
+    - Angular velocity of the hip
+    - Acceleration of the foot
   answerIndex: 0
-  explanation: In dorsiflexion the wide front of the talus is wedged in the mortise, leaving the least joint play.
+  explanation: Kinetics deals with the forces and torques that produce motion, so ground reaction force belongs to it. Acceleration results from a force, but like angle and velocity it only describes the motion, which makes it a kinematic measurement.
 - id: two-degrees
   type: mcq
   difficulty: 1
@@ -33,7 +37,7 @@
   prompt: Which joint has two rotational degrees of freedom?
   options: [Humeroulnar, Glenohumeral, Radiocarpal, Interphalangeal]
   answerIndex: 2
-  explanation: The radiocarpal joint flexes and extends, and deviates to either side. Hinges have one degree and a ball and socket has three.
+  explanation: The radiocarpal joint is ellipsoid, with one degree of freedom for flexion and extension and another for radial and ulnar deviation. The glenohumeral joint has these two kinds of movement but adds axial rotation, which makes three.
 - id: wrist-extension-glide
   type: mcq
   difficulty: 3
@@ -41,7 +45,7 @@
   prompt: By the convex-concave rule, which glide of the proximal carpal row should help to restore wrist extension?
   options: [Dorsal, Palmar, Radial, Ulnar]
   answerIndex: 1
-  explanation: The carpal surface is convex. The hand swings dorsally in extension, so the carpus glides towards the palm.
+  explanation: The proximal carpal row is convex, so it glides towards the palm as the hand swings dorsally into extension. A dorsal glide would suit extension only if the moving surface were concave, and at the wrist it is used for flexion.
 - id: roll-direction
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: In 180° of arm elevation, about how much comes from upward rotation of the scapula?
   options: [30°, 60°, 90°, 120°]
   answerIndex: 1
-  explanation: With a rhythm of two to one, the glenohumeral joint gives 120° and the scapula 60°.
+  explanation: Scapulohumeral rhythm averages two to one, so the scapula provides one part in three, or about 60°, and the glenohumeral joint 120°. An answer of 90° mistakes the ratio for half of the total instead of half of the glenohumeral share.
 - id: upward-rotator
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which muscle works with trapezius to rotate the scapula upwards?
   options: [Levator scapulae, Pectoralis minor, Rhomboid major, Serratus anterior]
   answerIndex: 3
-  explanation: Serratus anterior draws the inferior angle forwards and outwards. The other three are downward rotators.
+  explanation: Serratus anterior draws the inferior angle forwards and outwards, forming a force couple with upper and lower trapezius. Levator scapulae raises the scapula, but because it lifts the medial border it turns the glenoid downwards.
 - id: anterior-restraint
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: Which ligament best resists anterior translation of the humeral head in 90° of abduction and lateral rotation?
   options: [Inferior glenohumeral, Superior glenohumeral, Middle glenohumeral, Coracohumeral]
   answerIndex: 0
-  explanation: Its anterior band tightens across the front of the head in this position. The higher ligaments act at lower angles.
+  explanation: In this position the anterior band of the inferior glenohumeral ligament tightens across the front of the humeral head. The middle glenohumeral ligament also resists anterior translation, but does so mainly at about 45° of abduction.
 - id: clavicle-in-elevation
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - It retracts and rotates posteriorly
     - It protracts and rotates posteriorly
   answerIndex: 2
-  explanation: The clavicle elevates, retracts and rolls backwards, which lets the scapula complete its upward rotation and posterior tilt.
+  explanation: The clavicle elevates, retracts and rolls backwards by roughly 30°, which lets the scapula complete its upward rotation and posterior tilt. Protraction belongs to a forward reach or push, in which the scapula slides round the chest wall.
 - id: cuff-role
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Lift the head towards the acromion
     - Hold the scapula on the ribs
   answerIndex: 0
-  explanation: Their line of pull is inwards and downwards, which keeps the humeral head centred while deltoid raises the arm.
+  explanation: These three muscles pull the humeral head inwards and downwards, keeping it centred so that deltoid's pull becomes rotation. Lifting the head towards the acromion is what deltoid would do unopposed, and is exactly what they prevent.
 - id: scapulothoracic-synovial
   type: tf
   difficulty: 1
@@ -59,7 +59,7 @@
   section: Scapulohumeral rhythm
   prompt: Full abduction of the shoulder is accompanied by lateral rotation of the humerus.
   answerIndex: 0
-  explanation: Lateral rotation carries the greater tubercle behind the acromion.
+  explanation: Lateral rotation carries the greater tubercle behind the acromion, so holding the arm in medial rotation reduces the range.
 - id: constant-rhythm
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which segment provides about half of the rotation of the neck?
   options: [C0–C1, C1–C2, C3–C4, C5–C6]
   answerIndex: 1
-  explanation: The atlas pivots around the dens on nearly horizontal facets, giving some 35° to 45° each way.
+  explanation: At C1–C2 the atlas pivots around the dens on nearly horizontal facets, giving some 35° to 45° each way. At C0–C1, just above, the occipital condyles rock in the sockets of the atlas to produce nodding, with very little rotation.
 - id: lumbar-restricted
   type: mcq
   difficulty: 1
@@ -14,30 +14,26 @@
   options: [Flexion, Extension, Side flexion, Rotation]
   answerIndex: 3
   explanation: The facets lie close to the sagittal plane, so they meet after only a degree or two of rotation.
-- id: narrowest-foramen
+- id: side-flexion-facets
   type: mcq
   difficulty: 2
-  section: What bending does to the tissues
-  prompt: Which combination narrows a right lumbar intervertebral foramen most?
+  section: The motion segment
+  prompt: What happens at the facet joints of a spinal segment during side flexion to the right?
   options:
-    - Extension with right side flexion
-    - Extension with left side flexion
-    - Flexion with right side flexion
-    - Flexion with left side flexion
+    - The right closes and the left opens
+    - The right opens and the left closes
+    - The right and the left both close
+    - The right and the left both open
   answerIndex: 0
-  explanation: Both extension and side flexion to the same side bring the pedicles and facets closer together.
-- id: trunk-rotators
+  explanation: The inferior facet of the upper vertebra slides down on the side of the bend and up on the other side, so the right joint closes as the left opens. Both joints close together in extension, and both open in flexion.
+- id: lumbar-load-share
   type: mcq
-  difficulty: 3
-  section: Muscles and the lumbopelvic rhythm
-  prompt: Which pair of muscles rotates the trunk to the left?
-  options:
-    - Left external and right internal oblique
-    - Left external and left internal oblique
-    - Right external and left internal oblique
-    - Right external and right internal oblique
+  difficulty: 2
+  section: The motion segment
+  prompt: In upright standing, about how much of the lumbar load passes through the discs and vertebral bodies?
+  options: [20%, 50%, 80%, 100%]
   answerIndex: 2
-  explanation: The external oblique turns the trunk to the opposite side and the internal oblique to its own side.
+  explanation: The discs and vertebral bodies form the main weight-bearing column and carry about 80% of the load. They do not take all of it, because the facet joints bear the rest, a share that rises in extension or when a disc loses height.
 - id: chin-retraction
   type: mcq
   difficulty: 3
@@ -49,7 +45,7 @@
     - The upper part and the lower part both flex
     - The upper part and the lower part both extend
   answerIndex: 1
-  explanation: Drawing the chin in nods the head on the upper neck while the lower neck moves back into extension.
+  explanation: Drawing the chin in nods the head on the upper neck while the lower neck moves back into extension. Upper cervical extension with lower cervical flexion is the opposite pattern, protraction, seen when the chin pokes forwards.
 - id: cervical-coupling
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which muscle of mastication helps to open the mouth?
   options: [Medial pterygoid, Anterior temporalis, Superficial masseter, Lateral pterygoid]
   answerIndex: 3
-  explanation: It pulls the condyle forwards along the articular eminence. The other three close the jaw.
+  explanation: The inferior head of lateral pterygoid pulls the condyle forwards along the articular eminence, which is the translation needed for wide opening. Medial pterygoid also helps to protrude the jaw, but it closes the mouth, with masseter and temporalis.
 - id: normal-opening
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: What is the normal range of adult mouth opening between the incisors?
   options: [10–20 mm, 25–30 mm, 40–50 mm, 70–80 mm]
   answerIndex: 2
-  explanation: About 40 to 50 mm is normal, roughly the width of three of the person's own fingers.
+  explanation: Normal opening is about 40 to 50 mm, roughly three of the person's own fingers, and needs both rotation and translation of the condyles. Opening of only 25 to 30 mm suggests that translation has been lost, as in a closed lock.
 - id: stiff-right-joint
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
     - Deflection to the right and reduced right excursion
     - Deflection to the left and reduced left excursion
   answerIndex: 0
-  explanation: The left condyle advances alone and swings the chin to the right. Moving the chin left needs the right condyle to slide.
+  explanation: On opening, the left condyle advances alone and swings the chin to the right, while left excursion is reduced because it needs the right condyle to slide. Right excursion is preserved, since the right condyle only has to pivot for that.
 - id: retrusion-muscle
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which muscle retrudes the mandible?
   options: [Medial pterygoid, Temporalis, Lateral pterygoid, Buccinator]
   answerIndex: 1
-  explanation: The posterior fibres of temporalis run almost horizontally and pull the coronoid process backwards.
+  explanation: The posterior fibres of temporalis run almost horizontally and pull the coronoid process backwards, drawing the jaw in. Lateral pterygoid also has a nearly horizontal pull, but it draws the condyle forwards and so protrudes the jaw.
 - id: reciprocal-click
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - Disc displacement with reduction
     - Fibrous ankylosis of the joint
   answerIndex: 2
-  explanation: The condyle snaps under the displaced disc as it moves forwards, and slips off it again on the way back.
+  explanation: The condyle snaps under the displaced disc as it moves forwards and slips off it again on closing, so the displacement reduces with each opening. Without reduction the disc blocks translation, so the clicking stops and opening is limited.
 - id: upper-compartment
   type: tf
   difficulty: 2

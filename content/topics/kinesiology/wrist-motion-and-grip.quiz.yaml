@@ -5,19 +5,15 @@
   prompt: In which wrist position is a power grip strongest?
   options: [About 30° of extension, About 70° of extension, About 30° of flexion, About 70° of flexion]
   answerIndex: 0
-  explanation: Moderate extension holds the long finger flexors near their optimal length.
-- id: lumbrical-action
+  explanation: About 30° of extension holds the long finger flexors near their optimal length as the fingers close. In flexion they are shortened over the wrist as well as the fingers, so even 30° in that direction weakens the grip.
+- id: bowstringing-pulleys
   type: mcq
   difficulty: 2
-  section: The extensor mechanism
-  prompt: What do the lumbricals of the hand do?
-  options:
-    - Extend the knuckles and flex the interphalangeal joints
-    - Flex the knuckles and flex the interphalangeal joints
-    - Flex the knuckles and extend the interphalangeal joints
-    - Extend the knuckles and extend the interphalangeal joints
+  section: The fingers and their arches
+  prompt: Which two pulleys matter most in stopping a finger's flexor tendons from bowstringing?
+  options: [A1 and A3, A1 and A5, A2 and A4, A3 and A5]
   answerIndex: 2
-  explanation: They pass in front of the metacarpophalangeal axis and then join the extensor hood behind the interphalangeal axes.
+  explanation: The A2 and A4 pulleys hold the flexor tendons firmly against the shafts of the proximal and middle phalanges. A1 is better known as the site of trigger finger, but like A3 and A5 it lies over a joint and contributes less.
 - id: central-slip
   type: mcq
   difficulty: 3
@@ -25,7 +21,7 @@
   prompt: Which deformity follows rupture of the central slip of a finger's extensor mechanism?
   options: [Swan neck, Boutonnière, Mallet finger, Claw finger]
   answerIndex: 1
-  explanation: The proximal interphalangeal joint drops into flexion, and the displaced lateral bands hyperextend the distal joint.
+  explanation: Without the central slip the proximal interphalangeal joint drops into flexion, and the displaced lateral bands hyperextend the distal joint, making a boutonnière. A swan neck is the opposite posture, and follows failure of the palmar plate or muscle imbalance.
 - id: thumbless-grip
   type: mcq
   difficulty: 1
@@ -33,7 +29,7 @@
   prompt: Which grip can be made without the thumb?
   options: [Key grip, Tripod grip, Tip pinch, Hook grip]
   answerIndex: 3
-  explanation: The flexed fingers alone carry the load, as with the handle of a bag.
+  explanation: In a hook grip the flexed fingers alone carry the load, as with the handle of a bag. A key grip does not need full opposition, but it still depends on the thumb pressing against the side of the index finger.
 - id: radial-palsy-grip
   type: mcq
   difficulty: 3
@@ -45,7 +41,7 @@
     - The thumb can no longer be opposed
     - The interossei have been paralysed
   answerIndex: 1
-  explanation: Without the wrist extensors, the finger flexors shorten over the wrist as well and become actively insufficient.
+  explanation: Without the wrist extensors to steady it, the wrist flexes as the fingers close, and the shortened finger flexors become actively insufficient. The deep finger flexors are not denervated, because the median and ulnar nerves supply them.
 - id: deviation-range
   type: tf
   difficulty: 1
