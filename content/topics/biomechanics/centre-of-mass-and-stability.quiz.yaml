@@ -5,7 +5,7 @@
   prompt: In the anatomical position, the adult centre of mass lies just in front of which vertebra?
   options: [T10, S2, L1, L3]
   answerIndex: 1
-  explanation: It lies within the pelvis, anterior to the second sacral vertebra, at about 55% of standing height.
+  explanation: The centre of mass lies within the pelvis, just in front of the second sacral vertebra, at about 55% of standing height. L3 is too high, because the lower limbs make up about a third of body mass and draw the balance point down.
 - id: standing-muscle
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: After a left transfemoral amputation, with no prosthesis worn, which way does the centre of mass shift?
   options: [Up and to the right, Up and to the left, Down and to the right, Down and to the left]
   answerIndex: 0
-  explanation: The centre of mass moves away from the missing mass, which was low down and on the left.
+  explanation: The centre of mass moves away from any part that is lost, and the missing limb was low down and on the left. A shift down and to the left would follow adding mass there, such as a heavy cast.
 - id: narrow-beam
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: A person stands crosswise on a narrow beam and keeps both feet in place. Which response chiefly controls their sway?
   options: [Ankle strategy, Stepping strategy, Hip strategy, Flexor withdrawal]
   answerIndex: 2
-  explanation: A surface shorter than the foot allows little ankle torque, so rapid hip and trunk movements reposition the centre of mass.
+  explanation: On a narrow beam, rapid hip and trunk movements reposition the centre of mass, which is the hip strategy. The ankle strategy controls sway on a firm floor, but a surface shorter than the foot allows too little ankle torque.
 - id: resisting-a-push
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
     - Feet apart with the arms overhead
     - Feet together with the heels raised
   answerIndex: 1
-  explanation: It combines a large base of support with a low centre of mass.
+  explanation: Placing the feet apart enlarges the base of support, and bending the hips and knees lowers the centre of mass. Standing with the feet apart and arms overhead has the same base, but raises the centre of mass and so tips more easily.
 - id: centre-outside-body
   type: tf
   difficulty: 1

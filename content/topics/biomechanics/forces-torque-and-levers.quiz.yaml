@@ -17,7 +17,7 @@
   prompt: A 40 N cuff weight sits 0.4 m from the knee axis. What torque does it produce when the lower leg is horizontal?
   options: [16 N·m, 10 N·m, 100 N·m, 160 N·m]
   answerIndex: 0
-  explanation: With the leg horizontal, the whole 0.4 m is perpendicular to gravity, so the torque is 40 × 0.4 = 16 N·m.
+  explanation: With the leg horizontal, the whole 0.4 m is perpendicular to gravity, so the torque is 40 × 0.4 = 16 N·m. An answer of 100 N·m comes from dividing the force by the moment arm instead of multiplying.
 - id: flexor-force
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: The elbow flexors have a moment arm of 0.04 m and hold the forearm still against an external torque of 12 N·m. How hard are they pulling?
   options: [30 N, 48 N, 480 N, 300 N]
   answerIndex: 3
-  explanation: In equilibrium the internal torque equals the external torque, so the force is 12 ÷ 0.04 = 300 N.
+  explanation: In equilibrium the internal torque equals the external torque, so the force is 12 ÷ 0.04 = 300 N. An answer of 30 N would need a moment arm of 0.4 m, ten times as long as that of the flexors.
 - id: unloading-the-hip
   type: mcq
   difficulty: 3
@@ -49,7 +49,7 @@
     - It makes the knee a second-class lever
     - It raises the force of each muscle fibre
   answerIndex: 1
-  explanation: The patella holds the tendon further from the knee axis, so the same muscle force has a greater turning effect.
+  explanation: The patella holds the quadriceps tendon further from the knee axis, so the same muscle force has a greater turning effect. It cannot raise the force of the fibres themselves, which is why the quadriceps must pull harder after a patellectomy.
 - id: force-through-axis
   type: tf
   difficulty: 1

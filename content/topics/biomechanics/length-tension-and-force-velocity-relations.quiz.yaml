@@ -1,11 +1,15 @@
-- id: highest-force
+- id: hamstring-active-insufficiency
   type: mcq
   difficulty: 1
-  section: Force and velocity
-  prompt: In which kind of maximal contraction can a muscle produce the most force?
-  options: [Fast concentric, Slow concentric, Isometric, Eccentric]
+  section: Muscles that cross two joints
+  prompt: In which position are the hamstrings actively insufficient?
+  options:
+    - Hip flexed and knee extended
+    - Hip flexed and knee flexed
+    - Hip extended and knee extended
+    - Hip extended and knee flexed
   answerIndex: 3
-  explanation: During active lengthening, stretched cross-bridges and titin add to the force, so it exceeds the isometric maximum.
+  explanation: Hip extension with knee flexion shortens the hamstrings over both joints at once, leaving their sarcomeres too short to pull strongly. Hip flexion with knee extension stretches them over both joints and limits range, which is passive insufficiency.
 - id: flexed-wrist-grip
   type: mcq
   difficulty: 2
@@ -17,7 +21,7 @@
     - Active insufficiency of the finger extensors
     - Passive insufficiency of the wrist flexors
   answerIndex: 1
-  explanation: The long finger flexors are shortened over the wrist and the fingers together, which puts them low on the ascending limb of their curve.
+  explanation: The long finger flexors are shortened over the wrist and fingers together, so few cross-bridges can pull effectively, which is active insufficiency. They become passively insufficient in the opposite position, when the wrist and fingers are both extended.
 - id: soleus-bias
   type: mcq
   difficulty: 2
@@ -29,7 +33,7 @@
     - Hip flexion inhibits gastrocnemius
     - Sitting lengthens the soleus lever arm
   answerIndex: 0
-  explanation: Gastrocnemius crosses the knee and loses force when slackened there. Soleus does not cross the knee and is unaffected.
+  explanation: Gastrocnemius crosses the knee, so bending the knee shortens it and reduces its force, leaving more of the work to soleus. Knee flexion cannot stretch soleus, which arises below the joint and changes length only with the ankle.
 - id: peak-power
   type: mcq
   difficulty: 3
@@ -37,7 +41,7 @@
   prompt: At roughly what fraction of its maximal shortening velocity does a muscle produce peak power?
   options: [One tenth, Two thirds, One third, Nine tenths]
   answerIndex: 2
-  explanation: Power is force times velocity. Force falls steeply as speed rises, so their product is greatest at a fairly low speed.
+  explanation: Power is force multiplied by velocity, and because force falls steeply as speed rises, the product peaks at about one third of maximal velocity. At two thirds the muscle shortens twice as fast but produces well under half as much force.
 - id: series-elastic
   type: mcq
   difficulty: 2
@@ -45,7 +49,7 @@
   prompt: Which structure forms most of the series elastic element of a muscle?
   options: [Perimysium, Tendon, Sarcolemma, Epimysium]
   answerIndex: 1
-  explanation: The tendon lies in line with the fibres and transmits their force. The sheaths and membrane lie in parallel with them.
+  explanation: The tendon lies in line with the fibres, so it transmits their pull and is stretched whenever they contract. Perimysium is also elastic connective tissue, but it runs alongside the fibres and belongs to the parallel elastic element.
 - id: faster-concentric
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - The pressure within the abdomen
     - The pull of the back extensor muscles
   answerIndex: 3
-  explanation: The extensors have a very short moment arm, so they must pull with several times the weight of the trunk and box.
+  explanation: The extensors have a moment arm of only about 5 cm, so they must pull very hard, and nearly all of that pull compresses the spine. The weight of the box adds little directly, and matters mainly through the extensor force that it demands.
 - id: niosh-constant
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: What is the load constant in the revised NIOSH lifting equation?
   options: [15 kg, 23 kg, 32 kg, 40 kg]
   answerIndex: 1
-  explanation: The equation starts from 23 kg for an ideal lift and reduces it for reach, height, travel, twisting, frequency and grip.
+  explanation: The equation starts from 23 kg, a load that most healthy workers could lift in ideal conditions. A lower figure such as 15 kg could be a recommended weight limit, reached after reductions for reach, height, travel, twisting, frequency and grip.
 - id: closer-load
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: A 100 N load is brought 0.2 m closer to the spine. With an extensor moment arm of 0.05 m, by how much does extensor force fall?
   options: [20 N, 100 N, 400 N, 800 N]
   answerIndex: 2
-  explanation: The flexion torque falls by 100 × 0.2 = 20 N·m, and 20 ÷ 0.05 is 400 N.
+  explanation: The flexion torque falls by 100 × 0.2 = 20 N·m, and dividing by the extensor moment arm of 0.05 m gives 400 N. An answer of 20 N stops at the change in torque without converting it to muscle force.
 - id: easiest-rise
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
     - Low seat, feet drawn back
     - Low seat, feet well forwards
   answerIndex: 0
-  explanation: A high seat lowers the extensor torque needed, and feet drawn back shorten the distance the centre of mass must travel.
+  explanation: A high seat lowers the hip and knee torque needed, and drawing the feet back brings the base closer to the centre of mass. With the feet well forwards, even a high seat demands a longer lean or more momentum.
 - id: peak-torque-phase
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
     - As the knees reach full extension
     - As the final sway is being settled
   answerIndex: 1
-  explanation: The legs take the whole body weight while the knees are still deeply flexed, so the external moment arm is long.
+  explanation: At seat-off the legs take the whole body weight while the knees are still deeply flexed, so the external moment arm is long. Near full extension the line of gravity passes close to the knee, and little torque is needed.
 - id: squat-always-lower
   type: tf
   difficulty: 3

@@ -5,7 +5,7 @@
   prompt: At a comfortable walking speed, about how much of the gait cycle does one leg spend in stance?
   options: [40%, 50%, 60%, 80%]
   answerIndex: 2
-  explanation: Stance takes about 60% and swing 40%. The overlap between the two legs creates the periods of double support.
+  explanation: Stance takes about 60% of the cycle and swing 40%, so the two legs overlap in two periods of double support. If stance took only 50%, one foot would leave as the other landed and there would be no double support.
 - id: peak-knee-flexion
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: In which phase of normal walking is the knee most flexed?
   options: [Initial swing, Loading response, Terminal stance, Terminal swing]
   answerIndex: 0
-  explanation: The knee reaches about 60° in initial swing, when the trailing limb must shorten for the toes to clear the floor.
+  explanation: The knee reaches about 60° in initial swing, when the trailing limb must shorten for the toes to clear the floor. It also flexes in loading response, but that smaller wave absorbs shock and reaches only about 15°.
 - id: terminal-swing-brake
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which muscles work eccentrically to slow the leg in terminal swing?
   options: [Quadriceps, Plantarflexors, Hip flexors, Hamstrings]
   answerIndex: 3
-  explanation: The hamstrings cross behind both the hip and the knee, so they brake hip flexion and knee extension together before the heel lands.
+  explanation: The hamstrings cross behind both the hip and the knee, so they brake hip flexion and knee extension together before the heel lands. The quadriceps do their eccentric work just afterwards, controlling knee flexion in loading response.
 - id: speed-calculation
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: A patient walks at 100 steps per minute with a stride length of 1.2 m. What is the walking speed?
   options: [0.5 m/s, 1.0 m/s, 1.2 m/s, 2.0 m/s]
   answerIndex: 1
-  explanation: A stride is two steps, so 100 steps make 50 strides. That is 60 m in a minute, or 1.0 m/s.
+  explanation: A stride is two steps, so 100 steps make 50 strides of 1.2 m, which is 60 m in a minute, or 1.0 m/s. Treating the stride length as a step length doubles the result to 2.0 m/s.
 - id: quiet-vasti
   type: mcq
   difficulty: 3
@@ -41,14 +41,14 @@
     - The ground reaction force passes in front of the knee
     - The dorsiflexors are pulling the tibia forwards
   answerIndex: 2
-  explanation: As the body advances over a tibia restrained by soleus, the ground reaction force moves ahead of the knee axis and creates an extension torque.
+  explanation: As the body advances over a tibia restrained by soleus, the ground reaction force moves in front of the knee and holds it straight. The other leg cannot be taking the weight, because it is in swing throughout mid stance.
 - id: double-support-and-speed
   type: tf
   difficulty: 1
   section: Stance, swing and double support
   prompt: Double support takes up more of the gait cycle as walking gets faster.
   answerIndex: 1
-  explanation: It shrinks as speed rises and disappears altogether in running.
+  explanation: Double support shrinks as speed rises and disappears altogether in running. It is slow or fearful walking that lengthens it.
 - id: centre-of-mass-peak
   type: tf
   difficulty: 2

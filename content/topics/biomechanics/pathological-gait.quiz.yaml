@@ -5,7 +5,7 @@
   prompt: The left side of a patient's pelvis drops whenever the left leg swings. Which muscles are most likely to be weak?
   options: [Left hip abductors, Right hip abductors, Left hip extensors, Right hip adductors]
   answerIndex: 1
-  explanation: The abductors of the standing leg hold the pelvis level, and the standing leg here is the right.
+  explanation: While the left leg swings, the abductors of the standing right leg must hold the pelvis level, so a drop reveals their weakness. The left abductors cannot support the pelvis at that moment, because their leg is off the ground.
 - id: backward-lurch
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A patient throws the trunk backwards just after heel contact. Weakness of which muscle does this suggest?
   options: [Tibialis anterior, Vastus lateralis, Gluteus medius, Gluteus maximus]
   answerIndex: 3
-  explanation: Leaning back places the ground reaction force behind the hip, which removes the demand on the hip extensors.
+  explanation: Leaning back places the ground reaction force behind the hip, which removes the demand on gluteus maximus during loading response. A weak gluteus medius also causes a lurch, but it is sideways, over the weak hip.
 - id: steppage-nerve
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: A lesion of which nerve classically causes a steppage gait?
   options: [Common fibular, Superior gluteal, Inferior gluteal, Obturator]
   answerIndex: 0
-  explanation: It supplies the dorsiflexors through its deep branch. The foot drops, so the hip and knee flex further to clear it.
+  explanation: The common fibular nerve supplies the dorsiflexors through its deep branch, so the foot drops and the hip and knee flex further to clear it. A superior gluteal lesion lets the pelvis drop instead, producing a Trendelenburg gait.
 - id: equinus-knee
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Tight ankle plantarflexors
     - Weak hip adductors
   answerIndex: 2
-  explanation: The tibia cannot roll forwards over the foot, so the advancing body pushes the knee into extension.
+  explanation: Tight plantarflexors stop the tibia from rolling forwards over the flat foot, so the advancing body pushes the knee into hyperextension. Weak dorsiflexors cause foot slap or foot drop, but leave the tibia free to advance in stance.
 - id: worse-in-dark
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: A patient stamps, watches their feet and is far more unsteady in the dark. Which gait is this?
   options: [Cerebellar ataxic, Sensory ataxic, Parkinsonian, Spastic diplegic]
   answerIndex: 1
-  explanation: Vision is standing in for lost proprioception, so walking deteriorates when it is removed.
+  explanation: In sensory ataxia, vision stands in for lost proprioception, so the patient watches the feet and deteriorates in the dark. Cerebellar ataxia also causes unsteadiness, but it is present with the eyes open and looking helps much less.
 - id: antalgic-stance
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which period is present in walking but absent from running?
   options: [Single support, Terminal swing, Double support, Initial contact]
   answerIndex: 2
-  explanation: In running each foot leaves the ground before the other lands, so flight replaces double support.
+  explanation: In running, stance takes less than half of the cycle, so each foot leaves the ground before the other lands and flight replaces double support. Single support remains, since the whole of a runner's stance is spent on one leg.
 - id: forefoot-load
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A runner changes from a rearfoot to a forefoot strike. Which structure takes more load?
   options: [Achilles tendon, Patellofemoral joint, Tibialis anterior, Heel fat pad]
   answerIndex: 0
-  explanation: The calf now lowers the heel eccentrically on every landing, while the knee and dorsiflexors do less.
+  explanation: With a forefoot strike the calf absorbs each landing eccentrically as the heel lowers, which raises the load on the Achilles tendon. The patellofemoral joint takes less, because that work has been shifted from the knee to the ankle.
 - id: hamstring-phase
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: In which phase of sprinting are the hamstrings at their longest while heavily loaded?
   options: [Mid stance, Late stance, Early swing, Late swing]
   answerIndex: 3
-  explanation: The hip is flexed and the knee is extending rapidly, and the hamstrings must brake both movements.
+  explanation: In late swing the hip is flexed and the knee is extending rapidly, so the hamstrings are stretched over both joints while braking the leg. In late stance the hip has extended, which leaves them much shorter.
 - id: soft-landing
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - It increases the stiffness of the legs
     - It shortens the quadriceps lever arm
   answerIndex: 1
-  explanation: The momentum at contact is already fixed. Removing it over a longer time takes a smaller force.
+  explanation: Bending further spreads the same change in momentum over a longer time, so a smaller force is needed to stop the body. It cannot reduce the momentum at contact, which is already fixed by body mass and the height of the fall.
 - id: running-ground-force
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
   prompt: What is the typical peak vertical ground reaction force in distance running, in multiples of body weight?
   options: [2 to 3, 0.5 to 1, 6 to 8, 10 to 12]
   answerIndex: 0
-  explanation: The ground force peaks at two to three times body weight. Forces inside tendons and joints are higher still.
+  explanation: The body must be caught and relaunched in a brief contact, so the ground force peaks at two to three times body weight. Six to eight times body weight is the estimated force within the Achilles tendon, which has a short moment arm.
 - id: running-centre-of-mass
   type: tf
   difficulty: 2

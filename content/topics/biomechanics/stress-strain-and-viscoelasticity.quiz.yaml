@@ -9,7 +9,7 @@
     - The bony attachment gives way
     - The tissue lengthens permanently
   answerIndex: 0
-  explanation: The wavy fibres straighten under very little stress. Damage and permanent lengthening come only after the yield point.
+  explanation: In the toe region the wavy crimp of the collagen straightens, so a small stress gives a relatively large strain. This easy lengthening is fully reversible, and the tissue lengthens permanently only in the plastic region, beyond the yield point.
 - id: serial-cast
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: A cast holds an ankle at a fixed angle, and the tension in the calf gradually falls. Which property is this?
   options: [Fatigue failure, Creep deformation, Stress relaxation, Elastic hysteresis]
   answerIndex: 2
-  explanation: Length is constant and tension declines, which defines stress relaxation. In creep the load is constant and length changes.
+  explanation: The cast holds the tissue at a constant length while its tension declines, which defines stress relaxation. Creep is the converse, in which the load stays constant and the tissue slowly lengthens, as in a dynamic splint.
 - id: strain-calculation
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: A ligament 40 mm long is stretched to 42 mm. What is the strain?
   options: [2%, 20%, 0.5%, 5%]
   answerIndex: 3
-  explanation: Strain is the change in length divided by the original length, and 2 ÷ 40 is 5%.
+  explanation: Strain is the change in length divided by the original length, so 2 ÷ 40 = 0.05, or 5%. An answer of 2% confuses the elongation of 2 mm with the strain, which is a proportion and has no unit.
 - id: spiral-fracture
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   prompt: Which type of load typically produces a spiral fracture?
   options: [Compression, Torsion, Tension, Bending]
   answerIndex: 1
-  explanation: Twisting a long bone about its axis makes the crack wind around the shaft.
+  explanation: Torsion twists a long bone about its axis, so the crack winds around the shaft in a spiral. Bending stretches one side of the bone and compresses the other, which gives a transverse or butterfly fracture instead.
 - id: thicker-tendon
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - It has lower stress and lower strain
     - It has equal stress and equal strain
   answerIndex: 2
-  explanation: The force is spread over a larger area, so stress is lower. With the same modulus, lower stress means lower strain.
+  explanation: Stress is force divided by area, so it is lower in the thicker tendon, and in the same material lower stress means lower strain. Equal force would give equal stress and strain only if the two cross-sections were the same.
 - id: bone-in-shear
   type: tf
   difficulty: 2
@@ -86,9 +86,9 @@
   section: Reading the curve
   prompt: What do the slope of a stress-strain curve and the area under it represent?
   explanation: The slope of the elastic region is Young's modulus. The area is the energy absorbed before failure, or toughness.
-- id: wolffs-law
+- id: bone-anisotropy
   type: card
-  difficulty: 1
-  section: Adaptation to load
-  prompt: What does Wolff's law state?
-  explanation: Bone remodels to suit the loads placed on it, gaining strength where it is stressed and losing it where it is not.
+  difficulty: 2
+  section: How the tissues differ
+  prompt: What does it mean to say that bone is anisotropic?
+  explanation: Its strength depends on the direction of loading, so a bone that tolerates a large load along its length may break under a smaller one across it.
