@@ -13,6 +13,8 @@
 
 # Note-taking
 - { expansion: complains of, forms: [c/o] }
+- { expansion: advised to, forms: [told to, knows to] }
+- { expansion: has fever, forms: [has a temperature, had a temperature, have a temperature, has a temp] }
 - { expansion: history of, forms: [h/o, hx, pmh, pmhx, phx] }
 - { expansion: family history, forms: [fh, fhx, fam hx, family hx] }
 - { expansion: with, forms: [w/] }
@@ -49,6 +51,7 @@
 - { expansion: range of movement, forms: [rom, arom, prom] }
 - { expansion: external rotation, forms: [er, ext rot] }
 - { expansion: internal rotation, forms: [ir, int rot] }
+- { expansion: not tender, forms: [non tender, nontender] }
 - { expansion: tender, forms: [ttp] }
 - { expansion: weight bear, forms: [wb, weightbear, weightbearing] }
 - { expansion: unable to weight bear, forms: [nwb, non weight bearing] }

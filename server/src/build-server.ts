@@ -14,15 +14,19 @@ import { authRoutes } from './auth/routes';
 import { authenticateRequest } from './auth/sessions';
 import { billingRoutes } from './billing/routes';
 import { caseChatRoutes } from './case-chat/routes';
+import { consultationRoutes } from './consultation/routes';
 import { dailyCaseRoutes } from './daily-case/routes';
 import { createPool } from './database/pool';
 import { handleError, HttpError } from './http/errors';
 import { createLoggerOptions } from './http/logger';
 import { rejectInvalidText } from './http/reject-invalid-text';
+import { insightsRoutes } from './insights/routes';
 import { packRoutes } from './pack/routes';
 import { profileRoutes } from './profile/routes';
 import { rankingRoutes } from './ranking/routes';
 import { recordRoutes } from './records/routes';
+import { searchRoutes } from './search/routes';
+import { getSearchIndexStatus } from './search/search-index';
 import type { ServerServices } from './services';
 import { simulatorRoutes } from './simulator/routes';
 
@@ -46,6 +50,9 @@ async function registerAuthenticatedRoutes(server: FastifyInstance): Promise<voi
   await server.register(billingRoutes);
   await server.register(dailyCaseRoutes);
   await server.register(rankingRoutes);
+  await server.register(searchRoutes);
+  await server.register(consultationRoutes);
+  await server.register(insightsRoutes);
   await server.register(packRoutes);
 }
 
@@ -92,7 +99,9 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     transform: jsonSchemaTransform,
   });
 
-  server.get('/health', () => ({ searchByMeaning: 'unavailable' }));
+  server.get('/health', async () => ({
+    searchByMeaning: await getSearchIndexStatus(services.contentDirectory),
+  }));
   server.get('/openapi.json', () => server.swagger());
   await server.register(authRoutes);
   await server.register(registerAuthenticatedRoutes);

@@ -9,3 +9,7 @@ export function formatPercent(fraction: number): string {
 export function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(1)} MB`;
 }
+
+export function formatQuotes(quotes: string[]): string {
+  return quotes.map((quote) => `“${quote}”`).join(', ');
+}

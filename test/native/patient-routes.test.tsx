@@ -77,6 +77,7 @@ test.each([
   ['/patient/[id]', 'Pain per session'],
   ['/patient/[id]/edit', 'Save patient'],
   ['/patient/[id]/hypotheses', 'One on each line'],
+  ['/patient/[id]/insights', 'AI insights'],
   ['/patient/[id]/session/[sessionId]', /consent before you record/],
   ['/patient/[id]/exercises', 'Stretches'],
   ['/patient/[id]/exercises/single-leg-bridge', 'Repetitions'],

@@ -75,6 +75,8 @@ export function checkReferences(content: Content): ContentError[] {
     test: content.tests,
     scale: content.scales,
     concept: content.concepts,
+    redFlagRule: content.redFlagRules,
+    presentation: content.presentations,
     symptom: content.symptoms,
     pathology: content.pathologies,
     anatomy: content.anatomy,
@@ -97,7 +99,7 @@ export function checkReferences(content: Content): ContentError[] {
 
   return [
     ...missingTopicErrors,
-    ...checkClinicalContent(content),
+    ...checkClinicalContent(content, idsByType),
     ...Object.values(collections).flatMap(findDuplicateIds),
     ...Object.values(collections).flat().flatMap((entry) => findUnknownIds(entry, idsByType)),
     ...content.topics.flatMap((topic) => checkTopic(topic, content, idsByType)),

@@ -11,7 +11,8 @@ import {
   type TopicFrontMatter,
 } from '@plinth/domain/content/curriculum';
 import { exerciseSchema } from '@plinth/domain/content/exercise';
-import { conceptSchema, shorthandSchema } from '@plinth/domain/content/lexicon';
+import { benignPresentationSchema, presentationSchema, redFlagRuleSchema } from '@plinth/domain/content/clinical-rules';
+import { conceptSchema, layDescriptionsSchema, layTermSchema, shorthandSchema } from '@plinth/domain/content/lexicon';
 import {
   clinicalTestSchema,
   glossaryTermSchema,
@@ -59,6 +60,11 @@ export function loadContent(directory: string) {
     scales: reader.readDirectory('scales', scaleSchema),
     shorthand: reader.readFile(path.join(directory, 'clinical/shorthand.yaml'), shorthandSchema),
     concepts: reader.readDirectory('clinical/concepts', conceptSchema),
+    layTerms: reader.readFile(path.join(directory, 'clinical/lay-terms.yaml'), layTermSchema),
+    layDescriptions: reader.readDirectory('clinical/lay-descriptions', layDescriptionsSchema),
+    redFlagRules: reader.readDirectory('clinical/red-flags', redFlagRuleSchema),
+    presentations: reader.readDirectory('clinical/presentations', presentationSchema),
+    benignPresentations: reader.readFile(path.join(directory, 'clinical/benign-presentations.yaml'), benignPresentationSchema),
     symptoms: reader.readFile(path.join(directory, 'symptoms.yaml'), symptomSchema),
     pathologies: reader.readDirectory('pathologies', pathologySchema),
     anatomy: reader.readDirectory('anatomy', anatomyItemSchema),

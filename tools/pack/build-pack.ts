@@ -43,8 +43,8 @@ export async function buildPack(
     [
       createJsonFile(CATALOGUE_PATH, catalogue, 'free'),
       ...curriculum.files,
-      ...buildClinicalFiles(content),
       ...buildCases(content.cases.map(({ entry }) => entry)),
+      ...buildClinicalFiles(content, library.entries, catalogue),
       ...figures.values(),
       ...library.files,
     ],

@@ -47,7 +47,7 @@
 - id: low-back
   patterns:
     - back, lumbar, lumbosacral, lumbago, sacrum, belt line
-  except: back head/neck/skull/knee/thigh/leg/calf/heel/ankle/hand/wrist/shoulder/arm/elbow/pocket/sport/work, come/came/go/went/get/bring/behind/mid/middle/upper/head/neck back
+  except: back from/edge/head/neck/skull/knee/thigh/leg/calf/heel/ankle/hand/wrist/shoulder/arm/elbow/pocket/sport/work, come/came/go/went/get/bring/behind/mid/middle/upper/head/neck back
 - id: spine
   patterns:
     - spine, spinal, vertebra, vertebral, vertebrae, spinous, backbone, $thoracic-spine, $low-back
@@ -59,7 +59,7 @@
     - pelvis, pelvic, pubic, pubis, symphysis, sacroiliac, psis, vagina, vaginal
 - id: saddle-area
   patterns:
-    - saddle, perineum, perineal, perianal, genital, genitalia, private, crotch, anus, back passage, between legs/thighs, down below/there, undercarriage, penis, scrotum, testicle, vagina, vulva, labia, bum, bottom, backside, inner thighs, both buttocks, nether, wipe, toilet/loo paper/roll/seat, sit bones, seat area
+    - saddle, perineum, perineal, perianal, genital, genitalia, private, crotch, anus, back passage, between legs/thighs, down below/there, undercarriage, penis, scrotum, testicle, vagina, vulva, labia, bum, bottom, backside, inner thighs, nether, wipe, toilet/loo paper/roll/seat, sit bones, seat area
   except: bottom foot/feet/heel/stairs
 - id: buttock
   patterns:

@@ -11,26 +11,32 @@
   patterns:
     - weak, weaker, weakening, paralysis, paralysed, paresis, no/lost/losing/loss/reduced strength/power, useless, power 0..4
 - id: saddle-numbness
+  concern: alarming
   patterns:
     - $numbness, $tingling, feels odd/strange/different/funny/weird + $saddle-area
-    - $numbness + groin
+    - wipe + not feel
+    - $numbness + groin, both buttocks
     - lax, $reduced + anal tone
 - id: urinary-retention
+  concern: alarming
   patterns:
-    - retention, hesitancy, not weed/peed/urinated/voided/wee/pee, not pass urine/water, weak/poor stream/flow, palpable/distended bladder, nothing comes out, not for wee/pee, unable go toilet/loo
+    - retention, hesitancy, not weed/peed/urinated/voided/wee/pee, not pass urine/water, weak/poor stream/flow, palpable/distended bladder, nothing comes out, not for wee/pee, unable go toilet/loo, passing dribble, press on tummy empty, residual 200..2000, bladder scan 200..2000, not gone toilet/loo
     - $difficulty, strain, incomplete + $bladder
     - unable/not tell/feel/sense/know/aware, no urge/sensation, unaware + $bladder
   except: unable hold
 - id: urinary-incontinence
+  concern: alarming
   patterns:
-    - incontinence, wet myself/himself/herself/themselves/bed/pants/self, dribbling urine, overflow
+    - incontinence, wet myself/himself/herself/themselves/bed/pants/self, dribbling urine, overflow, wetting again, damp underwear/pants/knickers, wet underwear/knickers, started wearing pads
     - leak, dribble, accident + $bladder, cough, sneeze, toilet, pad
     - $reduced, no control, unable control/hold + bladder, urine
 - id: bowel-incontinence
+  concern: alarming
   patterns:
     - soiled, pooed/messed myself/himself/herself
     - incontinence, leak, accident, no/lost/loss/losing control, unable control/hold + $bowel, wind
 - id: sphincter-change
+  concern: alarming
   patterns:
     - $abnormal, symptoms, issues, playing up + bladder, bowel, waterworks, sphincter
 - id: urinary-urgency
@@ -38,6 +44,7 @@
     - urgency, nocturia
     - urge, rush, dash, frequency, desperate + $bladder, toilet, loo
 - id: sexual-dysfunction
+  concern: alarming
   patterns:
     - erectile, impotence, sexual dysfunction
     - $difficulty, $reduced + erection, ejaculation
@@ -57,25 +64,31 @@
   patterns:
     - $numbness, $tingling + $foot
 - id: leg-weakness
+  concern: alarming
   patterns:
-    - paraparesis, off legs, legs unable work/hold/move, unable move legs, legs not working
+    - paraparesis, off legs, legs unable work/hold/move, unable move legs, legs not working, off feet, legs not own, belong someone else, legs not belong, legs unable what
     - $weakness, jelly, give/gave way/out, buckle, heavy, drag, wobbly, rubbery + leg
-  except: single leg
+  except: single leg, weight/load off feet
 - id: arm-weakness
   patterns:
     - arm/hand dropped/drift/floppy/limp, arm/hand went/gone floppy/limp/dead/heavy, arm/hand unable work
     - $weakness + $arm, $hand, grip
 - id: bilateral-leg-symptoms
+  concern: alarming
   patterns:
     - bilateral sciatica/radicular
     - both/bilateral legs/feet/thighs, legs both + $numbness, $tingling, $weakness, shooting, sciatica, down, radiating
 - id: bilateral-hand-symptoms
   patterns:
     - both/bilateral hands/arms, four limbs, arms and legs, hands and feet/legs + $numbness, $tingling, $weakness, clumsy
+    - burning, electric + both/bilateral hands/arms
 - id: ascending-symptoms
+  concern: alarming
   patterns:
     - ascending, spreading/creeping/moving/climbing/crept/rising/working up/upwards, way up, up knees/thighs/waist + $numbness, $tingling, $weakness, $leg
+    - started/began in feet/toes + spread, moved, reached
 - id: foot-drop
+  concern: alarming
   patterns:
     - foot drop/slap/drag/flop, drop/dropped/drag/floppy/slapping foot, footdrop, steppage, catch toes, unable lift foot/toes, unable dorsiflex
     - $weakness + dorsiflexion, dorsiflexors
@@ -83,30 +96,36 @@
   patterns:
     - hemiparesis, hemiplegia, hemiplegic, pronator drift, fast positive
     - $weakness, $numbness, unable move/lift, heavy, floppy, limp + one side, sided, side body, arm and/or leg, face and arm, half body
-    - $weakness + side
+    - weak/weakness/numb on/down side, side weak/weakness
 - id: facial-droop
   patterns:
     - droop, dropped, lopsided, sagging, wonky, crooked, uneven, asymmetry, palsy, fallen, twisted, slipped, $weakness + $face
+    - drool, down on one side + $face
 - id: facial-numbness
+  concern: alarming
   patterns:
     - $numbness, $tingling + $face, perioral
 - id: speech-difficulty
   patterns:
-    - slur, dysarthria, dysarthric, dysphasia, dysphasic, aphasia, aphasic, garbled, gibberish, word finding, talking nonsense
+    - slur, dysarthria, dysarthric, dysphasia, dysphasic, aphasia, aphasic, garbled, gibberish, word finding, talking nonsense, talking rubbish, unable name, scrambled
     - $difficulty, jumbled, muddled, wrong, mixed up, lost, funny, thick + speech, speak, words
 - id: swallowing-difficulty
+  concern: alarming
   patterns:
     - dysphagia, choke
     - $difficulty + swallow
 - id: visual-disturbance
+  concern: alarming
   patterns:
-    - diplopia, amaurosis, hemianopia, seeing/saw double, went/gone blind, unable see, curtain
+    - diplopia, amaurosis, hemianopia, seeing/saw double, went/gone blind, unable see, curtain, sight/vision went, seeing two, flashing lights, sparkles, half everything, half vision, black patch
     - double, blurred, blurry, $reduced, $abnormal, dim, dark, black, patchy + vision, sight, visual, eyesight
 - id: horner-syndrome
+  concern: alarming
   patterns:
     - horner, ptosis, unequal/small/smaller/dilated/blown pupil, pupil bigger/smaller/larger/dilated/unequal
     - droop, droopy + eyelid, lid
 - id: photophobia
+  concern: alarming
   patterns:
     - photophobia, photophobic
     - light + hurt, sensitive, bother, unable stand/bear/tolerate, dislike, hate, bright
@@ -118,49 +137,58 @@
 - id: thunderclap-headache
   patterns:
     - thunderclap
+    - like, as if + hit, kicked, bat, hammer, explosion + head
     - $headache + worst, explosive, exploded, like hit/kicked/struck
 - id: unfamiliar-pain
+  concern: alarming
   patterns:
-    - unlike, never before, never felt/known/experienced anything/pain, never anything/pain/headache/one like, like nothing, different from usual/normal, not like usual/normal
+    - unlike, never before, never felt/known/experienced anything/pain, never anything/pain/headache/one like, like nothing, different from usual/normal, not like usual/normal, this one different, this different
 - id: vertigo
   patterns:
     - vertigo, spin, spun, whirling, nystagmus, room moves/goes
 - id: unsteadiness
+  concern: alarming
   patterns:
     - unsteady, ataxia, ataxic, stagger, wobbly, off balance, imbalance, stumble, drunk, veer, wide/broad based, incoordination, uncoordinated, gait disturbance/change, keeps tripping/falling
     - $reduced, $difficulty, worse, off + balance, coordination
 - id: hand-clumsiness
+  concern: alarming
   patterns:
-    - clumsy, fumble, dexterity, dropping things/cups/objects/items/mugs/keys
+    - clumsy, fumble, dexterity, dropping things/cups/objects/items/mugs/keys, keep dropping, dropping fork/cutlery/pens/plates
     - $difficulty, worse + buttons, handwriting, zips
 - id: upper-motor-neurone-signs
+  concern: alarming
   patterns:
     - hyperreflexia, hyperreflexic, clonus, babinski, hoffmann, hoffman, upgoing, extensor plantar, inverted supinator, lhermitte, umn
     - brisk, exaggerated + reflex, jerks
     - electric + down spine/back
 - id: areflexia
+  concern: alarming
   patterns:
-    - areflexia, areflexic, no reflexes
+    - areflexia, areflexic, no reflexes, no knee/ankle jerks/reflexes, no knee or ankle jerks/reflexes
     - absent, lost, gone + reflex
 - id: confusion
+  concern: alarming
   patterns:
-    - confused, disorientated, disoriented, muddled, delirious, delirium, not making sense, hallucinating, agitated, incoherent, rambling, seeing things, not know where, not recognise, acting strangely/oddly
+    - confused, disorientated, disoriented, muddled, delirious, delirium, not making sense, hallucinating, agitated, incoherent, rambling, seeing things, not know where, not recognise, acting strangely/oddly, not know what day, behaving oddly/strangely, different person, personality change, vacant, muddle, keeps asking/repeating, same question, unable remember what/where
 - id: drowsiness
+  concern: alarming
   patterns:
-    - drowsy, sleepy, lethargic, lethargy, listless, unresponsive, unrousable, not responding, gcs 3..14, barely awake/responsive, keeps falling asleep, reduced consciousness, hard/difficult/unable wake/rouse, unable/hard stay/keep awake
+    - drowsy, sleepy, lethargic, lethargy, listless, unresponsive, unrousable, not responding, gcs 3..14, barely awake/responsive, keeps falling asleep, reduced consciousness, hard/difficult/unable wake/rouse, unable/hard stay/keep awake, dozing, barely answering, groggy, difficult keep awake, less responsive, unusually quiet/tired, slow respond
   except: not responding physio/physiotherapy/treatment/exercise
 - id: unconsciousness
   patterns:
     - unconscious, knocked out, lost/loss consciousness, out cold
 - id: seizure
   patterns:
-    - seizure, convulsion, convulsing, started/first fit, fit lasting, jerking over
+    - seizure, convulsion, convulsing, started/first fit, fit lasting, jerking over, started jerking/twitching, fitting now, tonic clonic, eyes rolled
 - id: neck-stiffness
   patterns:
     - meningism, nuchal, kernig
     - stiff, rigid + neck
     - unable + chin + chest
 - id: head-instability
+  concern: alarming
   patterns:
     - head + falling off, too heavy, unstable, not attached/secure, loose
     - hold, support + head + hands, up
@@ -169,6 +197,7 @@
     - jaw/tongue claudication
     - jaw + chew, eating
 - id: scalp-tenderness
+  concern: alarming
   patterns:
     - temporal artery
     - $pain, sensitive + scalp, brush/comb hair
@@ -185,5 +214,17 @@
   patterns:
     - spasticity, spastic, hypertonia, increased/high tone, stiff/tight muscles
 - id: low-tone
+  concern: alarming
   patterns:
     - floppy, hypotonia, hypotonic, low tone, rag doll
+- id: paralysis
+  concern: alarming
+  patterns:
+    - unable move/feel legs/arms/limbs, unable move/feel or move/feel, paralysed, no movement in legs
+- id: progressive-weakness
+  concern: alarming
+  patterns:
+    - progressive/worsening/increasing weakness, getting/got/becoming weaker, weakness worsening/progressing/spreading
+- id: exertional-leakage
+  patterns:
+    - leak, wet, incontinence, dribble + cough, sneeze, laugh, jump, run, trampoline, stress, lift

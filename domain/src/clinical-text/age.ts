@@ -18,7 +18,7 @@ const NO_UNIT = '\\b(?! ?(?:[/%]|\\.\\d|(?:week|wk|day|month|hour|hr|min|kg|ston
 const AGE_PATTERNS = [
   new RegExp(`\\b${NUMBER}[ -]?(day|week|wk|month|mth|mo|year|yr)s?[ -]?(?:old|of age)`, 'i'),
   new RegExp(`\\b${NUMBER} ?(?:y/?o[mf]?|y\\.o|y ?[mf]|y(?:rs?)? (?:${PERSON}))\\b`, 'i'),
-  new RegExp(`\\b(?:aged?|baby|infant),? (?:of |is )?${NUMBER}\\b(?: (day|week|month))?`, 'i'),
+  new RegExp(`\\b(?:aged?|^baby|^infant),? (?:of |is )?${NUMBER}\\b(?: (day|week|month))?`, 'i'),
   // Upper case only, since "200m" is a distance.
   /\b(\d{1,2}) ?[MF]\b/,
   /^\s*(\d{1,2}) ?(?:[mf]\b|,|y\b|yrs?\b)/i,

@@ -66,8 +66,9 @@ export function createTextAnalyzer(lexicon: Lexicon): AnalyzeText {
 
   function analyzeSentence(tokens: Token[], isRelativeThePatient: boolean) {
     const matches = matchConcepts(tokens);
+    const phrases = matches.filter((match) => match.tokens.length > 1);
     const scopes: [Assertion, Set<Token>][] = [
-      ['negated', findNegatedTokens(tokens, new Set(matches.flatMap((match) => match.tokens)))],
+      ['negated', findNegatedTokens(tokens, new Set(phrases.flatMap((match) => match.tokens)))],
       ['relative', isRelativeThePatient ? new Set() : findRelativeTokens(tokens)],
       ['hypothetical', findHypotheticalTokens(tokens)],
     ];

@@ -13,7 +13,7 @@ const PATIENT_WORDS = createWordSet(
 );
 const THIRD_PERSON_PRONOUNS = createWordSet('he hes his him she shes her');
 const FIRST_PERSON_PRONOUNS = createWordSet('i ive im my');
-const ADVICE_WORDS = createWordSet('advised warned counselled educated netted netting');
+const ADVICE_WORDS = createWordSet('advised warned counselled educated netted netting instructed');
 const CONDITION_WORDS = createWordSet('if about regarding re for on');
 
 /** True for "My dad has chest pain and he is sweating", where the relative is the patient. */

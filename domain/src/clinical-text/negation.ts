@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit/array';
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { isFillerWord } from './stem';
 import { createWordSet, isClauseSeparator, type Token } from './tokenize';
 
@@ -6,11 +6,11 @@ const DENIAL_TRIGGERS = createWordSet('denies denied deny denying negative');
 const FORWARD_TRIGGERS = createWordSet('no nil not never without neither nor');
 /** They negate the finding before them: "Lachman negative", "night pain: no". */
 const BACKWARD_TRIGGERS = createWordSet(`negative denied denies excluded absent resolved normal
-  normally intact fine ok okay unremarkable unchanged none no nil`);
+  normally intact fine ok okay unremarkable unchanged none no nil never`);
 /** After a trigger, these make an idiom that negates nothing: "no better", "not sure". */
 const IDIOM_WORDS = createWordSet(`better relief improvement improving improved sure only idea
   reason warning doubt wonder matter settling easing helping helped relieved eased stop stopped
-  like felt known know`);
+  like felt know`);
 /** "not" reaches the end of its clause only through one of these verbs. */
 const REPORTING_VERBS = createWordSet(`have had has having got get noticed notice noted report
   reported reporting experienced experiencing complain complaining describe show reveal any been`);
@@ -20,7 +20,12 @@ const SCOPE_TERMINATORS = createWordSet(`but however although though except apar
 /** A list item with one of these words states a finding of its own. */
 const STATEMENT_WORDS = createWordSet(`has is was are feels unable cannot not no new sudden suddenly
   severe today yesterday worse worsening positive very left right both`);
-const TEST_WORDS = createWordSet('test tests sign signs testing : - (');
+const LINKING_WORDS = createWordSet(
+  'test tests sign signs testing questions screen sensation as : - (',
+);
+/** "No trauma" usually introduces the findings that are present. */
+const INJURY_WORDS = createWordSet('trauma injury fall falls');
+const MAX_BARE_ITEM_LENGTH = 2;
 const MAX_NOT_SCOPE_LENGTH = 3;
 const MAX_LIST_ITEM_LENGTH = 4;
 
@@ -41,9 +46,16 @@ function isListItem(item: Token[]): boolean {
   return !isStatement && listContentTokens(head).length <= MAX_LIST_ITEM_LENGTH;
 }
 
+/** True for three or more short items and nothing else: "fever, weight loss, night sweats". */
+function isBareList(items: Token[][]): boolean {
+  const isShortItem = (item: Token[]) => isListItem(item) && item.length <= MAX_BARE_ITEM_LENGTH;
+  const startsWithInjury = items[0]?.some(({ word }) => INJURY_WORDS.has(word));
+  return items.length >= 3 && items.every(isShortItem) && !startsWithInjury;
+}
+
 /**
- * "denies" covers a whole list. "no" crosses a comma only in a list that "or" closes, because
- * reading "no trauma, saddle numbness" as two denials would hide an emergency.
+ * "denies" covers a whole list. "no" crosses a comma only in a bare list or one that "or" closes,
+ * because reading "no trauma, saddle numbness" as two denials would hide an emergency.
  */
 function findForwardScope(trigger: string, followingTokens: Token[]): Token[] {
   const nextWord = followingTokens[0]?.word ?? '';
@@ -67,14 +79,17 @@ function findForwardScope(trigger: string, followingTokens: Token[]): Token[] {
   ) {
     return listContentTokens(firstConjunct).slice(0, MAX_NOT_SCOPE_LENGTH);
   }
+  if (isBareList([firstItem, ...otherItems])) return tokens;
   const lastIndex = listItems.findIndex((item) => item.some(({ word }) => word === 'or'));
   return [...firstConjunct, ...listItems.slice(0, lastIndex + 1).flat()];
 }
 
+/** Returns a short clause whole, as in "bladder and bowel normal", and otherwise its last word. */
 function findBackwardScope(precedingTokens: Token[]): Token[] {
-  return listContentTokens(precedingTokens)
-    .filter(({ word }) => !TEST_WORDS.has(word))
-    .slice(-1);
+  const tokens = listContentTokens(precedingTokens).filter(({ word }) => !LINKING_WORDS.has(word));
+  const clause = takeRightWhile(tokens, ({ word }) => !isClauseSeparator(word));
+  const isPair = clause.length === 3 && ['and', 'or'].includes(clause[1]!.word);
+  return clause.length <= 2 || isPair ? clause : clause.slice(-1);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { groupBy, minBy } from 'es-toolkit/array';
+import { minBy, partition, uniq } from 'es-toolkit/array';
 import { isFillerWord, stemWord } from './stem';
 import { isClauseSeparator, type Token } from './tokenize';
 
@@ -6,39 +6,67 @@ import { isClauseSeparator, type Token } from './tokenize';
 const MAX_GAP = 5;
 /** A comma counts as this many words. */
 const SEPARATOR_WIDTH = 3;
+const NUMBER_KEY = '<number>';
 
 /** A token that patterns can match. Adjacent terms differ by 1 in `position`. */
 interface Term {
   token: Token;
   stem: string;
+  lookupKey: string;
   position: number;
 }
 
 export type Match = Term[];
 
 type Slot = { stems: string[] } | { min: number; max: number };
-type Alternative = { conceptId: string } | { slots: Slot[] };
-/** Every part must match, through any one of its alternatives. */
-export type Pattern = Alternative[][];
+
+/** The alternatives for one part of a pattern. */
+interface Part {
+  conceptIds: string[];
+  /** Keyed by each stem that can begin the phrase, or by NUMBER_KEY. */
+  phrasesByFirstStem: Map<string, Slot[][]>;
+  hasEmptyPhrase: boolean;
+}
+
+/** Every part must match. */
+export type Pattern = Part[];
 
 function parseSlot(source: string): Slot {
   const [, min, max] = /^([\d.]+?)\.\.([\d.]+)$/.exec(source) ?? [];
   return max ? { min: Number(min), max: Number(max) } : { stems: source.split('/').map(stemWord) };
 }
 
-function parseAlternative(source: string): Alternative {
-  if (source.startsWith('$')) return { conceptId: source.slice(1) };
+function parsePhrase(source: string): Slot[] {
+  return source
+    .split(' ')
+    .filter((word) => !isFillerWord(word))
+    .map(parseSlot);
+}
+
+const getLookupKey = (stem: string) => (/^\d/.test(stem) ? NUMBER_KEY : stem);
+
+function parsePart(source: string): Part {
+  const [references, phraseSources] = partition(source.split(', '), (item) => item.startsWith('$'));
+  const phrases = phraseSources.map(parsePhrase).filter((phrase) => phrase.length > 0);
+  const phrasesByFirstStem = new Map<string, Slot[][]>();
+  for (const phrase of phrases) {
+    const firstSlot = phrase[0]!;
+    for (const key of 'stems' in firstSlot
+      ? uniq(firstSlot.stems.map(getLookupKey))
+      : [NUMBER_KEY]) {
+      phrasesByFirstStem.set(key, [...(phrasesByFirstStem.get(key) ?? []), phrase]);
+    }
+  }
   return {
-    slots: source
-      .split(' ')
-      .filter((word) => !isFillerWord(word))
-      .map(parseSlot),
+    conceptIds: references.map((reference) => reference.slice(1)),
+    phrasesByFirstStem,
+    hasEmptyPhrase: phrases.length < phraseSources.length,
   };
 }
 
 /** `source` has the syntax of `conceptSchema.patterns`. */
 export function parsePattern(source: string): Pattern {
-  return source.split(' + ').map((part) => part.split(', ').map(parseAlternative));
+  return source.split(' + ').map(parsePart);
 }
 
 function listTerms(tokens: Token[]): Term[] {
@@ -51,7 +79,8 @@ function listTerms(tokens: Token[]): Term[] {
       position += SEPARATOR_WIDTH;
     } else {
       position += 1;
-      terms.push({ token, stem: stemWord(token.word), position });
+      const stem = stemWord(token.word);
+      terms.push({ token, stem, lookupKey: getLookupKey(stem), position });
     }
   }
   return terms;
@@ -64,9 +93,11 @@ function matchesSlot(slot: Slot, { stem }: Term): boolean {
 
 /** Returns the fewest words between the two matches, or -1 when they share a term. */
 export function measureGap(first: Match, second: Match): number {
-  return (
-    Math.min(...first.flatMap((a) => second.map((b) => Math.abs(a.position - b.position)))) - 1
-  );
+  let minDistance = Infinity;
+  for (const a of first) {
+    for (const b of second) minDistance = Math.min(minDistance, Math.abs(a.position - b.position));
+  }
+  return minDistance - 1;
 }
 
 function extendMatch(match: Match, candidates: Match[]): Match[] {
@@ -80,36 +111,26 @@ function extendMatch(match: Match, candidates: Match[]): Match[] {
 /** Returns a function that finds a pattern in one sentence. `$id` is read from `matchesById`. */
 export function createPatternMatcher(tokens: Token[], matchesById: Map<string, Match[]>) {
   const terms = listTerms(tokens);
-  const termsByStem = new Map(Object.entries(groupBy(terms, ({ stem }) => stem)));
-  const termByPosition = new Map(terms.map((term) => [term.position, term]));
 
-  function matchPhrase([firstSlot, ...otherSlots]: Slot[]): Match[] {
-    if (!firstSlot) return [];
-    const firstTerms =
-      'stems' in firstSlot
-        ? firstSlot.stems.flatMap((stem) => termsByStem.get(stem) ?? [])
-        : terms.filter((term) => matchesSlot(firstSlot, term));
-    return firstTerms.flatMap((firstTerm) => {
-      const match = [firstTerm];
-      for (const slot of otherSlots) {
-        const term = termByPosition.get(firstTerm.position + match.length);
-        if (!term || !matchesSlot(slot, term)) return [];
-        match.push(term);
-      }
-      return [match];
+  function matchesPhrase(phrase: Slot[], startIndex: number): boolean {
+    return phrase.every((slot, offset) => {
+      const term = terms[startIndex + offset];
+      return term?.position === terms[startIndex]!.position + offset && matchesSlot(slot, term);
     });
   }
 
-  function matchPart(alternatives: Alternative[]): Match[] {
-    return alternatives.flatMap((alternative) =>
-      'slots' in alternative
-        ? matchPhrase(alternative.slots)
-        : (matchesById.get(alternative.conceptId) ?? []),
-    );
+  function matchPart({ conceptIds, phrasesByFirstStem }: Part): Match[] {
+    const matches = conceptIds.flatMap((id) => matchesById.get(id) ?? []);
+    terms.forEach(({ lookupKey }, index) => {
+      phrasesByFirstStem.get(lookupKey)?.forEach((phrase) => {
+        if (matchesPhrase(phrase, index)) matches.push(terms.slice(index, index + phrase.length));
+      });
+    });
+    return matches;
   }
 
-  return function matchPattern([firstPart = [], ...otherParts]: Pattern): Match[] {
-    let matches = matchPart(firstPart);
+  return function matchPattern([firstPart, ...otherParts]: Pattern): Match[] {
+    let matches = firstPart ? matchPart(firstPart) : [];
     for (const part of otherParts) {
       if (matches.length === 0) break;
       const candidates = matchPart(part);

@@ -12,7 +12,9 @@ export interface Token extends Span {
 }
 
 // A full stop does not end a sentence inside a number or after a title or dotted abbreviation.
-const SENTENCE = /(?:\d\.\d|\b(?:dr|mrs?|ms|approx|vs|e\.g|i\.e|y\.o)\.|[^.!?\n])+[.!?]*/gi;
+// The length is capped because matching is quadratic in it.
+const SENTENCE =
+  /(?:\d\.\d|\b(?:dr|mrs?|ms|approx|vs|e\.g|i\.e|y\.o)\.|[^.!?\n]){1,800}\w{0,30}[.!?]*/gi;
 const TOKEN = /[+-]ve\b|\d+(?:\.\d+)?|[\p{L}\p{M}]+(?:['’]\p{L}+)*|\s-\s|[,;:()/&+#°–—]/giu;
 const CLAUSE_SEPARATORS = new Set([',', ';', ':', '(', ')', '-']);
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { slugSchema, textListSchema, textSchema } from './vocabulary';
+import { itemTypeSchema, slugSchema, textListSchema, textSchema } from './vocabulary';
 
 export const shorthandSchema = z.strictObject({
   expansion: textSchema,
@@ -22,6 +22,8 @@ export const conceptSchema = z.strictObject({
   id: slugSchema,
   /** A qualifier, such as "sudden", has a clinical meaning only beside another concept. */
   isQualifier: z.boolean().default(false),
+  /** Makes a red flag by resemblance more or less likely. */
+  concern: z.enum(['alarming', 'reassuring']).optional(),
   patterns: z.array(patternSchema).min(1),
   /** A match that shares a word with a match of this pattern is discarded. */
   except: patternSchema.optional(),
@@ -29,6 +31,24 @@ export const conceptSchema = z.strictObject({
   ageRange: ageRangeSchema.optional(),
 });
 export type Concept = z.infer<typeof conceptSchema>;
+
+/** What lay wording in a search query stands for. */
+export const layTermSchema = z
+  .strictObject({
+    pattern: patternSchema,
+    /** Added to the query. */
+    clinicalWords: textSchema.optional(),
+    /** Results of this type rank higher. */
+    itemType: itemTypeSchema.optional(),
+  })
+  .refine((entry) => entry.clinicalWords ?? entry.itemType, 'Expected clinicalWords or itemType');
+export type LayTerm = z.infer<typeof layTermSchema>;
+
+/** How someone who lacks the clinical words would describe each entry of `type`. Never shown. */
+export const layDescriptionsSchema = z.strictObject({
+  type: itemTypeSchema,
+  descriptionById: z.record(slugSchema, textSchema),
+});
 
 /** The server file at `SERVER_LEXICON_PATH`. */
 export interface Lexicon {

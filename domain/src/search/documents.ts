@@ -6,6 +6,8 @@ import type { LibrarySummary } from '../pack/library';
 export interface SearchResult extends ItemReference {
   title: string;
   snippet: string;
+  /** The section of a topic that matched. Only the server finds it. */
+  headingId?: string;
 }
 
 export interface SearchDocument extends SearchResult {

@@ -4,6 +4,7 @@ import { ScreenScroll } from '@/components/shell/Screen';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Heading } from '@/components/ui';
 import { useProfile } from '@/lib/account/context';
+import { ConsultationCard } from './ConsultationCard';
 import { DailyCaseCard } from './DailyCaseCard';
 import { ReadingCard } from './ReadingCard';
 import { SimulatorCard } from './SimulatorCard';
@@ -27,6 +28,7 @@ export function HomeScreen() {
         <DailyCaseCard />
         <StudyPathCard />
         <SimulatorCard />
+        <ConsultationCard />
       </ScreenScroll>
     </TabScreen>
   );

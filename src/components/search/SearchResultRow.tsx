@@ -12,18 +12,21 @@ import { Badge, Card, Text } from '@/components/ui';
 import { useProfile } from '@/lib/account/context';
 import { useCatalogue } from '@/lib/content/queries';
 import { findSummary } from '@/lib/library/catalogue-lookup';
-import { getItemHref } from '@/lib/navigation';
+import { getItemHref, getTopicHref } from '@/lib/navigation';
 
 export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
   const catalogue = useCatalogue().data;
   const { isPro } = useProfile();
   const entry = catalogue && findSummary(catalogue, result);
   const topic = result.type === 'topic' && catalogue?.topics.find(({ id }) => id === result.id);
+  const href = result.headingId
+    ? getTopicHref(result.id, { heading: result.headingId })
+    : getItemHref(result);
 
   return (
     <Card
       testID="search-result"
-      onPress={() => router.push(getItemHref(result))}
+      onPress={() => router.push(href)}
       className="mx-gutter mb-2 flex-row items-center gap-3"
     >
       <View className="flex-1 gap-0.5">

@@ -1,21 +1,33 @@
+import { mergeResults } from '@plinth/domain/search/merge-results';
 import { MAX_QUERY_LENGTH } from '@plinth/domain/search/parse-query';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { AdSlot } from '@/components/shell/AdSlot';
 import { Screen, ScreenScroll } from '@/components/shell/Screen';
-import { Card, Icon, ListRow, Notice, QueryState, SearchField, Section } from '@/components/ui';
+import {
+  Card,
+  Icon,
+  ListRow,
+  Notice,
+  QueryState,
+  SearchField,
+  Section,
+  Skeleton,
+} from '@/components/ui';
 import { OFFLINE_MESSAGE } from '@/constants/messages';
 import { useIsOnline } from '@/lib/hooks/use-is-online';
+import { useMeaningSearch } from '@/lib/library/use-meaning-search';
 import { useTextIndex } from '@/lib/library/use-text-index';
 import { SearchResults } from './SearchResults';
 
-const OFFLINE_NOTE = `Search by meaning is unavailable, so results match your words only. ${OFFLINE_MESSAGE}.`;
+const TEXT_ONLY_NOTE = 'Search by meaning is unavailable, so results match your words only.';
 
 const EXAMPLES = [
   { query: 'ACL', kind: 'A name or an abbreviation' },
   { query: 'Knee giving way', kind: 'A symptom' },
   { query: 'Hamstring stretch', kind: 'Something to prescribe' },
+  { query: 'Why does my heel hurt in the morning?', kind: 'A question in your own words' },
 ];
 
 function SearchExamples({ onSelect }: { onSelect(query: string): void }) {
@@ -44,7 +56,13 @@ function SearchPanel({ initialQuery }: { initialQuery: string }) {
   const isOnline = useIsOnline();
   const indexQuery = useTextIndex();
   const textIndex = indexQuery.data;
-  const localResults = useMemo(() => textIndex?.searchText(query) ?? [], [textIndex, query]);
+  const { data: response, isError, isFetching } = useMeaningSearch(query);
+  const results = useMemo(() => {
+    if (!textIndex) return [];
+    if (response?.mode !== 'meaning') return textIndex.searchText(query);
+    return mergeResults(query, textIndex.matchAllWords(query), response.results);
+  }, [textIndex, query, response]);
+  const isMeaningUnavailable = isError || response?.mode === 'text';
 
   return (
     <View className="flex-1">
@@ -56,13 +74,22 @@ function SearchPanel({ initialQuery }: { initialQuery: string }) {
           maxLength={MAX_QUERY_LENGTH}
           autoFocus={initialQuery === ''}
         />
-        {!isOnline && <Notice message={OFFLINE_NOTE} />}
+        {!isOnline && <Notice message={`${TEXT_ONLY_NOTE} ${OFFLINE_MESSAGE}.`} />}
+        {isOnline && isMeaningUnavailable && <Notice message={TEXT_ONLY_NOTE} />}
       </View>
       {query.trim() === '' ? (
         <SearchExamples onSelect={setQuery} />
       ) : (
         <QueryState query={indexQuery} className="px-gutter">
-          {() => <SearchResults query={query} results={localResults} />}
+          {() =>
+            isFetching && results.length === 0 ? (
+              <View className="px-gutter">
+                <Skeleton />
+              </View>
+            ) : (
+              <SearchResults query={query} results={results} />
+            )
+          }
         </QueryState>
       )}
     </View>

@@ -3,7 +3,7 @@ import type { Lexicon } from '@plinth/domain/content/lexicon';
 import { tokenizeText } from '@plinth/domain/search/terms';
 import { difference, uniq } from 'es-toolkit/array';
 import wordListPath from 'word-list';
-import type { Content } from '../../content/load-content';
+import type { ClinicalSources } from './sources';
 
 function listWords(value: unknown): string[] {
   if (typeof value === 'string') return tokenizeText(value).filter((word) => !/\d/.test(word));
@@ -16,17 +16,11 @@ function sortByFrequency(words: string[]): string[] {
   return [...counts].sort((a, b) => b[1] - a[1]).map(([word]) => word);
 }
 
-/** Every string in `corpus` adds its words to the targets of spelling correction. */
-export function buildLexicon(
-  sources: Pick<Content, 'shorthand' | 'concepts'>,
-  corpus: unknown,
-): Lexicon {
-  const shorthand = sources.shorthand.map(({ entry }) => entry);
-  const concepts = sources.concepts.map(({ entry }) => entry);
+export function buildLexicon({ shorthand, concepts, ...otherSources }: ClinicalSources): Lexicon {
   const contentWords = uniq([
     // The lexicon's own words come first, so a misspelling is read as a finding where it can be.
     ...sortByFrequency(listWords([concepts, shorthand.map(({ expansion }) => expansion)])),
-    ...sortByFrequency(listWords(corpus)),
+    ...sortByFrequency(listWords(otherSources)),
   ]);
   const dictionaryWords = difference(readFileSync(wordListPath, 'utf8').split('\n'), contentWords);
   return { shorthand, concepts, contentWords, dictionaryWords };

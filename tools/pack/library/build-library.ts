@@ -30,6 +30,7 @@ export async function buildLibrary(content: Content, pictureCacheDirectory: stri
       ...pictures.files,
       createJsonFile(SERVER_LIBRARY_PATH, library, 'server'),
     ],
+    entries: library,
     summaries: buildSummaries(entries),
     symptoms,
     entriesByTopicId: indexEntriesByTopicId(content, subjectLinks),

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Screen, ScreenScroll } from '@/components/shell/Screen';
 import { Button, IconButton } from '@/components/ui';
 import { useDeleteRecord } from '@/lib/records/use-delete-record';
+import { InsightsCard } from '../insights/InsightsCard';
 import { ConflictCards } from '../sync/ConflictCards';
 import { RefusedWrites } from '../sync/RefusedWrites';
 import { SyncStatusButton } from '../sync/SyncStatus';
@@ -44,6 +45,7 @@ export function PatientDetailScreen({ chart }: { chart: PatientChart }) {
         <ConflictCards record={patient} />
         <HistorySection patient={patient} />
         <HypothesesSection patient={patient} />
+        <InsightsCard patientId={patient.id} />
         <SessionsSection chart={chart} />
         <PrescriptionSection chart={chart} />
         <ScaleResultsSection chart={chart} />
