@@ -78,6 +78,9 @@ function buildItemSource(
   };
 }
 
+/** A table cell or a list label makes no sense as a snippet. */
+const isFullSentence = (text: string) => text.split(' ').length >= 6;
+
 function listTopicSources(
   item: Item,
   { body, isSample }: ClinicalSources['topics'][number],
@@ -94,7 +97,10 @@ function listTopicSources(
       .slice(blockIndex + 1, sections[index + 1]?.blockIndex)
       .flatMap(({ text }) => splitSentences(text).map(({ start, end }) => text.slice(start, end)));
     return {
-      document: { ...topicSource.document, section: { headingId, sentences, isSample } },
+      document: {
+        ...topicSource.document,
+        section: { headingId, sentences: sentences.filter(isFullSentence), isSample },
+      },
       fields: [
         { weight: 2, texts: [title] },
         { weight: 1, texts: [item.title] },
