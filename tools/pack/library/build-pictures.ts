@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { getItemKey, type ItemReference } from '@plinth/domain/content/vocabulary';
 import type { Content } from '../../content/load-content';
@@ -22,9 +22,11 @@ export async function buildPictures(content: Content, cacheDirectory: string): P
 
   const exercises = content.exercises.map(({ entry }) => entry);
   for (const [id, sourceFiles] of await renderExercisePictures(exercises, cacheDirectory)) {
-    const files = sourceFiles.map((sourceFile, index) =>
-      readPicture(sourceFile, `exercises/${id}-${PHASE_NAMES[index]}.webp`),
-    );
+    const files = sourceFiles.map((drawingFile, index) => {
+      const fileName = `${id}-${PHASE_NAMES[index]}.webp`;
+      const photoFile = path.join(content.directory, 'exercises', 'photos', fileName);
+      return readPicture(existsSync(photoFile) ? photoFile : drawingFile, `exercises/${fileName}`);
+    });
     filesByKey.set(getItemKey({ type: 'exercise', id }), files);
   }
 
