@@ -1,18 +1,26 @@
 import { sumBy } from 'es-toolkit/math';
 
-export const CELL_PADDING = 10;
-const CHARACTER_WIDTH_EM = 0.58;
-const MAX_LINE_LENGTH = 26;
+export const CELL_PADDING = 9;
+const MAX_COLUMN_WIDTH_EM = 15;
+
+/** Slightly overestimates the width of `word` in the table typeface. */
+function estimateWidthEm(word: string): number {
+  return sumBy([...word], (character) => {
+    if (/[Iijl.,:;'’]/.test(character)) return 0.32;
+    if (/[frt()]/.test(character)) return 0.43;
+    if (/[MWmw%+–]/.test(character)) return 0.98;
+    return /[A-Z0]/.test(character) ? 0.76 : 0.64;
+  });
+}
 
 /** Returns the width at which no word of `cells` breaks, and the width at which they read well. */
 function estimateColumn(cells: string[], fontSize: number) {
-  const toWidth = (characterCount: number) =>
-    Math.min(MAX_LINE_LENGTH, characterCount) * fontSize * CHARACTER_WIDTH_EM + 2 * CELL_PADDING;
-  const words = cells.flatMap((text) => text.split(/[\s-]+/));
-  // One spare character, because the width of a glyph varies.
-  const minWidth = toWidth(Math.max(...words.map((word) => word.length)) + 1);
+  const toWidth = (widthEm: number) =>
+    Math.min(MAX_COLUMN_WIDTH_EM, widthEm) * fontSize + 2 * CELL_PADDING;
+  const words = cells.flatMap((text) => text.match(/[^\s-]+-?/g) ?? '');
+  const minWidth = toWidth(Math.max(...words.map(estimateWidthEm)));
   // The square root keeps a cell's shape constant as its text grows.
-  const readableWidth = toWidth(Math.sqrt(Math.max(...cells.map((text) => text.length)) * 4));
+  const readableWidth = toWidth(Math.sqrt(Math.max(...cells.map(estimateWidthEm)) * 2.4));
   return { minWidth, preferredWidth: Math.max(minWidth, readableWidth) };
 }
 
