@@ -2,12 +2,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadContent } from '../content/load-content';
-import { BUILD_DIRECTORY, CONTENT_SOURCE_DIRECTORY, ROOT_DIRECTORY } from '../directories';
-import { runExpo } from '../run-expo';
+import { CONTENT_SOURCE_DIRECTORY } from '../directories';
+import { exportNativeBundles, getBundleDirectory, PLATFORMS } from './export-bundles';
 
-const PLATFORMS = ['ios', 'android'];
 const FORBIDDEN_SOURCE = /^\/(dev|test|tools|server|content|build)\//;
-const outputDirectory = path.join(BUILD_DIRECTORY, 'native');
 
 /** Returns one run of plain words from each paid topic. Such a run survives minification as is. */
 function listPaidPhrases(): string[] {
@@ -17,7 +15,7 @@ function listPaidPhrases(): string[] {
 }
 
 function findBundleErrors(platform: string, paidPhrases: string[]): string[] {
-  const directory = path.join(outputDirectory, '_expo/static/js', platform);
+  const directory = getBundleDirectory(platform);
   const bundleFile = path.join(
     directory,
     readdirSync(directory).find((name) => name.endsWith('.js')) ?? '',
@@ -38,21 +36,7 @@ function findBundleErrors(platform: string, paidPhrases: string[]): string[] {
   ].map((message) => `${platform} bundle: ${message}`);
 }
 
-const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-await runExpo(
-  ROOT_DIRECTORY,
-  [
-    'export',
-    ...platformArguments,
-    '--no-bytecode',
-    '--source-maps',
-    '--output-dir',
-    outputDirectory,
-  ],
-  {
-    EXPO_PUBLIC_API_URL: 'https://api.plinth.example',
-  },
-);
+await exportNativeBundles(['--no-bytecode', '--source-maps']);
 
 const paidPhrases = listPaidPhrases();
 const errors = PLATFORMS.flatMap((platform) => findBundleErrors(platform, paidPhrases));
