@@ -5,7 +5,7 @@
   prompt: Which finding is most useful in diagnosing patellofemoral pain?
   options: [Crepitus during knee extension, A large joint effusion, Anterior knee pain provoked by squatting, A Q angle of more than 15°]
   answerIndex: 2
-  explanation: Squatting reproduces the pain in about 80% of patients. Crepitus and a large Q angle are common without pain, and an effusion suggests another diagnosis.
+  explanation: Squatting loads the flexed knee and reproduces the pain in about 80% of patients. Crepitus often worries patients but, like a large Q angle, is common in painless knees, while a large effusion suggests another diagnosis.
 - id: low-stress-exercise
   type: mcq
   difficulty: 3
