@@ -21,7 +21,7 @@
   prompt: Below which peak cough flow is cough augmentation usually introduced in an adult with neuromuscular disease?
   options: [600 L/min, 270 L/min, 450 L/min, 520 L/min]
   answerIndex: 1
-  explanation: Below 270 L/min there is so little reserve that a chest infection can make the cough ineffective, so assistance is taught. A flow of 450 L/min needs no help, since a healthy adult's cough is anything above about 360 L/min.
+  explanation: Below 270 L/min there is so little reserve that a chest infection can make the cough ineffective, so assistance is taught. A flow of 450 L/min needs no help, as it exceeds the healthy adult minimum of about 360 L/min.
 - id: upper-neurone-form
   type: mcq
   difficulty: 3
