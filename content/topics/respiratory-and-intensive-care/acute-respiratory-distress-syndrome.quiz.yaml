@@ -5,7 +5,7 @@
   prompt: A ventilated patient with bilateral inflammatory lung injury has a PaO₂ of 75 mmHg on 50% oxygen and a PEEP of 10 cmH₂O. Which Berlin category applies?
   options: [Below the ARDS threshold, Mild ARDS, Moderate ARDS, Severe ARDS]
   answerIndex: 2
-  explanation: The P/F ratio is 75 ÷ 0.5 = 150 mmHg, which lies between 100 and 200.
+  explanation: The P/F ratio is 75 ÷ 0.5 = 150 mmHg, which lies in the moderate band, above 100 and up to 200. Severe ARDS needs a ratio of 100 or less, as this PaO₂ would give on 75% oxygen.
 - id: protective-volume
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A patient with ARDS weighs 100 kg and has a predicted body weight of 60 kg. Which tidal volume is the usual target?
   options: [360 mL, 600 mL, 720 mL, 180 mL]
   answerIndex: 0
-  explanation: The target is 6 mL/kg of predicted weight, because lung size depends on height and sex.
+  explanation: The target is 6 mL/kg of predicted weight, so 6 × 60 = 360 mL. Using actual weight gives 600 mL, which would overdistend the lungs, since their size depends on height and sex and does not grow with fat.
 - id: oedema-mechanism
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: What causes the pulmonary oedema of acute respiratory distress syndrome?
   options: [Raised left atrial pressure, Low plasma albumin levels, Blocked lymphatic drainage, Increased capillary permeability]
   answerIndex: 3
-  explanation: Inflammation makes the alveolar-capillary barrier permeable to protein-rich fluid.
+  explanation: Inflammation damages the alveolar-capillary barrier, so protein-rich fluid leaks into the alveoli even at normal vascular pressures. Raised left atrial pressure causes the hydrostatic oedema of heart failure, which must not fully explain the picture if ARDS is diagnosed.
 - id: driving-pressure
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Peak pressure is 34, plateau pressure is 26 and PEEP is 12 cmH₂O. What is the driving pressure?
   options: [8 cmH₂O, 14 cmH₂O, 22 cmH₂O, 38 cmH₂O]
   answerIndex: 1
-  explanation: Driving pressure is plateau pressure minus PEEP, so 26 − 12 = 14 cmH₂O.
+  explanation: Driving pressure is plateau pressure minus PEEP, so 26 − 12 = 14 cmH₂O. Subtracting PEEP from the peak gives 22, but peak pressure includes airway resistance and overstates the pressure that stretches the lung.
 - id: prone-contraindication
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which of these is an absolute contraindication to prone positioning?
   options: [An unstable spinal fracture, A body mass index above 35, A low-dose vasopressor infusion, A nasogastric feeding tube]
   answerIndex: 0
-  explanation: Turning could injure the spinal cord. Obesity, stable vasopressor support and feeding tubes only call for care.
+  explanation: Turning a patient with an unstable spinal fracture could displace it and injure the cord. A body mass index above 35 makes the turn harder and needs more staff, but like stable vasopressor support it only calls for care.
 - id: compliance-change
   type: tf
   difficulty: 1
@@ -51,7 +51,7 @@
   section: Physiotherapy in the acute phase
   prompt: Closed suction is preferred for a patient with ARDS on high PEEP.
   answerIndex: 0
-  explanation: It avoids disconnection, which would allow recruited alveoli to collapse.
+  explanation: Closed suction avoids disconnecting the ventilator, which would lose PEEP and let recruited alveoli collapse within seconds.
 - id: normalise-carbon-dioxide
   type: tf
   difficulty: 3

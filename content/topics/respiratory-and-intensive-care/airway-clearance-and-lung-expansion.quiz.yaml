@@ -9,7 +9,7 @@
     - One or two huffs combined with breathing control
     - Blowing out against a fixed resistance
   answerIndex: 2
-  explanation: One or two huffs move the secretions, and breathing control then lets the airways settle.
+  explanation: One or two huffs, made with the glottis open, move the secretions, and breathing control then lets the airways settle. Deep breaths with a three-second hold are thoracic expansion exercises, a separate component of the active cycle.
 - id: expiratory-pressure-range
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: Which mid-expiratory pressure is the target in standard positive expiratory pressure therapy?
   options: [10–20 cmH₂O, 1–4 cmH₂O, 30–40 cmH₂O, 50–60 cmH₂O]
   answerIndex: 0
-  explanation: This is enough to splint the airways and promote collateral airflow with only slightly active expiration.
+  explanation: A pressure of 10–20 cmH₂O splints the airways and promotes collateral airflow with only slightly active expiration. Reaching 30–40 cmH₂O would need forceful, tiring blowing, which is not part of the standard low-pressure technique.
 - id: posterior-basal-position
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: Which classic position drains the posterior basal segments of the lower lobes?
   options: [Supine with the head down, Prone with the bed flat, Sitting and leaning forwards, Prone with the head down]
   answerIndex: 3
-  explanation: Lying prone puts these segments uppermost, and the tilt makes their bronchi run downhill. Flat prone lying drains the superior segments.
+  explanation: Lying prone puts the posterior basal segments uppermost, and the head-down tilt makes their bronchi run downhill. Prone lying with the bed flat drains the superior segments of the lower lobes instead.
 - id: weak-cough-technique
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - Independent autogenic drainage
     - Hourly incentive spirometry
   answerIndex: 1
-  explanation: The missing element is expiratory flow, which the machine supplies. The other techniques depend on the patient's own muscle strength.
+  explanation: A peak cough flow this low cannot clear the airway, and mechanical insufflation-exsufflation supplies both the deep breath and the expiratory flow. Oscillating positive expiratory pressure may loosen sputum, but leaves a weak patient unable to expel it.
 - id: raise-residual-capacity
   type: mcq
   difficulty: 3
@@ -49,7 +49,7 @@
     - Continuous positive airway pressure
     - Huffing down to a low lung volume
   answerIndex: 2
-  explanation: Pressure maintained through expiration holds alveoli open. Intermittent inspiratory pressure mainly enlarges tidal volume.
+  explanation: Continuous positive airway pressure is maintained through expiration, so it holds alveoli open and raises resting lung volume. Intermittent positive pressure breathing assists only inspiration, enlarging tidal volume without keeping the lung expanded between breaths.
 - id: huff-glottis
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: A blood gas shows pH 7.26, PaCO₂ 7.7 kPa (58 mmHg) and bicarbonate 25 mmol/L. What is the disorder?
   options: [Metabolic acidosis, Respiratory alkalosis, Respiratory acidosis, Metabolic alkalosis]
   answerIndex: 2
-  explanation: The raised carbon dioxide explains the low pH. Bicarbonate is normal, so the kidneys have not yet compensated.
+  explanation: The pH is low and the raised carbon dioxide explains it, so the acidosis is respiratory. A metabolic acidosis would need a low bicarbonate; here it is normal, which also shows that the kidneys have not yet compensated.
 - id: compensation-stage
   type: mcq
   difficulty: 3
@@ -17,7 +17,7 @@
     - Partly compensated respiratory alkalosis
     - Mixed respiratory and metabolic acidosis
   answerIndex: 0
-  explanation: Low bicarbonate explains the acidaemia. Carbon dioxide has fallen in response, but the pH is still abnormal.
+  explanation: Low bicarbonate explains the acidaemia, and carbon dioxide has fallen because the patient is overbreathing to compensate. Compensation would be called full only if the pH had returned to between 7.35 and 7.45, and it is still 7.30.
 - id: normal-carbon-dioxide
   type: mcq
   difficulty: 1
@@ -25,7 +25,7 @@
   prompt: What is the normal range of arterial carbon dioxide tension?
   options: [2.0–3.3 kPa (15–25 mmHg), 3.3–4.7 kPa (25–35 mmHg), 6.7–8.0 kPa (50–60 mmHg), 4.7–6.0 kPa (35–45 mmHg)]
   answerIndex: 3
-  explanation: A value above 6.0 kPa indicates underventilation, and one below 4.7 kPa indicates overventilation.
+  explanation: Normal alveolar ventilation holds arterial carbon dioxide between 4.7 and 6.0 kPa, or 35–45 mmHg. Values of 3.3–4.7 kPa lie just below that range and indicate overventilation, while values above 6.0 kPa indicate underventilation.
 - id: vomiting-disorder
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   prompt: Which acid-base disorder does prolonged vomiting usually cause?
   options: [Respiratory acidosis, Metabolic alkalosis, Metabolic acidosis, Respiratory alkalosis]
   answerIndex: 1
-  explanation: Losing gastric acid leaves an excess of bicarbonate in the blood.
+  explanation: Vomiting removes gastric acid and leaves an excess of bicarbonate in the blood, which raises the pH. Metabolic acidosis follows loss from the other end of the gut, because severe diarrhoea carries bicarbonate away.
 - id: oxygenation-ratio
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: A patient has a PaO₂ of 80 mmHg while breathing 40% oxygen. What is the P/F ratio?
   options: [120 mmHg, 320 mmHg, 200 mmHg, 380 mmHg]
   answerIndex: 2
-  explanation: Express the oxygen as a fraction and divide, so 80 ÷ 0.4 = 200 mmHg.
+  explanation: Express the inspired oxygen as a fraction and divide, so 80 ÷ 0.4 = 200 mmHg, showing clearly impaired gas exchange. Dividing by 0.21 gives about 380 mmHg, which would apply only if the patient were breathing air.
 - id: type-one-failure-definition
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which finding marks an adult's asthma attack as life-threatening?
   options: [A loud expiratory wheeze, A pulse of 105 a minute, Peak flow at 60% of best, A chest that is silent]
   answerIndex: 3
-  explanation: A silent chest means that too little air is moving to produce a wheeze.
+  explanation: A silent chest means that too little air is moving to make any sound, so the obstruction is critical. A loud wheeze is more alarming to hear, but it requires airflow, and its volume is no guide to severity.
 - id: preventer-drug
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which class of inhaled drug treats the underlying inflammation of asthma?
   options: [Short-acting beta agonists, Corticosteroids, Antimuscarinics, Long-acting beta agonists]
   answerIndex: 1
-  explanation: Corticosteroids suppress inflammation and prevent attacks. The other classes relax airway muscle.
+  explanation: Inhaled corticosteroids suppress the airway inflammation behind asthma and so prevent attacks. Long-acting beta agonists are also taken regularly, often in the same inhaler, but they relax smooth muscle and leave the inflammation untreated.
 - id: provoking-exercise
   type: mcq
   difficulty: 1
@@ -25,7 +25,7 @@
     - Lifting weights with long rests
     - Swimming gently in a warm pool
   answerIndex: 0
-  explanation: Sustained high ventilation with dry air removes the most water from the airway lining.
+  explanation: Sustained high ventilation in cold, dry air removes the most water from the airway lining, releasing mediators that contract smooth muscle. Lifting weights may feel as hard, but with long rests ventilation never stays high for long.
 - id: normal-carbon-dioxide
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - The patient is tiring and ventilation is failing
     - Anxiety was the cause of the attack
   answerIndex: 2
-  explanation: A distressed patient should be overbreathing. A return to the normal range signals severe obstruction and tiring muscles.
+  explanation: A distressed patient should be overbreathing, so carbon dioxide climbing into the normal range signals severe obstruction and tiring muscles. Had the bronchodilator worked, the distress would have eased as the value returned to normal.
 - id: retraining-benefit
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   prompt: Which outcome does breathing retraining most reliably improve in asthma?
   options: [Airway inflammation, Quality of life, Forced vital capacity, Allergen sensitivity]
   answerIndex: 1
-  explanation: Trials show better symptoms and quality of life, with little or no change in lung function or inflammation.
+  explanation: Retraining corrects the overbreathing and upper chest pattern that add to symptoms, and trials show better quality of life. It has little or no effect on airway inflammation or lung function, so inhaled corticosteroids must continue.
 - id: normal-spirometry
   type: tf
   difficulty: 1

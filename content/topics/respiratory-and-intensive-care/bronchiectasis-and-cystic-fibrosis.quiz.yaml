@@ -5,7 +5,7 @@
   prompt: Which investigation confirms bronchiectasis?
   options: [Thin-section chest CT, Sputum culture, Forced spirometry, Chest radiograph]
   answerIndex: 0
-  explanation: The diagnosis is anatomical, and CT shows bronchi that are wider than their accompanying arteries.
+  explanation: Bronchiectasis is defined by anatomy, and thin-section CT shows bronchi that are wider than their accompanying arteries. A chest radiograph may be normal despite established disease, while sputum culture and spirometry describe only its consequences.
 - id: after-clearance
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which inhaled treatment should be taken after airway clearance?
   options: [Hypertonic saline, Bronchodilator, Nebulised antibiotic, Isotonic saline]
   answerIndex: 2
-  explanation: The antibiotic deposits better in cleared airways and is not then removed by huffing and coughing.
+  explanation: An antibiotic deposits better in cleared airways and is not then removed by huffing and coughing. Hypertonic saline is taken before clearance, because its purpose is to draw water into the mucus and make it easier to shift.
 - id: carrier-risk
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Both parents carry a cystic fibrosis variant. What is the chance that their next child has the disease?
   options: [One in two, One in four, Three in four, One in eight]
   answerIndex: 1
-  explanation: The condition is autosomal recessive, so the child must inherit the variant from each parent.
+  explanation: 'The condition is autosomal recessive, so the child must inherit a variant from each parent: one half multiplied by one half is one in four. One in two is the chance of being an unaffected carrier.'
 - id: sudden-pleuritic-pain
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - Give saline and then try again
     - Stop and get urgent review
   answerIndex: 3
-  explanation: A pneumothorax is likely, and any positive pressure could enlarge it.
+  explanation: Sudden one-sided pain with breathlessness is a pneumothorax until excluded, so treatment stops and urgent review is needed. Continuing at a lower resistance is unsafe, because any positive pressure could force more air into the pleural space.
 - id: dornase-action
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: How does dornase alfa make sputum easier to clear?
   options: [It breaks down DNA in the mucus, It draws water into the airway, It relaxes bronchial smooth muscle, It opens the chloride channel]
   answerIndex: 0
-  explanation: DNA from dead neutrophils makes cystic fibrosis sputum viscous, and the enzyme cuts it into shorter lengths.
+  explanation: DNA from dead neutrophils makes cystic fibrosis sputum viscous, and dornase alfa is an enzyme that cuts it into shorter lengths. Drawing water into the airway also loosens sputum, but that is how hypertonic saline works.
 - id: group-classes
   type: tf
   difficulty: 1
@@ -49,13 +49,13 @@
   prompt: People with cystic fibrosis are encouraged to exercise together in the same room.
   answerIndex: 1
   explanation: They are kept apart because they can transmit harmful organisms to one another.
-- id: saline-bronchospasm
+- id: pseudomonas-prognosis
   type: tf
   difficulty: 2
-  section: Getting the order right
-  prompt: Nebulised hypertonic saline can provoke bronchospasm.
+  section: Bronchiectasis
+  prompt: In bronchiectasis, chronic infection with Pseudomonas aeruginosa predicts more hospital admissions.
   answerIndex: 0
-  explanation: This is why the first dose is supervised and a bronchodilator is often given beforehand.
+  explanation: Chronic Pseudomonas infection sustains the cycle of inflammation and airway damage, and is linked to more admissions and faster decline.
 - id: reversible-dilatation
   type: tf
   difficulty: 1

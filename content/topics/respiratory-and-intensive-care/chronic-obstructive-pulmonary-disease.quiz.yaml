@@ -5,7 +5,7 @@
   prompt: A patient with COPD has a post-bronchodilator FEV₁ of 42% of predicted. What is the GOLD grade?
   options: [Grade 1, Grade 2, Grade 3, Grade 4]
   answerIndex: 2
-  explanation: Grade 3, or severe obstruction, covers an FEV₁ of 30–49% of predicted.
+  explanation: Grade 3, or severe obstruction, covers an FEV₁ of 30–49% of predicted, which includes 42%. Grade 2 would need a value from 50 to 79%, and grade 4 begins only below 30%.
 - id: oxygen-target
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: What is the usual target oxygen saturation during an exacerbation of COPD?
   options: [88–92%, 80–84%, 94–98%, 98–100%]
   answerIndex: 0
-  explanation: This range prevents dangerous hypoxaemia while limiting oxygen-induced carbon dioxide retention.
+  explanation: A saturation of 88–92% prevents dangerous hypoxaemia while limiting oxygen-induced carbon dioxide retention. The range of 94–98% suits most other acutely ill adults, but in COPD it can worsen hypercapnia and acidosis.
 - id: dynamic-hyperinflation
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: Which measure falls as dynamic hyperinflation develops during exercise in COPD?
   options: [End-expiratory lung volume, Elastic work of breathing, Accessory muscle activity, Inspiratory capacity]
   answerIndex: 3
-  explanation: End-expiratory volume rises towards total lung capacity, leaving less room to breathe in.
+  explanation: Total lung capacity stays the same, so as trapped gas builds up there is less room to breathe in and inspiratory capacity falls. End-expiratory lung volume moves the other way, rising because each breath starts before the last has finished.
 - id: slow-decline
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which measure best slows the decline of FEV₁ in COPD?
   options: [Daily airway clearance, Stopping smoking, Inspiratory muscle training, Pursed-lip breathing]
   answerIndex: 1
-  explanation: Removing the cause slows further damage. The other measures can ease symptoms but do not preserve FEV₁.
+  explanation: Stopping smoking removes the main cause of continuing damage to the airways and alveoli, so lung function is lost more slowly. Inspiratory muscle training can strengthen the breathing muscles, but does not alter the obstruction or preserve FEV₁.
 - id: forward-lean
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
     - It domes the diaphragm and fixes the shoulder girdle
     - It restores the elastic recoil of the alveoli
   answerIndex: 2
-  explanation: Abdominal pressure lengthens the flattened diaphragm, and a fixed shoulder girdle lets accessory muscles act on the ribs.
+  explanation: Abdominal pressure lengthens the flattened diaphragm, and a fixed shoulder girdle lets the pectoral muscles lift the ribs. No posture can restore elastic recoil, which is lost for good when emphysema destroys the alveolar walls.
 - id: emphysema-compliance
   type: tf
   difficulty: 3

@@ -5,7 +5,7 @@
   prompt: Which MRC Sum Score threshold defines ICU-acquired weakness?
   options: [Below 12, Below 24, Below 58, Below 48]
   answerIndex: 3
-  explanation: A total below 48 out of 60 means that the twelve muscle groups average less than grade 4.
+  explanation: A total below 48 out of 60 means that the twelve muscle groups average less than grade 4. A threshold of 24 would be an average of grade 2, well below even the cut-off of 36 for severe weakness.
 - id: reason-to-defer
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
     - Inspired oxygen of 40%
     - A radial arterial line
   answerIndex: 1
-  explanation: An escalating vasopressor requirement shows that the circulation is unstable. The other findings are compatible with mobilisation.
+  explanation: A rapidly rising noradrenaline dose shows that the circulation is unstable and may not tolerate being upright. An endotracheal tube looks a greater obstacle, but if it is secure and one person guards it, the patient can sit, stand and walk.
 - id: weakness-pattern
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
     - Symmetrical and spastic, sparing the arms
     - Fluctuating and fatigable, including the eyes
   answerIndex: 0
-  explanation: Critical illness neuropathy and myopathy affect the limbs and respiratory muscles on both sides and usually spare the cranial muscles.
+  explanation: Critical illness neuropathy and myopathy cause flaccid weakness of the limbs and respiratory muscles on both sides, usually sparing the face. One-sided weakness that includes the face suggests a stroke, even when flaccid, and needs investigation.
 - id: sedation-level
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: What does a score of 0 mean on the Richmond Agitation-Sedation Scale?
   options: [Unrousable, Deeply sedated, Alert and calm, Very agitated]
   answerIndex: 2
-  explanation: Negative scores indicate sedation and positive scores indicate agitation, with zero between them.
+  explanation: 'Zero means alert and calm, with negative scores for sedation and positive scores for agitation. It is not the bottom of the scale: an unrousable patient scores −5, and active mobilisation is safest from −1 to +1.'
 - id: supported-benefit
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   prompt: Which benefit of early rehabilitation in intensive care is best supported by trials?
   options: [Lower mortality at six months, Better mobility at discharge, Fewer episodes of septic shock, Less need for kidney dialysis]
   answerIndex: 1
-  explanation: Short-term physical function improves, whereas a survival benefit has not been shown.
+  explanation: Compared with little or no activity, early rehabilitation improves strength and mobility at discharge. Lower mortality might be expected to follow, but trials have not shown a survival benefit, even when the dose of mobilisation was increased.
 - id: walk-while-ventilated
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: What is the recommended cuff pressure for an adult tracheal tube?
   options: [5–10 cmH₂O, 20–30 cmH₂O, 40–50 cmH₂O, 60–70 cmH₂O]
   answerIndex: 1
-  explanation: Lower pressures let secretions leak into the lungs, and higher pressures impair blood flow in the tracheal mucosa.
+  explanation: A pressure of 20–30 cmH₂O seals the trachea against secretions while preserving blood flow in its lining. Inflating to 40–50 cmH₂O may seem more secure, but makes the mucosa ischaemic, and a softer cuff leaks.
 - id: shallow-breathing-index
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A patient on a T-piece takes 24 breaths a minute with a tidal volume of 400 mL. What is the rapid shallow breathing index?
   options: [17 breaths/min/L, 96 breaths/min/L, 120 breaths/min/L, 60 breaths/min/L]
   answerIndex: 3
-  explanation: Divide the rate by the volume in litres, so 24 ÷ 0.4 = 60, which is well below the threshold of 105.
+  explanation: Divide the rate by the tidal volume in litres, so 24 ÷ 0.4 = 60, well below the failure threshold of 105. A result of 17 comes from inverting the ratio and dividing 400 mL by the rate.
 - id: peak-without-plateau
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: During volume-controlled ventilation, peak pressure rises while plateau pressure is unchanged. What is the likely cause?
   options: [Sputum narrowing the tube, Pulmonary oedema, A large pneumothorax, A leaking tube cuff]
   answerIndex: 0
-  explanation: A wider gap between peak and plateau means greater airway resistance. Stiffer lungs would raise both pressures.
+  explanation: Peak pressure includes airway resistance, while plateau pressure reflects only elastic recoil, so a wider gap points to a narrowing such as sputum. Pulmonary oedema stiffens the lungs and would raise the plateau as well as the peak.
 - id: mode-needing-drive
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which ventilator mode relies on the patient to trigger every breath?
   options: [Volume assist-control, Pressure assist-control, Pressure support, Intermittent mandatory]
   answerIndex: 2
-  explanation: Pressure support has no mandatory breaths. It only assists efforts that the patient makes.
+  explanation: Pressure support has no mandatory breaths and only assists the patient's own efforts, so it needs an intact drive to breathe. Pressure assist-control also responds to efforts, but delivers breaths at a set minimum rate if none are made.
 - id: static-compliance
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Tidal volume is 450 mL, plateau pressure is 25 cmH₂O and PEEP is 10 cmH₂O. What is the static compliance?
   options: [18 mL/cmH₂O, 30 mL/cmH₂O, 45 mL/cmH₂O, 13 mL/cmH₂O]
   answerIndex: 1
-  explanation: Compliance is volume divided by the change in pressure, so 450 ÷ (25 − 10) = 30.
+  explanation: Static compliance is tidal volume divided by plateau pressure minus PEEP, so 450 ÷ (25 − 10) = 30 mL/cmH₂O. Dividing by plateau pressure alone gives 18, and ignores the pressure already present before the breath began.
 - id: speaking-valve-cuff
   type: tf
   difficulty: 2
@@ -58,7 +58,7 @@
   section: Treating the ventilated chest
   prompt: Raising the head of the bed to 30–45° helps to prevent ventilator-associated pneumonia.
   answerIndex: 0
-  explanation: It reduces reflux and the aspiration of stomach contents.
+  explanation: A raised head reduces reflux and the aspiration of stomach contents, which can leak past the cuff and infect the lungs.
 - id: trial-guarantees-extubation
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: A bilevel ventilator is set to an IPAP of 18 and an EPAP of 5 cmH₂O. What is the pressure support?
   options: [23 cmH₂O, 18 cmH₂O, 13 cmH₂O, 5 cmH₂O]
   answerIndex: 2
-  explanation: Pressure support is the difference between the two pressures, so 18 − 5 = 13 cmH₂O.
+  explanation: Pressure support is the difference between the two pressures, so 18 − 5 = 13 cmH₂O. The full 18 cmH₂O is the inspiratory pressure, but 5 of that is present throughout the breath and does not enlarge it.
 - id: persistent-hypercapnia
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Carbon dioxide remains high on bilevel ventilation despite a good mask seal and a saturation of 90%. What is the best adjustment?
   options: [Raise the IPAP, Raise the EPAP, Raise the oxygen, Change to CPAP]
   answerIndex: 0
-  explanation: A higher inspiratory pressure widens pressure support and increases alveolar ventilation.
+  explanation: Raising the IPAP widens pressure support, which enlarges each breath and clears more carbon dioxide. Raising the EPAP alone helps oxygenation, already on target here, but narrows the gap between the pressures and may worsen hypercapnia.
 - id: best-candidate
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
     - pH 7.29 and PaCO₂ 3.6 kPa
     - pH 7.28 and PaCO₂ 8.6 kPa
   answerIndex: 3
-  explanation: The indication is acidaemia caused by hypercapnia. Compensated hypercapnia and metabolic acidosis do not meet it.
+  explanation: 'The indication is acidaemia caused by hypercapnia: a pH below 7.35 with a PaCO₂ above 6.5 kPa despite initial treatment. A PaCO₂ of 7.2 kPa with a pH of 7.38 is compensated, and may be that patient''s usual state.'
 - id: cpap-indication
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which problem is best suited to continuous positive airway pressure alone?
   options: [Apnoea after an opioid overdose, Acute cardiogenic pulmonary oedema, Hypercapnia from a weak diaphragm, An undrained pneumothorax]
   answerIndex: 1
-  explanation: It recruits flooded alveoli and unloads the left ventricle. It cannot replace absent drive or weak inspiratory muscles.
+  explanation: Continuous pressure recruits flooded alveoli and reduces both venous return and left ventricular afterload. It gives no extra push during inspiration, so hypercapnia from a weak diaphragm needs bilevel support to enlarge each breath.
 - id: mask-contraindication
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
   prompt: Which of these contraindicates ventilation by face mask?
   options: [Severe obesity, Marked kyphoscoliosis, Active vomiting, Home oxygen use]
   answerIndex: 2
-  explanation: Vomit trapped in a pressurised mask is likely to be aspirated.
+  explanation: Vomit trapped in a pressurised mask is likely to be aspirated, so vomiting must be controlled first. Severe obesity may call for higher pressures, but hypercapnia from obesity, as from kyphoscoliosis, is an indication for mask ventilation.
 - id: cpap-inspiratory-help
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which position is most likely to improve oxygenation in an adult with extensive right-sided pneumonia?
   options: [Lying on the right side, Lying on the left side, Lying flat on the back, Lying with the head down]
   answerIndex: 1
-  explanation: Gravity directs more blood to the lower lung, so placing the healthy lung there reduces shunt.
+  explanation: Gravity directs more blood and ventilation to the lower lung, so lying on the healthy left side reduces shunt. Lying on the right would send more blood through consolidated lung that cannot oxygenate it.
 - id: highest-risk-surgery
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which operation carries the greatest risk of postoperative atelectasis?
   options: [Total knee replacement, Inguinal hernia repair, Open gastrectomy, Ankle fracture fixation]
   answerIndex: 2
-  explanation: Incisions close to the diaphragm cause the most pain on breathing and the greatest fall in lung volume.
+  explanation: An upper abdominal incision makes deep breathing painful and reflexly inhibits the diaphragm, so lung volume falls and the bases collapse. Inguinal hernia repair also cuts the abdominal wall, but the wound is small and far from the diaphragm.
 - id: walking-with-drain
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - Unclamped and at shoulder height
     - Clamped and at shoulder height
   answerIndex: 0
-  explanation: Raising the bottle lets fluid run back into the chest, and clamping traps the leaking air.
+  explanation: The bottle stays below the chest so that fluid cannot run back, and unclamped so that air can escape. Clamping may seem safer for walking, but bubbling shows a continuing leak, and trapped air could cause a tension pneumothorax.
 - id: severity-score
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: An alert 72-year-old with pneumonia has a urea of 9 mmol/L, 32 breaths a minute and a blood pressure of 124/76 mmHg. What is the CURB-65 score?
   options: [1 point, 2 points, 4 points, 3 points]
   answerIndex: 3
-  explanation: Age, urea and respiratory rate each score a point, while mental state and blood pressure do not.
+  explanation: Urea above 7 mmol/L, a respiratory rate of 30 or more and age of 65 or over each score one, while mental state and blood pressure score nothing. Forgetting the age point gives 2 and understates a severe pneumonia.
 - id: collapse-radiograph
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Fissures in their normal positions
     - A mediastinum that remains central
   answerIndex: 1
-  explanation: Collapse loses volume and draws nearby structures towards it. Consolidated lung keeps its size.
+  explanation: A collapsed lobe loses volume and draws nearby structures towards it, raising the hemidiaphragm and displacing fissures. Air-filled bronchi within an opacity favour consolidation, in which the alveoli fill and the lobe keeps its size.
 - id: exercises-remove-fluid
   type: tf
   difficulty: 1
@@ -73,7 +73,7 @@
   section: Pneumonia
   prompt: Aspirated material enters the right lung more often than the left.
   answerIndex: 0
-  explanation: The right main bronchus is wider and more nearly vertical.
+  explanation: The right main bronchus is wider and more nearly vertical, so aspiration pneumonia favours the right lower lobe.
 - id: swing-and-bubble
   type: card
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which outcome is least likely to improve with pulmonary rehabilitation in COPD?
   options: [Walking distance, Exertional breathlessness, Quality of life, Airflow obstruction]
   answerIndex: 3
-  explanation: Training changes muscle function and confidence, but it does not repair the airways.
+  explanation: Training acts mainly on the muscles and does not repair the airways, so FEV₁ hardly changes. Exertional breathlessness still improves, because fitter legs produce less lactate and need less ventilation for the same task.
 - id: walking-prescription
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: A patient walks 300 m in a six-minute test. How far should they cover in 20 minutes at 80% of that speed?
   options: [600 m, 800 m, 1000 m, 1200 m]
   answerIndex: 1
-  explanation: Test speed is 50 m a minute, 80% of that is 40 m a minute, and 40 × 20 = 800 m.
+  explanation: Test speed is 50 m a minute, 80% of that is 40 m a minute, and 40 × 20 = 800 m. A target of 1000 m assumes full test speed, which is too fast to sustain in training.
 - id: important-difference
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: What is the accepted minimal important difference in six-minute walk distance in chronic lung disease?
   options: [About 30 m, About 10 m, About 90 m, About 150 m]
   answerIndex: 0
-  explanation: Estimates cluster around 30 m as the smallest change that matters to patients.
+  explanation: Estimates cluster around 30 m as the smallest change that matters to patients, although older texts quote 54 m. A gain of about 10 m is too small, and can result simply from repeating the test.
 - id: true-exclusion
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which of these is a reason to defer pulmonary rehabilitation?
   options: [Continued smoking, Home oxygen use, Unstable angina, Age over 80 years]
   answerIndex: 2
-  explanation: Unstable cardiac disease makes training unsafe. Smokers, oxygen users and older people all benefit.
+  explanation: 'Unstable angina makes training unsafe, because extra cardiac work could provoke infarction or arrhythmia, so it must be treated first. Continued smoking is no reason to refuse: smokers benefit too, and the programme offers help with stopping.'
 - id: intolerant-of-continuous
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
     - Aim for a higher heart rate
     - Switch to breathing exercises alone
   answerIndex: 1
-  explanation: Intervals load the leg muscles while giving ventilation time to recover.
+  explanation: Short bouts load the leg muscles while the rests give ventilation time to recover, bringing similar gains with less breathlessness. Breathing exercises alone would be easier to tolerate, but omit the leg endurance work that produces the benefit.
 - id: clock-during-rest
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: One lung base is dull to percussion, with bronchial breathing and increased vocal resonance. What is most likely?
   options: [Pleural effusion, Consolidation, Pneumothorax, Emphysema]
   answerIndex: 1
-  explanation: Solid lung with an open airway transmits sound well. Pleural fluid is also dull, but it muffles breath and voice sounds.
+  explanation: Consolidated lung is solid, so it is dull to percussion and, with its airway open, transmits breath and voice sounds well. A pleural effusion is also dull, but the fluid muffles those sounds instead of conducting them.
 - id: frothy-sputum
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: What does pink, frothy sputum suggest?
   options: [Pneumococcal pneumonia, Chronic bronchitis, Lung abscess, Pulmonary oedema]
   answerIndex: 3
-  explanation: Fluid and a few red cells leak into the alveoli and are whipped into a froth by breathing.
+  explanation: In pulmonary oedema, fluid and a few red cells leak into the alveoli and are whipped into a pink froth by breathing. Pneumococcal pneumonia also colours sputum with blood, but the result is thick and rust-coloured.
 - id: trachea-pulled
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: The left chest is dull and silent, and the trachea is displaced to the left. What is the likely cause?
   options: [Left lung collapse, Large left effusion, Left tension pneumothorax, Left lobar pneumonia]
   answerIndex: 0
-  explanation: Loss of volume pulls the mediastinum towards the affected side. A large effusion would push it away.
+  explanation: A collapsed lung is airless, so it is dull and silent, and its lost volume pulls the trachea towards it. A large left effusion is just as dull and quiet, but would push the trachea to the right.
 - id: pack-year-calculation
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: A patient has smoked 30 cigarettes a day for 20 years. What is the smoking history?
   options: [15 pack-years, 20 pack-years, 30 pack-years, 60 pack-years]
   answerIndex: 2
-  explanation: Thirty cigarettes is 1.5 packs, and 1.5 × 20 years is 30 pack-years.
+  explanation: Pack-years are packs of 20 smoked each day multiplied by years, so 1.5 × 20 = 30. A result of 60 comes from counting ten cigarettes to a pack, which doubles the true exposure.
 - id: sputum-sound
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
     - A creaking sound with each breath
     - A harsh inspiratory sound over the neck
   answerIndex: 1
-  explanation: Sounds that move with coughing come from mobile secretions. The others suggest fibrosis or oedema, pleurisy and upper airway obstruction.
+  explanation: Coarse crackles that shift or clear with coughing come from mobile secretions, which airway clearance can remove. Fine crackles that persist are small airways snapping open, as in fibrosis or pulmonary oedema, and clearance will not help them.
 - id: clubbing-in-copd
   type: tf
   difficulty: 2

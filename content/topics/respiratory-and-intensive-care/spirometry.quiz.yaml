@@ -1,11 +1,15 @@
-- id: unmeasurable-volume
+- id: gas-transfer-emphysema
   type: mcq
   difficulty: 1
-  section: Volumes and capacities
-  prompt: Which of these cannot be measured with a simple spirometer?
-  options: [Tidal volume, Residual volume, Vital capacity, Expiratory reserve volume]
+  section: Related tests
+  prompt: Which result favours emphysema over asthma in a patient with airflow obstruction?
+  options:
+    - Reduced peak expiratory flow
+    - Reduced gas transfer
+    - A scooped expiratory curve
+    - A low FEV₁/FVC ratio
   answerIndex: 1
-  explanation: Residual volume never leaves the lungs, so it must be measured by plethysmography or gas dilution.
+  explanation: Emphysema destroys alveolar surface, so transfer of carbon monoxide falls, whereas in asthma it is normal or high. A low FEV₁/FVC ratio shows only that the airways are obstructed, which happens in both conditions.
 - id: pattern-from-values
   type: mcq
   difficulty: 2
@@ -13,7 +17,7 @@
   prompt: Spirometry shows an FEV₁ of 1.8 L and an FVC of 2.0 L, which is 55% of predicted. Which diagnosis fits best?
   options: [Pulmonary emphysema, Chronic bronchitis, Uncontrolled asthma, Pulmonary fibrosis]
   answerIndex: 3
-  explanation: The ratio is 0.90 with a small FVC, which suggests restriction. The other conditions lower the ratio.
+  explanation: The ratio is 1.8 ÷ 2.0 = 0.90 with a small FVC, the restrictive pattern expected in fibrosis. Emphysema can also reduce the FVC by trapping gas, but like asthma it slows the blow and lowers the ratio.
 - id: positive-response
   type: mcq
   difficulty: 3
@@ -21,7 +25,7 @@
   prompt: Which change in FEV₁ meets the classic definition of a positive bronchodilator response?
   options: [2.00 L to 2.30 L, 1.00 L to 1.15 L, 3.00 L to 3.25 L, 2.50 L to 2.65 L]
   answerIndex: 0
-  explanation: A rise of 300 mL from 2.00 L is 15%, so it meets both the 200 mL and the 12% criteria.
+  explanation: The rise must be at least 200 mL and 12%, and 2.00 L to 2.30 L is 300 mL and 15%. Going from 1.00 L to 1.15 L is also 15%, but gains only 150 mL.
 - id: flattened-loop
   type: mcq
   difficulty: 3
@@ -29,7 +33,7 @@
   prompt: Both limbs of a flow-volume loop are flattened in a patient who was intubated for weeks. What is the likely cause?
   options: [Diaphragm weakness, Small airway disease, Fixed tracheal stenosis, Pulmonary fibrosis]
   answerIndex: 2
-  explanation: A fixed narrowing of the upper airway caps flow in both inspiration and expiration.
+  explanation: Prolonged intubation can scar the trachea, and a fixed narrowing caps flow in both inspiration and expiration. Small airway disease also obstructs flow, but scoops out the expiratory limb and does not flatten the inspiratory one.
 - id: residual-capacity-parts
   type: mcq
   difficulty: 2
@@ -41,7 +45,7 @@
     - Inspiratory reserve and expiratory reserve
     - Tidal volume and residual volume
   answerIndex: 1
-  explanation: It is all the air left after a quiet breath out, both the part that could still be exhaled and the part that cannot.
+  explanation: 'Functional residual capacity is the air left after a quiet breath out: the expiratory reserve, which could still be exhaled, plus the residual volume, which cannot. Tidal volume is no part of it, having just left the lungs.'
 - id: early-stop
   type: tf
   difficulty: 3
