@@ -5,7 +5,7 @@
   prompt: Which arrhythmia is most common in the days after cardiac surgery?
   options: [Complete heart block, Ventricular tachycardia, Atrial fibrillation, Ventricular fibrillation]
   answerIndex: 2
-  explanation: It affects about a third of patients, with a peak on the second and third days.
+  explanation: Atrial fibrillation affects about a third of patients and peaks on the second and third days, often just as walking begins. Complete heart block can follow valve surgery and may need temporary pacing, but is far less common.
 - id: atelectasis-site
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which lobe most often collapses after coronary artery bypass grafting?
   options: [Left lower lobe, Right upper lobe, Right middle lobe, Left upper lobe]
   answerIndex: 0
-  explanation: It is compressed by the heart during surgery, and the left pleura and phrenic nerve are the most often disturbed.
+  explanation: The left lower lobe is compressed by the heart during surgery, and the left pleura and phrenic nerve are the most often disturbed. The left upper lobe is on the same side, but is less dependent and stays better expanded.
 - id: tamponade-signs
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: Hours after heart surgery, brisk drainage suddenly stops, blood pressure falls and the neck veins distend. What is most likely?
   options: [Basal atelectasis, Simple dehydration, Vasovagal syncope, Acute cardiac tamponade]
   answerIndex: 3
-  explanation: A blocked drain lets blood collect around the heart and prevent filling. Dehydration or fainting would leave the neck veins flat.
+  explanation: A blocked drain lets blood collect around the heart and prevent filling, so pressure falls while the neck veins distend. Dehydration or a vasovagal faint can also lower the pressure, but would leave the neck veins flat.
 - id: loaded-arm-advice
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Both hands, with the arms fully outstretched
     - One hand, reaching behind the trunk
   answerIndex: 1
-  explanation: A symmetrical lift with short levers minimises the forces that pull the sternal halves apart.
+  explanation: Lifting with both hands and the elbows tucked in keeps the load symmetrical and the lever short, so little force pulls the sternal halves apart. Outstretched arms are symmetrical too, but greatly lengthen the lever acting on the wound.
 - id: raised-hemidiaphragm
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: Injury to which nerve explains a persistently raised left hemidiaphragm after cardiac surgery?
   options: [Long thoracic, Recurrent laryngeal, Phrenic, Intercostal]
   answerIndex: 2
-  explanation: The phrenic nerve runs over the pericardium, where cooling or dissection can damage it.
+  explanation: The phrenic nerve is the motor supply of the diaphragm and runs over the pericardium, where cooling or dissection can damage it. The left recurrent laryngeal nerve also passes through the chest, but its injury causes hoarseness.
 - id: bed-rest-until-drains
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which finding separates non-ST-elevation myocardial infarction from unstable angina?
   options: [Chest pain at rest, Raised troponin, ST depression, T-wave inversion]
   answerIndex: 1
-  explanation: Symptoms and ECG changes can be identical. Troponin is released when myocardial cells are damaged.
+  explanation: Troponin is released when myocardial cells are damaged, so a rise marks infarction, whereas in unstable angina it stays normal. ST depression shows ischaemia and, like rest pain or T-wave inversion, can occur in either condition.
 - id: first-response
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
     - Finish the stage and then rest
     - Stop the exercise and sit down
   answerIndex: 3
-  explanation: Stopping reduces oxygen demand, and sitting allows glyceryl trinitrate to be taken safely. Lying with the legs up increases preload.
+  explanation: Stopping reduces myocardial oxygen demand, and sitting allows glyceryl trinitrate to be taken safely. Lying with the legs raised is the response to a faint; here it would increase venous return and add to the heart's work.
 - id: unstable-pattern
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
     - It settles after two minutes of rest
     - It has always been worse in cold wind
   answerIndex: 0
-  explanation: Pain at rest or at a falling threshold suggests a disrupted plaque and needs emergency assessment.
+  explanation: Pain at rest suggests a disrupted plaque that limits flow even without exertion, and needs emergency assessment. Angina that has always been worse in cold wind is stable, because cold raises cardiac work and the pattern has not changed.
 - id: training-mechanism
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
     - Heart rate and blood pressure are lower at each speed
     - The cardiac pain fibres have stopped responding
   answerIndex: 2
-  explanation: A lower rate-pressure product means less myocardial oxygen demand for the same external work.
+  explanation: Training lowers the rate-pressure product at a given speed, so more can be done before myocardial oxygen demand reaches the angina threshold. The heart cannot extract far more oxygen, since it already takes about 70–75% at rest.
 - id: nitrate-action
   type: mcq
   difficulty: 3
@@ -49,7 +49,7 @@
   prompt: How does glyceryl trinitrate mainly relieve exertional angina?
   options: [It slows the sinoatrial node, It reduces cardiac preload, It dissolves fresh thrombus, It strengthens contraction]
   answerIndex: 1
-  explanation: Venous dilatation reduces ventricular filling and wall tension, which lowers oxygen demand.
+  explanation: Glyceryl trinitrate dilates the veins, reducing ventricular filling and wall tension and therefore oxygen demand. Slowing the sinoatrial node also lowers demand, but that is how beta-blockers work; nitrates may even quicken the pulse as pressure falls.
 - id: diastolic-perfusion
   type: tf
   difficulty: 1

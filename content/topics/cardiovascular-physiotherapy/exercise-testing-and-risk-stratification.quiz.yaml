@@ -9,7 +9,7 @@
     - Systolic falls and diastolic rises slightly
     - Systolic changes little and diastolic rises
   answerIndex: 0
-  explanation: Cardiac output raises systolic pressure, while dilatation in working muscle keeps diastolic pressure steady.
+  explanation: Rising cardiac output lifts systolic pressure by about 10 mmHg per MET, while dilatation in working muscle keeps diastolic pressure steady. A steep rise in both is abnormal, since diastolic pressure should not climb by more than 10–15 mmHg.
 - id: double-product
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
     - "22,100"
     - "32,500"
   answerIndex: 2
-  explanation: It is heart rate multiplied by systolic pressure, so 130 × 170 = 22,100.
+  explanation: The product is heart rate multiplied by systolic pressure, so 130 × 170 = 22,100, an estimate of myocardial oxygen demand. Using diastolic pressure gives 10,400, which does not reflect the pressure that the ventricle must generate.
 - id: absolute-contraindication
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which condition is an absolute contraindication to exercise testing?
   options: [Controlled atrial fibrillation, Stable exertional angina, First-degree heart block, Acute viral myocarditis]
   answerIndex: 3
-  explanation: Exercising an inflamed myocardium can provoke fatal arrhythmia. The other conditions are compatible with testing.
+  explanation: Exercising an inflamed myocardium can provoke fatal arrhythmia, so active myocarditis rules out testing. Stable exertional angina is a common reason to test, in order to find the ischaemic threshold; it is unstable angina that forbids it.
 - id: high-risk-feature
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which single finding places a cardiac rehabilitation patient in the high-risk group?
   options: [A peak capacity of 8 METs, A resting ejection fraction of 30%, A peak systolic of 180 mmHg, An uncomplicated coronary stent]
   answerIndex: 1
-  explanation: Markedly impaired left ventricular function is a high-risk feature whatever the other results show.
+  explanation: An ejection fraction below 40% is a high-risk feature, and one such feature decides the category whatever the other results show. A peak systolic pressure of 180 mmHg sounds high, but is a normal response to hard exercise.
 - id: bruce-stage-length
   type: mcq
   difficulty: 1
@@ -45,14 +45,14 @@
   prompt: How long is each stage of the Bruce treadmill protocol?
   options: [1 minute, 2 minutes, 3 minutes, 5 minutes]
   answerIndex: 2
-  explanation: Speed and gradient both increase every three minutes, allowing a near steady state at each stage.
+  explanation: Speed and gradient both increase every three minutes, long enough to approach a steady state at each stage. Increments at one minute are closer to a ramp protocol, in which the load rises almost continuously.
 - id: request-to-stop
   type: tf
   difficulty: 1
   section: When to stop
   prompt: A patient's request to stop is an absolute indication to end an exercise test.
   answerIndex: 0
-  explanation: The test depends on continuing consent, whatever the monitor shows.
+  explanation: The test depends on continuing consent, so it ends when the patient asks, even if the ECG and blood pressure look normal.
 - id: withhold-medication
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which finding most directly reflects failure of the left ventricle?
   options: [Orthopnoea, Ankle oedema, An enlarged liver, Distended neck veins]
   answerIndex: 0
-  explanation: Left-sided failure congests the lungs, and lying flat adds to their blood volume. The other signs reflect systemic venous congestion.
+  explanation: Fluid collects upstream of the failing ventricle, so left-sided failure congests the lungs, and lying flat adds to their blood volume. Ankle oedema, like distended neck veins and an enlarged liver, reflects systemic congestion behind the right ventricle.
 - id: functional-class
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A patient with heart failure is comfortable at rest and moving around a room, but is breathless after 50 m on the level. What is the NYHA class?
   options: [NYHA class I, NYHA class II, NYHA class III, NYHA class IV]
   answerIndex: 2
-  explanation: Symptoms with less than ordinary activity, but none at rest, indicate marked limitation.
+  explanation: Breathlessness on a short level walk is a symptom with less than ordinary activity, which defines class III. Class II would need ordinary activity to provoke it, while class IV means symptoms at rest or with any activity.
 - id: rapid-weight-gain
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - Train as usual and reweigh next week
     - Withhold exercise and seek a medical review
   answerIndex: 3
-  explanation: Rapid weight gain with orthopnoea indicates fluid retention, which needs medical treatment before training resumes.
+  explanation: A gain of more than 2 kg in three days with orthopnoea indicates fluid retention, which needs medical treatment before training resumes. Floor exercises may seem gentler than cycling, but lying flat would worsen the pulmonary congestion.
 - id: ejection-fraction-calculation
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: A left ventricle holds 200 mL at the end of diastole and 140 mL at the end of systole. What is its ejection fraction?
   options: [70%, 30%, 60%, 43%]
   answerIndex: 1
-  explanation: Stroke volume is 60 mL, and 60 ÷ 200 is 30%, which is a reduced ejection fraction.
+  explanation: Stroke volume is 200 − 140 = 60 mL, and 60 ÷ 200 gives a reduced ejection fraction of 30%. The figure of 70% is the share of blood left in the ventricle after it has contracted.
 - id: transplant-response
   type: mcq
   difficulty: 3
@@ -45,21 +45,21 @@
     - High at rest and quick to recover
     - Low at rest and slow to recover
   answerIndex: 0
-  explanation: The denervated heart lacks vagal restraint and depends on circulating catecholamines to speed up.
-- id: normal-fraction
+  explanation: The denervated heart lacks vagal restraint, so it rests at about 90–110, and must wait for circulating catecholamines to speed it up. Recovery is not quick either, because those hormones take time to clear after exercise.
+- id: fraction-and-capacity
   type: tf
   difficulty: 1
-  section: Types and mechanisms
-  prompt: A normal ejection fraction rules out heart failure.
+  section: Grading the limitation
+  prompt: In heart failure, resting ejection fraction closely predicts exercise capacity.
   answerIndex: 1
-  explanation: About half of patients have a stiff ventricle that fills poorly but ejects a normal proportion of its contents.
+  explanation: The two correlate poorly, because much of the limitation lies outside the heart, in wasted skeletal muscle, poorly dilating vessels and weak inspiratory muscles.
 - id: peripheral-adaptation
   type: tf
   difficulty: 2
   section: Grading the limitation
   prompt: Much of the benefit of training in heart failure comes from changes in skeletal muscle and blood vessels.
   answerIndex: 0
-  explanation: Capacity can improve substantially with little change in ejection fraction.
+  explanation: Training restores oxidative capacity in muscle and helps vessels to dilate, so fitness can improve substantially with little change in ejection fraction.
 - id: clearance-for-oedema
   type: tf
   difficulty: 2

@@ -1,15 +1,15 @@
-- id: falsely-high-reading
+- id: isolated-systolic-cause
   type: mcq
   difficulty: 2
-  section: Measuring it properly
-  prompt: Which error makes a blood pressure reading falsely high?
+  section: What raises the pressure
+  prompt: What mainly explains a high systolic pressure with a low diastolic pressure in an older adult?
   options:
-    - Using a cuff that is too large
-    - Raising the arm above the heart
-    - Using a cuff that is too small
-    - Rounding each reading downwards
+    - A rise in resting heart rate
+    - A fall in blood volume
+    - Stiffening of the aorta
+    - Weakening of the calf pump
   answerIndex: 2
-  explanation: A small cuff transmits its pressure poorly, so more is needed to close the artery.
+  explanation: A stiff aorta cannot cushion each beat or recoil well between beats, so systolic pressure rises while diastolic pressure falls. A faster heart rate shortens the time for pressure to fall between beats, and would tend to raise the diastolic value.
 - id: training-effect
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: By about how much does regular aerobic training lower systolic pressure in people with hypertension?
   options: [5–8 mmHg, 0–1 mmHg, 20–25 mmHg, 30–40 mmHg]
   answerIndex: 0
-  explanation: The average fall is modest but enough to reduce cardiovascular events appreciably.
+  explanation: Regular aerobic training lowers systolic pressure by about 5–8 mmHg, and each 5 mmHg cuts major cardiovascular events by about a tenth. A fall of 20–25 mmHg is far beyond the average effect of exercise alone.
 - id: masked-pattern
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: An untreated patient has clinic readings of 128/80 mmHg but a home average of 146/92 mmHg. What is this called?
   options: [White-coat hypertension, Resistant hypertension, Isolated systolic hypertension, Masked hypertension]
   answerIndex: 3
-  explanation: The raised pressure is hidden in the clinic, but it carries nearly the same risk as sustained hypertension.
+  explanation: In masked hypertension, clinic readings are normal but the home average is 135/85 mmHg or more, with nearly the risk of sustained hypertension. White-coat hypertension is the reverse, with pressure raised only in the clinic.
 - id: defer-training
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   prompt: Which repeated resting blood pressure means that exercise training should be postponed?
   options: [138/88 mmHg, 192/114 mmHg, 152/94 mmHg, 112/70 mmHg]
   answerIndex: 1
-  explanation: Training is deferred above 180 mmHg systolic or 110 mmHg diastolic until the pressure has been reviewed.
+  explanation: Training is deferred above 180 mmHg systolic or 110 mmHg diastolic, and 192/114 exceeds both limits. A reading of 152/94 mmHg is grade 1 hypertension, for which moderate exercise is safe and forms part of the treatment.
 - id: blunted-pulse-drug
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
   prompt: Which antihypertensive drug most blunts the rise in heart rate during exercise?
   options: [Indapamide, Amlodipine, Bisoprolol, Candesartan]
   answerIndex: 2
-  explanation: Beta-blockers oppose sympathetic stimulation of the sinoatrial node, so perceived exertion becomes the better guide.
+  explanation: Bisoprolol is a beta-blocker and opposes sympathetic stimulation of the sinoatrial node, so perceived exertion becomes the better guide. Amlodipine lowers pressure by dilating arteries, and may cause ankle swelling, but does not slow the heart.
 - id: usually-secondary
   type: tf
   difficulty: 1

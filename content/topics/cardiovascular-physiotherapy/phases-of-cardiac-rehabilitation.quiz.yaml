@@ -5,7 +5,7 @@
   prompt: Where does phase I of cardiac rehabilitation take place?
   options: [In a community gym, On the hospital ward, In an outpatient class, In the patient's home]
   answerIndex: 1
-  explanation: Phase I covers the admission itself, with early mobilisation, education and discharge planning.
+  explanation: Phase I covers the hospital admission itself, with early mobilisation, education and discharge planning. The supervised outpatient class comes later, and is called phase II in North America and phase III in the traditional British scheme.
 - id: karvonen-calculation
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: Resting heart rate is 70 and measured maximum is 150. What is the target at 60% of heart rate reserve?
   options: [90 beats a minute, 104 beats a minute, 118 beats a minute, 132 beats a minute]
   answerIndex: 2
-  explanation: The reserve is 80 beats, 60% of it is 48, and adding the resting rate gives 118.
+  explanation: The reserve is 150 − 70 = 80 beats, 60% of it is 48, and adding the resting rate gives 118. A target of 90 is 60% of maximum heart rate, which ignores the resting rate and sets the effort too low.
 - id: ischaemic-ceiling
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A patient develops angina at a heart rate of 126 during an exercise test. What is the highest appropriate training rate?
   options: [116 beats a minute, 126 beats a minute, 123 beats a minute, 136 beats a minute]
   answerIndex: 0
-  explanation: Training stays at least 10 beats a minute below the rate at which ischaemia appears.
+  explanation: Training stays at least 10 beats a minute below the ischaemic threshold, so the ceiling is 126 − 10 = 116. A rate of 123 is under the threshold too, but leaves almost no margin before angina begins.
 - id: training-contraindication
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - A resting pressure of 148/88 mmHg
     - A new episode of chest pain at rest last night
   answerIndex: 3
-  explanation: Pain at rest suggests unstable angina and needs urgent assessment. The other findings are compatible with training.
+  explanation: New pain at rest suggests unstable angina, which contraindicates training and needs urgent assessment. A stable ejection fraction of 35% calls for closer supervision, but stable heart failure is itself an indication for rehabilitation.
 - id: inpatient-rate-limit
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: On the ward after a myocardial infarction, how far above its resting value is heart rate usually allowed to rise?
   options: [5 beats a minute, 20 beats a minute, 45 beats a minute, 60 beats a minute]
   answerIndex: 1
-  explanation: A rise of about 20 beats permits self-care and walking while keeping myocardial oxygen demand low.
+  explanation: A rise of about 20 beats permits self-care and walking while keeping myocardial oxygen demand low. A rise of 45 belongs to later training, and exceeds even the 30 beats allowed on the ward after cardiac surgery.
 - id: beta-blocker-prediction
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: What does the T wave of the ECG represent?
   options: [Atrial depolarisation, Atrial repolarisation, Ventricular depolarisation, Ventricular repolarisation]
   answerIndex: 3
-  explanation: The T wave is the electrical recovery of the ventricles after the depolarisation shown by the QRS complex.
+  explanation: The T wave is the electrical recovery of the ventricles after the depolarisation shown by the QRS complex. The atria repolarise too, but their small signal is hidden within the QRS and makes no separate wave.
 - id: rate-from-squares
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: On a standard ECG, the R waves are four large squares apart. What is the heart rate?
   options: [60 a minute, 75 a minute, 100 a minute, 120 a minute]
   answerIndex: 1
-  explanation: There are 300 large squares in a minute, and 300 ÷ 4 = 75.
+  explanation: At standard paper speed there are 300 large squares in a minute, so the rate is 300 ÷ 4 = 75. A rate of 60 would put the R waves five large squares, or one second, apart.
 - id: irregular-rhythm
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: An ECG shows irregularly irregular narrow complexes with no P waves. What is the rhythm?
   options: [Atrial fibrillation, Sinus arrhythmia, Ventricular tachycardia, Complete heart block]
   answerIndex: 0
-  explanation: Chaotic atrial activity abolishes P waves and reaches the ventricles at random intervals.
+  explanation: In atrial fibrillation, chaotic atrial activity abolishes P waves and reaches the ventricles at random intervals. Sinus arrhythmia is also irregular, but its rate varies smoothly with breathing and a P wave precedes every complex.
 - id: inferior-leads
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: ST elevation in leads II, III and aVF most often means occlusion of which artery?
   options: [Left anterior descending, Left main stem, Right coronary, First diagonal]
   answerIndex: 2
-  explanation: These leads face the inferior wall, which the right coronary artery supplies in most people.
+  explanation: Leads II, III and aVF face the inferior wall, which the right coronary artery supplies in most people. Occlusion of the left anterior descending artery injures the septum and anterior wall, and shows in V1 to V4.
 - id: lengthening-interval
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: The PR interval grows longer with each beat until a QRS complex is dropped. Which block is this?
   options: [First degree, Mobitz type I, Mobitz type II, Third degree]
   answerIndex: 1
-  explanation: Progressive delay in the AV node followed by a dropped beat is the Wenckebach pattern.
+  explanation: Progressive delay in the AV node followed by a dropped beat is Mobitz type I, or Wenckebach, block. Mobitz type II also drops beats, but does so suddenly, with a constant PR interval, and is more dangerous.
 - id: asystole-shock
   type: tf
   difficulty: 1
