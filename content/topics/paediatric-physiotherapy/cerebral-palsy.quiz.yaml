@@ -5,7 +5,7 @@
   prompt: Which motor type of cerebral palsy is most common?
   options: [Dystonic, Spastic, Ataxic, Choreoathetoid]
   answerIndex: 1
-  explanation: About four in five children have predominantly spastic cerebral palsy.
+  explanation: About four in five children have predominantly spastic cerebral palsy, from damage to the cortex or white matter. The dystonic and choreoathetoid forms together make up the dyskinetic type, which accounts for only about 7–15%.
 - id: walker-level
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: An eight-year-old with cerebral palsy walks around school with a hand-held walker and uses a wheelchair on outings. What is the GMFCS level?
   options: [Level I, Level II, Level III, Level IV]
   answerIndex: 2
-  explanation: Walking with a hand-held aid in most indoor settings defines level III.
+  explanation: Walking with a hand-held aid and using wheels for longer distances defines level III. The wheelchair does not make this level IV, where self-mobility is limited, and at level II a child walks in most settings without an aid.
 - id: kernicterus-outcome
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which form of cerebral palsy is classically caused by severe neonatal jaundice?
   options: [Dyskinetic, Spastic diplegic, Spastic hemiplegic, Pure ataxic]
   answerIndex: 0
-  explanation: Bilirubin damages the basal ganglia, producing dystonia and choreoathetosis.
+  explanation: In kernicterus, bilirubin damages the basal ganglia, producing the dystonia and choreoathetosis of dyskinetic cerebral palsy. Spastic diplegia also has a neonatal cause, but follows injury to the periventricular white matter in preterm babies.
 - id: crouch-orthosis
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Which ankle-foot orthosis is designed to reduce a flexible crouch gait?
   options: [Posterior leaf spring, Hinged with free dorsiflexion, Supramalleolar, Ground-reaction]
   answerIndex: 3
-  explanation: It stops the tibia falling forwards, keeping the ground reaction force in front of the knee to extend it.
+  explanation: A ground-reaction orthosis stops the tibia falling forwards, keeping the ground reaction force in front of the knee to extend it. A hinged orthosis with free dorsiflexion suits true equinus, but permits the very movement that produces a crouch.
 - id: unilateral-hand-treatment
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which treatment has the best evidence for improving hand use in unilateral cerebral palsy?
   options: [Daily passive wrist stretching, Intensive training in two-handed tasks, Handling to normalise muscle tone, A resting splint worn at night]
   answerIndex: 1
-  explanation: Active, intensive practice of meaningful tasks changes function, whereas passive methods do not.
+  explanation: Intensive bimanual training gives active, goal-directed practice of real tasks, which is what changes hand function. Handling intended to normalise tone is a traditional approach, but leaves the child largely passive and has proved less effective.
 - id: progressive-lesion
   type: tf
   difficulty: 1

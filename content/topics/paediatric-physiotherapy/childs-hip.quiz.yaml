@@ -9,7 +9,7 @@
     - Stop weight bearing and refer on the same day
     - Advise rest from sport and review later
   answerIndex: 2
-  explanation: This is a slipped upper femoral epiphysis until proved otherwise, and further loading may worsen the slip.
+  explanation: A hip that rolls outwards in flexion in an overweight adolescent is a slipped upper femoral epiphysis until proved otherwise, and loading may worsen the slip. Quadriceps strengthening mistakes referred knee pain for a knee problem and delays fixation.
 - id: reduction-test
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: Which test reduces a baby's dislocated hip by abducting it and lifting the thigh forwards?
   options: [Ortolani test, Barlow test, Galeazzi test, Trendelenburg test]
   answerIndex: 0
-  explanation: The clunk of the Ortolani test is the head returning to the socket. The Barlow test pushes an unstable hip out.
+  explanation: In the Ortolani test, abduction with a forward lift returns the dislocated head to the socket with a clunk. The Barlow test does the opposite, using adduction and backward pressure to push an unstable hip out.
 - id: young-boy-limp
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: A well six-year-old boy has limped for two months and has lost hip abduction and internal rotation. What is most likely?
   options: [Transient synovitis, Septic arthritis, Slipped epiphysis, Perthes disease]
   answerIndex: 3
-  explanation: The age and slow course fit avascular necrosis of the femoral head. Transient synovitis would have settled within two weeks.
+  explanation: A well boy of six with a prolonged limp and lost abduction and internal rotation fits Perthes disease, avascular necrosis of the femoral head. Transient synovitis affects the same age group, but would have settled within two weeks.
 - id: harness-position
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   prompt: In which position does a Pavlik harness hold the hips?
   options: [Extension and abduction, Flexion and abduction, Flexion and adduction, Extension and adduction]
   answerIndex: 1
-  explanation: This position points the femoral head into the acetabulum and encourages the socket to deepen.
+  explanation: About 100° of flexion with comfortable abduction points the femoral head into the acetabulum and encourages the socket to deepen. Extension with adduction, as in swaddling with straight legs, directs the head outwards and contributes to dysplasia.
 - id: late-dysplasia-sign
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: What is the most reliable clinical sign of a dislocated hip in an eight-month-old?
   options: [A positive Barlow test, A soft click on rotation, Limited hip abduction, Uneven thigh skin creases]
   answerIndex: 2
-  explanation: By this age the adductors have shortened and the hip no longer moves in and out. Clicks and uneven creases are common in normal babies.
+  explanation: By eight months the adductors have shortened around the dislocated hip, so limited abduction in flexion is the main sign. The Barlow test is unreliable after about three months, because the hip no longer slips in and out.
 - id: perthes-age-outlook
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which combination underlies motor delay in Down syndrome?
   options: [High tone and stiff joints, High tone and lax joints, Low tone and stiff joints, Low tone and lax joints]
   answerIndex: 3
-  explanation: Hypotonia and ligamentous laxity, with reduced strength, make it hard to stabilise against gravity.
+  explanation: Hypotonia and ligamentous laxity, with reduced strength, make it hard to stabilise against gravity. A child who stands with locked knees may seem to have stiff joints, but is compensating for laxity and needs strengthening instead of stretching.
 - id: new-gait-change
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A child with Down syndrome develops a head tilt, frequent falls and brisk reflexes. What must be excluded urgently?
   options: [Congenital muscular torticollis, Atlantoaxial instability, An underactive thyroid gland, Recurrent patellar dislocation]
   answerIndex: 1
-  explanation: Neck signs with upper motor neurone findings suggest compression of the upper cervical cord.
+  explanation: A new head tilt with falls and brisk reflexes suggests that atlantoaxial instability is compressing the upper cervical cord. Congenital muscular torticollis also tilts the head, but appears in early infancy and causes no neurological signs.
 - id: average-walking-age
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: At about what age does the average child with Down syndrome walk alone?
   options: [12 months, 15 months, 24 months, 60 months]
   answerIndex: 2
-  explanation: Motor milestones are reached at roughly twice the usual age, with wide variation.
+  explanation: Children with Down syndrome follow the usual motor sequence at roughly twice the usual age, so walking averages about 24 months, with wide variation. Twelve months is the average for children without the syndrome.
 - id: characteristic-heart-defect
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which heart defect is most characteristic of Down syndrome?
   options: [Atrioventricular septal defect, Pulmonary valve stenosis, Coarctation of the aorta, Hypoplastic left heart]
   answerIndex: 0
-  explanation: Failure of the central part of the heart to divide is strongly associated with trisomy 21.
+  explanation: Nearly half of babies with Down syndrome have a heart defect, and failure of the central part of the heart to divide is the most characteristic. Coarctation of the aorta is classically linked with Turner syndrome instead.
 - id: earlier-walking
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which intervention has been shown to bring forward walking in infants with Down syndrome?
   options: [Daily use of a wheeled baby walker, Supported treadmill stepping, Passive stretching of both hips, Rigid ankle splints before standing]
   answerIndex: 1
-  explanation: A few minutes of stepping practice on most days led to walking about three months earlier in a randomised trial.
+  explanation: In a randomised trial, eight minutes of supported treadmill stepping on five days a week brought walking forward by about three months. A wheeled baby walker may look similar, but does not speed walking and causes serious injuries.
 - id: routine-radiographs
   type: tf
   difficulty: 3

@@ -5,7 +5,7 @@
   prompt: At what age should a child who is not yet walking alone be referred for assessment?
   options: [10 months, 12 months, 18 months, 30 months]
   answerIndex: 2
-  explanation: The median is about 12 months, and almost all healthy children walk by 18 months.
+  explanation: Almost all healthy children walk alone by 18 months, so this is the limit age for referral. Twelve months is only the median, which means that about half of typically developing children are not yet walking then.
 - id: corrected-age-calculation
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A baby born at 32 weeks is now 7 months old. What is the approximate corrected age?
   options: [5 months, 3 months, 6 months, 9 months]
   answerIndex: 0
-  explanation: The baby was eight weeks early, so about two months are subtracted.
+  explanation: Birth at 32 weeks is eight weeks before the 40-week due date, so about two months are subtracted, giving five. Counting only from 37 weeks, the start of term, would give about six months and undercorrect.
 - id: worrying-finding
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - Walking with a wide base at 14 months
     - Having symmetrical bow legs at 12 months
   answerIndex: 1
-  explanation: Hand dominance should not be evident in the first year, so it suggests weakness of the other side. The other findings are normal.
+  explanation: Hand dominance should not be evident in the first year, so reaching with one hand suggests weakness of the other, as in unilateral cerebral palsy. Not walking at 13 months is normal, since the limit age is 18 months.
 - id: estimate-age
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: A typically developing child pedals a tricycle and goes upstairs with alternate feet, but cannot yet hop. What is the likely age?
   options: [18 months, 2 years, 5 years, 3 years]
   answerIndex: 3
-  explanation: Pedalling and alternating upstairs appear at about three years, and hopping at about four.
+  explanation: Pedalling a tricycle and going upstairs with alternate feet appear at about three years, and hopping at about four. A typical two-year-old can run, but still climbs stairs with both feet on each step.
 - id: infant-observation-tool
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: Which tool compares an infant with peers by observing movement in prone, supine, sitting and standing?
   options: [Gross Motor Function Measure, Alberta Infant Motor Scale, General Movements Assessment, Pediatric Balance Scale]
   answerIndex: 1
-  explanation: It is a norm-referenced scale of 58 observed items, used from birth to 18 months.
+  explanation: The Alberta Infant Motor Scale is norm-referenced, with 58 items observed in these four positions from birth to 18 months. The Gross Motor Function Measure covers similar positions, but is criterion-referenced and tracks change in cerebral palsy.
 - id: crawling-essential
   type: tf
   difficulty: 1
@@ -55,7 +55,7 @@
   section: Warning signs
   prompt: A child who loses a previously mastered motor skill needs urgent assessment.
   answerIndex: 0
-  explanation: Regression suggests a progressive neurological, muscular or metabolic disorder.
+  explanation: Regression is never normal at any age, and suggests a progressive neurological, muscular or metabolic disorder that needs prompt diagnosis.
 - id: knock-knees
   type: tf
   difficulty: 2

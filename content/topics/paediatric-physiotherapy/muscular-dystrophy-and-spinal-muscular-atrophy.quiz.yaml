@@ -5,7 +5,7 @@
   prompt: How is Duchenne muscular dystrophy inherited?
   options: [Autosomal dominant, Autosomal recessive, X-linked recessive, Through mitochondria]
   answerIndex: 2
-  explanation: The dystrophin gene is on the X chromosome, so boys are affected and their mothers may be carriers.
+  explanation: The dystrophin gene lies on the X chromosome, so boys are affected and each son of a carrier has a one in two chance. Autosomal recessive inheritance, which affects both sexes equally, is the pattern of spinal muscular atrophy.
 - id: suitable-exercise
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which activity is most suitable for a seven-year-old with Duchenne muscular dystrophy?
   options: [Gentle swimming with rests, Downhill walking, Weighted squats, Trampoline jumping]
   answerIndex: 0
-  explanation: Swimming is submaximal and involves little eccentric load. The other activities stress fragile fibres as they lengthen.
+  explanation: Gentle swimming is submaximal and involves little eccentric load, so it limits disuse without damaging muscle. Downhill walking feels easy, but makes the quadriceps work while lengthening, which tears fibres that lack dystrophin.
 - id: atrophy-type
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A child with untreated spinal muscular atrophy learned to sit alone but has never walked. Which type is this?
   options: [Type 1, Type 2, Type 3, Type 4]
   answerIndex: 1
-  explanation: The types are defined by the best milestone reached, and sitting without walking is type 2.
+  explanation: The types are defined by the best milestone reached without treatment, and sitting without ever walking is type 2. A child with type 3 does learn to walk, even if that is later lost, while type 1 never sits.
 - id: lordosis-purpose
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: A boy with Duchenne muscular dystrophy stands with a marked lordosis. Weakness of which muscles is he compensating for?
   options: [Ankle dorsiflexors, Hip adductors, Neck flexors, Hip extensors]
   answerIndex: 3
-  explanation: Leaning the trunk back puts the line of gravity behind the hips, so that they stay extended without muscle effort.
+  explanation: Leaning the trunk back puts the line of gravity behind the hips, so that they stay extended despite weak hip extensors. Weak ankle dorsiflexors would cause foot drop in swing, and give no reason to arch the back.
 - id: floppy-alert-infant
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: An alert three-month-old is very floppy, with absent reflexes and a flickering tongue. Where is the likely lesion?
   options: [Cerebral white matter, Anterior horn cells, Neuromuscular junction, Muscle fibre membrane]
   answerIndex: 1
-  explanation: Areflexia and fasciculation indicate lower motor neurone loss, as in type 1 spinal muscular atrophy.
+  explanation: Weakness with absent reflexes and tongue fasciculation in an alert baby indicates loss of anterior horn cells, as in type 1 spinal muscular atrophy. Disease of the muscle fibre can also make a baby floppy, but does not cause fasciculation.
 - id: large-calves
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: What causes respiratory distress syndrome in a preterm baby?
   options: [Lack of surfactant, Inhaled meconium, Excess bronchial mucus, Spasm of the airways]
   answerIndex: 0
-  explanation: Without surfactant, surface tension is high and the alveoli collapse at the end of each breath.
+  explanation: Surfactant is not made in adequate amounts until about 34–35 weeks, and without it the alveoli collapse at the end of each breath. Inhaled meconium also causes respiratory distress, but mainly in babies born at or after term.
 - id: birth-categories
   type: mcq
   difficulty: 3
@@ -17,7 +17,7 @@
     - Very preterm, very low birth weight
     - Moderately preterm, low birth weight
   answerIndex: 2
-  explanation: Very preterm covers 28 to under 32 weeks. The weight is below 1,500 g but not below 1,000 g.
+  explanation: Very preterm covers 28 to under 32 weeks, and very low birth weight is anything under 1,500 g. Extremely low birth weight would need a weight under 1,000 g, and extremely preterm a birth before 28 weeks.
 - id: stress-cue
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
     - Gazing quietly at a nearby face
     - Arching with splayed fingers
   answerIndex: 3
-  explanation: Extension and finger splaying are motor signs of stress. The other behaviours show self-regulation or readiness.
+  explanation: Arching and finger splaying are motor signs of stress, so pause and contain the baby with still hands. Bringing the hands to the mouth may look like agitation, but it is a way of self-calming and signals readiness.
 - id: preterm-position
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
     - Hips widely abducted on the mattress
     - Neck extended with shoulders back
   answerIndex: 1
-  explanation: Supported flexion replaces the containment of the womb and promotes self-calming and midline skills.
+  explanation: Supported flexion replaces the containment of the womb and promotes self-calming and midline skills. Widely abducted hips are the frog position into which gravity pulls a preterm baby, and positioning aims to prevent it.
 - id: grunting-purpose
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
   prompt: What does expiratory grunting achieve in a newborn with respiratory distress?
   options: [It clears mucus from the larynx, It lowers pressure in the chest, It holds the alveoli open, It strengthens the diaphragm]
   answerIndex: 2
-  explanation: Breathing out against a partly closed glottis creates positive end-expiratory pressure.
+  explanation: Grunting is expiration against a partly closed glottis, which creates positive end-expiratory pressure and stops the alveoli collapsing. It may sound like an attempt to clear mucus from the larynx, but its purpose is to preserve lung volume.
 - id: silverman-direction
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - Both arms flex and both legs extend
     - Right arm extends and left arm flexes
   answerIndex: 3
-  explanation: The limbs extend on the side that the face points to and flex on the skull side.
+  explanation: The limbs extend on the face side and flex on the skull side, so turning right produces a fencing posture with the right arm straight. Both arms extending while both legs flex is the symmetrical tonic neck response to neck extension.
 - id: asymmetrical-moro
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: After a difficult delivery, a newborn's Moro reflex is absent in one arm. What is the most likely cause?
   options: [Brachial plexus injury, Spinal muscular atrophy, Maternal opioid sedation, Normal neonatal variation]
   answerIndex: 0
-  explanation: A one-sided loss points to a local nerve or bone injury. Sedation and generalised weakness affect both sides.
+  explanation: A Moro reflex missing on one side after a difficult delivery points to a local injury, of the brachial plexus, clavicle or humerus. Maternal opioid sedation can also depress the reflex, but it affects both arms equally.
 - id: lifelong-response
   type: mcq
   difficulty: 1
@@ -25,7 +25,7 @@
   prompt: Which infant response normally persists for life?
   options: [Palmar grasp, Rooting, Parachute, Galant]
   answerIndex: 2
-  explanation: The parachute response is a protective postural reaction. The others are primitive reflexes that fade in the first months.
+  explanation: The parachute response is a protective postural reaction that appears at about 6–9 months and remains for life. The palmar grasp is a primitive reflex, which fades by 4–6 months as voluntary grasp and release take over.
 - id: protective-order
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
     - Backwards, sideways, forwards
     - Forwards, backwards, sideways
   answerIndex: 1
-  explanation: They appear at about 6, 7–8 and 9–10 months respectively, which is why new sitters fall backwards.
+  explanation: 'Protective extension appears forwards at about 6 months, sideways at 7–8 and backwards at 9–10. Backward protection does not precede sideways protection: it comes last, which is why new sitters still topple over backwards.'
 - id: bunny-hopping
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   prompt: On all fours, a child's elbows buckle whenever the head is lowered, and the child moves by bunny-hopping. Which reflex has persisted?
   options: [Asymmetrical tonic neck, Neonatal positive support, Symmetrical tonic neck, Crossed extension]
   answerIndex: 2
-  explanation: This reflex links both arms and both legs to neck flexion and extension, which prevents reciprocal crawling.
+  explanation: In the symmetrical tonic neck reflex, neck flexion bends both arms and straightens both legs, which prevents reciprocal crawling. The asymmetrical reflex can buckle one elbow, but is triggered by turning the head instead of lowering it.
 - id: obligatory-reflex
   type: tf
   difficulty: 2

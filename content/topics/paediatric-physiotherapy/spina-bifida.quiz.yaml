@@ -5,7 +5,7 @@
   prompt: In which condition does a sac on the back contain spinal cord and nerve roots?
   options: [Spina bifida occulta, Myelomeningocele, Simple meningocele, Dermal sinus tract]
   answerIndex: 1
-  explanation: Neural tissue lies in the sac and is damaged, causing paralysis and sensory loss. A meningocele contains only meninges and fluid.
+  explanation: In myelomeningocele, the cord and roots lie in the sac and are damaged, causing paralysis, sensory loss and a neurogenic bladder. A simple meningocele also forms a sac, but it contains only meninges and fluid.
 - id: shunt-failure
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: A child with myelomeningocele and treated hydrocephalus has a headache, is vomiting and is unusually sleepy. What must be assumed?
   options: [A tethered cord, A latex reaction, A migraine attack, A blocked shunt]
   answerIndex: 3
-  explanation: These are signs of raised intracranial pressure and need emergency neurosurgical assessment.
+  explanation: Headache, vomiting and drowsiness are signs of raised intracranial pressure, so the shunt is presumed blocked and emergency neurosurgical assessment is needed. Migraine can look similar, but assuming it in a child with a shunt could be fatal.
 - id: growth-spurt-decline
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: During a growth spurt, an alert child with spina bifida develops back pain, new calf spasticity and more wetting. What is most likely?
   options: [Tethered spinal cord, Hip dislocation, Tibial fracture, Outgrown orthoses]
   answerIndex: 0
-  explanation: Growth stretches a cord that is anchored by scar, producing new neurological signs.
+  explanation: Growth stretches a cord that is anchored by scar, producing back pain, new spasticity and a change in bladder function. Outgrown orthoses are also likely during a growth spurt, but cannot explain new neurological signs.
 - id: motor-level
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: A child with spina bifida has strong quadriceps, medial hamstrings and tibialis anterior, but no useful hip abductors or calf. What is the motor level?
   options: [L2, L3, L4, S1]
   answerIndex: 2
-  explanation: Tibialis anterior and the medial hamstrings indicate L4. Useful hip abduction needs L5, and the calf needs S1.
+  explanation: Working tibialis anterior and medial hamstrings indicate L4, while useful hip abduction needs L5 and the calf needs S1. At L3 the quadriceps works, usually below full strength, but there is no active dorsiflexion.
 - id: calcaneus-cause
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which foot posture results from active dorsiflexors with a paralysed calf?
   options: [Equinus, Calcaneus, Equinovarus, Metatarsus adductus]
   answerIndex: 1
-  explanation: Unopposed dorsiflexion lifts the forefoot and leaves the child bearing weight on the heel.
+  explanation: With the calf paralysed, unopposed dorsiflexors lift the forefoot and leave the child bearing weight on the heel, a calcaneus foot. Equinus is the opposite posture, in which the foot is held in plantar flexion.
 - id: latex-bands
   type: tf
   difficulty: 1

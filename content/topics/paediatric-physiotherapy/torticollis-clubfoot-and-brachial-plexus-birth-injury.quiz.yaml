@@ -9,7 +9,7 @@
     - Right side flexion and right rotation
     - Left side flexion and left rotation
   answerIndex: 1
-  explanation: The left sternocleidomastoid tilts the head left and turns it right, so the stretch reverses both actions.
+  explanation: The left sternocleidomastoid tilts the head left and turns it right, so the stretch reverses both actions. Left side flexion with right rotation is the posture that the baby already holds, and it shortens the muscle further.
 - id: last-component
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: Which component of clubfoot is corrected last in the Ponseti method?
   options: [Midfoot cavus, Forefoot adductus, Hindfoot varus, Ankle equinus]
   answerIndex: 3
-  explanation: The calcaneus must first be abducted from under the talus. Earlier dorsiflexion would bend the midfoot instead.
+  explanation: Correction follows the order cavus, adductus, varus, equinus, because dorsiflexing before the calcaneus is abducted would bend the midfoot into a rocker-bottom shape. Hindfoot varus resolves earlier, as the foot is gradually abducted around the talus.
 - id: erb-roots
   type: mcq
   difficulty: 1
@@ -25,7 +25,7 @@
   prompt: Which nerve roots are injured in classic Erb's palsy?
   options: [C5 and C6, C3 and C4, C7 and C8, C8 and T1]
   answerIndex: 0
-  explanation: Traction between the head and shoulder stretches the upper roots, weakening abduction, external rotation and elbow flexion.
+  explanation: Traction between the head and shoulder stretches C5 and C6, weakening abduction, external rotation and elbow flexion while sparing grasp. Injury to C8 and T1 is the much rarer Klumpke's palsy, which paralyses the hand.
 - id: relapse-cause
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: What is the main cause of relapse after successful Ponseti casting?
   options: [Walking at an early age, Having an Achilles tenotomy, Not wearing the abduction brace, Going barefoot indoors]
   answerIndex: 2
-  explanation: The deforming tendency persists for years, and the abduction brace is what holds the correction.
+  explanation: 'The deforming tendency persists for years, and only the abduction brace, worn during sleep until four or five, holds the correction. Achilles tenotomy does not cause relapse: it is a routine step that about 80–90% of babies need.'
 - id: priority-shoulder-range
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: Which passive shoulder movement is most important to preserve in a baby with Erb's palsy?
   options: [Internal rotation, External rotation, Horizontal adduction, Extension]
   answerIndex: 1
-  explanation: Unopposed internal rotators shorten and can deform the glenoid and push the humeral head backwards.
+  explanation: Unopposed internal rotators shorten, and can deform the glenoid and push the humeral head backwards, so external rotation is stretched with the scapula stabilised. Internal rotation is where the arm already rests, so that range is far less threatened.
 - id: torticollis-hips
   type: tf
   difficulty: 1
@@ -69,7 +69,7 @@
   section: Brachial plexus birth injury
   prompt: The grasp reflex is lost in an isolated C5–C6 birth palsy.
   answerIndex: 1
-  explanation: Finger flexion depends on C8 and T1, which are spared.
+  explanation: Finger flexion depends on C8 and T1, which are spared, so grasp is preserved. Its loss suggests a total plexus injury.
 - id: clubfoot-components
   type: card
   difficulty: 1
