@@ -9,7 +9,7 @@
   - Using the toilet
   - Moving from bed to chair
   answerIndex: 1
-  explanation: Instrumental activities are those needed to run a household. The others are basic self-care.
+  explanation: 'Managing medicines is instrumental: like shopping or handling money, it is needed to live independently and makes demands on cognition. Getting dressed also involves sequencing, but it is basic self-care, along with toileting and transfers.'
 - id: battery-parts
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Forward reach
   - Five chair stands
   answerIndex: 3
-  explanation: The battery consists of standing balance, a short timed walk and five chair stands.
+  explanation: The battery combines standing balance, a short timed walk and five chair stands, each scored from 0 to 4. Grip strength is often measured at the same visit, to identify sarcopenia or frailty, but is not one of its items.
 - id: gait-speed
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - 2.0 m/s, a raised risk of decline
   - 2.0 m/s, a sign of good reserve
   answerIndex: 0
-  explanation: Speed is distance divided by time. Values below 0.8 m/s predict falls, disability and admission.
+  explanation: Speed is distance divided by time, so 4 ÷ 8 = 0.5 m/s, and values below 0.8 predict falls, disability and admission. Dividing time by distance gives 2.0, which would wrongly suggest excellent reserve.
 - id: lost-first
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Bathing
   - Continence
   answerIndex: 2
-  explanation: Bathing is the most complex of the basic activities. Feeding is usually retained longest.
+  explanation: Bathing is the most complex basic activity, combining balance, reach and transfers on a wet surface, so it tends to go first. Transferring in and out of a bed or chair is simpler and lasts longer, and feeding is usually kept longest.
 - id: main-benefit
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Longer maximum lifespan
   - Fewer new diagnoses of cancer
   answerIndex: 1
-  explanation: Patients are more likely to be alive and in their own homes, and less likely to enter a care home.
+  explanation: Older inpatients who receive a coordinated assessment and plan are more likely to be alive and in their own homes at follow-up. The process can uncover treatable causes of confusion, but it does not reverse established dementia.
 - id: barthel-ceiling
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - Sudden, fluctuating inattention
   - Gradual loss of household skills
   answerIndex: 2
-  explanation: Delirium develops over hours or days, varies through the day and chiefly impairs attention.
+  explanation: Delirium develops over hours or days, varies through the day and chiefly impairs attention, which is preserved in early dementia. Poor memory for recent events occurs in both conditions, so it cannot tell them apart.
 - id: lewy-features
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Frontotemporal dementia
   - Vascular dementia
   answerIndex: 0
-  explanation: Fluctuation, formed visual hallucinations and parkinsonism are its core features.
+  explanation: Fluctuating alertness, formed visual hallucinations and parkinsonism are the core features of dementia with Lewy bodies. Vascular dementia can also cause a short-stepped gait, but typically brings slow thinking and focal signs instead of early hallucinations.
 - id: preserved-memory
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Prospective
   - Procedural
   answerIndex: 3
-  explanation: Skill learning relies on the basal ganglia and cerebellum, which are affected late.
+  explanation: Procedural memory relies on the basal ganglia and cerebellum, which are affected late, so skills can still be learned by repetition. Episodic memory, for events, depends on the medial temporal lobe and is among the first losses.
 - id: drowsy-patient
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Refer her to a memory clinic
   - Let her rest until next week
   answerIndex: 1
-  explanation: An acute change with drowsiness and inattention suggests hypoactive delirium, whose cause must be found promptly.
+  explanation: New drowsiness and inattention after surgery suggest hypoactive delirium, whose cause, such as infection or hypoxia, must be found promptly. A memory clinic investigates decline over months or years, and referral there would miss an acute illness.
 - id: best-instruction
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
   - One short cue with a gesture
   - Prompting from behind the chair
   answerIndex: 2
-  explanation: A single cue with a demonstration makes the least demand on memory and language.
+  explanation: One short cue with a gesture makes the least demand on memory and language, and lets a familiar movement happen. Explaining all the steps first seems thorough, but gives more information than the person can hold.
 - id: mobilise-prevents
   type: tf
   difficulty: 1

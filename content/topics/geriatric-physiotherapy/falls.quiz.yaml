@@ -9,19 +9,19 @@
   - A fall in the past year
   - Having stairs in the home
   answerIndex: 2
-  explanation: A previous fall shows that enough risk factors are already present to overcome the person's balance.
-- id: best-exercise
+  explanation: A previous fall shows that enough risk factors are already present to overcome the person's balance. Stairs in the home are a hazard, but most people manage them safely until strength, vision or balance declines.
+- id: multiple-trips-training
   type: mcq
   difficulty: 1
-  section: Exercise that prevents falls
-  prompt: Which programme is most likely to reduce falls in older people living at home?
+  section: Making the challenge safe
+  prompt: An older adult has fallen several times by catching a foot on kerbs. Which practice best matches this pattern of falling?
   options:
-  - Standing balance training
-  - Seated exercise classes
-  - Daily brisk walking alone
-  - Hamstring stretching
+    - Obstacles and fast forward steps
+    - Standing still with the eyes closed
+    - Turning on the spot with head movement
+    - Seated reaching in all directions
   answerIndex: 0
-  explanation: Exercise prevents falls when it challenges balance in standing and is continued at a sufficient dose.
+  explanation: Training should match the way that the person falls, and tripping calls for better foot clearance and a quick forward step to recover. Standing with the eyes closed suits someone who is unsteady in the dark, and involves no stepping.
 - id: postural-drop
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - 146/86 mmHg
   - 118/74 mmHg
   answerIndex: 3
-  explanation: A systolic fall of 24 mmHg passes the threshold of 20 systolic or 10 diastolic.
+  explanation: Orthostatic hypotension is a fall of at least 20 mmHg systolic or 10 diastolic, and 142 − 118 = 24. The reading of 128/76 mmHg is lower too, but its falls of 14 and 4 reach neither threshold.
 - id: suspect-syncope
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Removing her loose rugs
   - Starting a tai chi class
   answerIndex: 1
-  explanation: Facial injury and amnesia suggest that she lost consciousness, so syncope must be investigated.
+  explanation: Facial injury and no memory of landing suggest that she lost consciousness, so syncope must be investigated, starting with an electrocardiogram. A wheeled frame helps unsteady walking, but cannot prevent a blackout and would leave its cause untreated.
 - id: risk-group
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - A multifactorial assessment
   - Hip protectors and bed rails
   answerIndex: 2
-  explanation: Two or more falls in a year place him at high risk, so all of his modifiable factors should be assessed.
+  explanation: Two or more falls in a year place him at high risk, so all his modifiable factors, including medicines, vision, blood pressure and balance, should be assessed. General advice with a yearly review is meant for people at low risk.
 - id: concern-without-fall
   type: tf
   difficulty: 1

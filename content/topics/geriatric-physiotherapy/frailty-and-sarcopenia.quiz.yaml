@@ -9,7 +9,7 @@
   - Slow walking speed
   - Polypharmacy
   answerIndex: 2
-  explanation: The phenotype is physical, comprising weight loss, exhaustion, weakness, slowness and low activity.
+  explanation: Fried's phenotype is physical, comprising weight loss, exhaustion, weakness, slowness and low activity. Memory impairment often accompanies frailty and can count in a deficit index, but the phenotype leaves out cognition, mood and social circumstances.
 - id: prefrail
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Frail
   - Severely frail
   answerIndex: 1
-  explanation: One or two criteria indicate pre-frailty. Three are needed for frailty.
+  explanation: Weak grip and exhaustion make two of the five criteria, and one or two indicate pre-frailty, the stage with most to gain from prevention. She would be classed as frail only if she met three or more.
 - id: sarcopenia-stage
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - Sarcopenic obesity
   - Severe sarcopenia
   answerIndex: 3
-  explanation: Low strength and low mass confirm sarcopenia, and a gait speed of 0.8 m/s or less makes it severe.
+  explanation: Grip below 27 kg with low muscle mass confirms sarcopenia, and a gait speed of 0.8 m/s or less makes it severe. Probable sarcopenia describes low strength alone, before loss of mass has been shown.
 - id: first-line
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Daily slow walking
   - Testosterone therapy
   answerIndex: 0
-  explanation: Progressive overload improves strength and performance more reliably than any drug or supplement.
+  explanation: Progressive resistance training overloads muscle and improves strength and performance more reliably than any drug or supplement. Daily slow walking is good for general health, but does not load the muscles enough to rebuild them.
 - id: protein-need
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - 60–72 g
   - 130–150 g
   answerIndex: 2
-  explanation: The advice is 1.0–1.2 g per kilogram, because older muscle responds less to a given amount of protein.
+  explanation: Healthy older adults are advised to eat 1.0–1.2 g per kilogram, which for 60 kg is 60–72 g. An intake of 36–45 g is at most 0.75 g per kilogram, too little for muscle that responds less to protein.
 - id: same-as-disability
   type: tf
   difficulty: 1

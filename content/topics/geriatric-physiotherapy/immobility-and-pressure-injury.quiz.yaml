@@ -9,7 +9,7 @@
   - Stage 3
   - Stage 4
   answerIndex: 2
-  explanation: Visible fat means full-thickness skin loss. Exposure of deeper structures would make it stage 4.
+  explanation: Visible fat means that the full thickness of the skin has been lost, which is stage 3. Stage 2 exposes only dermis and never shows fat, while stage 4 needs exposed fascia, muscle, tendon or bone.
 - id: sitting-site
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Iliac crest
   - Lateral malleolus
   answerIndex: 1
-  explanation: Most of the weight of the trunk passes through the ischial tuberosities in sitting.
+  explanation: In upright sitting, most of the weight of the trunk passes through the small area of the ischial tuberosities. The greater trochanter is also a common site of injury, but takes the load in side lying.
 - id: bed-rest-change
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Insulin sensitivity
   - Bone mineral density
   answerIndex: 0
-  explanation: Plasma and stroke volume fall, so the heart beats faster to maintain its output.
+  explanation: 'Resting heart rate rises because each beat ejects less blood, and the heart must speed up to maintain its output. Plasma volume does not rise with rest: it falls within days, which is why standing causes dizziness.'
 - id: side-position
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Keeping the bed head at 60°
   - Supported side lying at a 30° tilt
   answerIndex: 3
-  explanation: The tilt loads the buttock muscles and spares both the sacrum and the trochanter. The other measures add pressure or shear.
+  explanation: A 30° tilt loads the buttock muscles and spares both the sacrum and the trochanter. A ring cushion appears to offload the centre, but concentrates pressure around its rim, and a bed head at 60° adds shear.
 - id: hidden-base
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Stage 4
   - Deep tissue injury
   answerIndex: 1
-  explanation: Its depth cannot be known while the base is hidden.
+  explanation: Eschar hides the base of the wound, so its depth cannot be known and it is unstageable. Deep tissue injury can also look dark, but shows as purple or maroon discolouration or a blood-filled blister, without a covering of dead tissue.
 - id: braden-direction
   type: tf
   difficulty: 2

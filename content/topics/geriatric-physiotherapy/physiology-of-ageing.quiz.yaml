@@ -9,7 +9,7 @@
   - Less fat within the muscle
   - Faster contraction
   answerIndex: 1
-  explanation: Fast fibres shrink most, motor units are lost and fat infiltrates the muscle.
+  explanation: 'Fast type II fibres shrink most with age, which helps to explain why power declines faster than strength. Motor units do not become more numerous: surviving neurones adopt orphaned fibres, leaving units that are larger but fewer.'
 - id: lung-volume
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Arterial oxygen tension
   - Residual volume
   answerIndex: 3
-  explanation: Loss of elastic recoil lets small airways close earlier, trapping more air at the end of expiration.
+  explanation: Loss of elastic recoil lets small airways close earlier, trapping more air at the end of expiration and raising residual volume. Total lung capacity hardly changes, so vital capacity must fall as the trapped share grows.
 - id: unchanged-variable
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Systolic pressure
   - Maximal oxygen uptake
   answerIndex: 0
-  explanation: Resting function is preserved. Maximum heart rate and oxygen uptake fall, and systolic pressure rises.
+  explanation: Ageing reduces reserve while largely preserving resting function, so heart rate at rest changes little. Systolic pressure is also measured at rest, but rises as the large arteries stiffen, while maximum heart rate and oxygen uptake both fall.
 - id: normal-gait
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Longer time in double support
   - Staggering on each turn
   answerIndex: 2
-  explanation: Older people take shorter steps and spend longer on both feet. The other findings indicate disease.
+  explanation: Healthy older people take shorter steps and spend longer with both feet on the ground, with little change in cadence. Staggering on turns is easily put down to age but, like freezing or dragging a foot, needs a diagnosis.
 - id: predicted-maximum
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - 128 beats a minute
   - 164 beats a minute
   answerIndex: 1
-  explanation: 0.7 × 80 is 56, and 208 − 56 is 152. The older formula of 220 minus age gives only 140.
+  explanation: Multiplying 0.7 by 80 gives 56, and 208 − 56 = 152 beats a minute. The figure of 140 comes from the older formula of 220 minus age, which tends to underestimate the maximum in older people.
 - id: power-first
   type: tf
   difficulty: 2
@@ -71,7 +71,7 @@
   section: Brain and senses
   prompt: Age-related hearing loss affects low frequencies first.
   answerIndex: 1
-  explanation: High frequencies go first, so consonants become hard to distinguish.
+  explanation: Presbycusis affects high frequencies first, blurring consonants, so it helps to face the patient and speak clearly in a lower pitch.
 - id: chest-compliance
   type: tf
   difficulty: 3

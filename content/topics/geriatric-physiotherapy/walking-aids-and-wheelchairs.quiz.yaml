@@ -9,7 +9,7 @@
   - 45–55°
   - 70–90°
   answerIndex: 1
-  explanation: Slight flexion lets the elbow extensors push down effectively without raising the shoulder.
+  explanation: A handle level with the wrist crease gives 20–30° of flexion, which lets the elbow extensors push down effectively. Flexion of 45–55° means that the stick is too long, raising the shoulder and weakening the push.
 - id: three-point
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Swing-through gait
   - Three-point gait
   answerIndex: 3
-  explanation: Both crutches advance with the affected leg and share its load.
+  explanation: In three-point gait, both crutches advance with the affected leg and share its load. Four-point gait is slow and stable, but moves each crutch separately and needs both legs to bear weight, so it suits bilateral weakness.
 - id: crutch-palsy
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Median nerve
   - Long thoracic nerve
   answerIndex: 0
-  explanation: The radial nerve is pressed against the humerus in the axilla, weakening elbow and wrist extension.
+  explanation: The top of the crutch presses the radial nerve against the humerus in the axilla, weakening elbow and wrist extension. The ulnar nerve is more often compressed at the elbow or in the palm, and weakens the small hand muscles.
 - id: wrist-fracture
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Gutter crutch
   - Pick-up frame
   answerIndex: 2
-  explanation: A gutter transfers the load through the forearm.
+  explanation: A gutter crutch supports the horizontal forearm, so the load bypasses the wrist and hand. An elbow crutch also has a forearm cuff, but this only steadies the arm, and weight still passes through the handle.
 - id: axle-position
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - The rear axle is moved forwards
   - The seat is made wider
   answerIndex: 1
-  explanation: Without the weight of the legs, the centre of mass lies further back and the chair tips more easily.
+  explanation: Without the legs, the user's centre of mass lies further back, so the rear axle is moved back to stop the chair tipping. Moving it forwards makes pushing easier, but would increase the risk of a backward fall.
 - id: stairs-up
   type: tf
   difficulty: 1
