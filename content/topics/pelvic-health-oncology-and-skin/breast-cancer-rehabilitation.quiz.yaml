@@ -9,7 +9,7 @@
   - Long thoracic
   - Axillary
   answerIndex: 2
-  explanation: The long thoracic nerve runs on the chest wall in the axilla and supplies serratus anterior.
+  explanation: The long thoracic nerve runs on the chest wall in the axilla and supplies serratus anterior, which holds the scapula against the ribs. The intercostobrachial nerve is injured more often, but is purely sensory and cannot cause winging.
 - id: inner-arm-numbness
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Musculocutaneous
   - Suprascapular
   answerIndex: 0
-  explanation: This sensory branch of T2 crosses the axilla and is often stretched or divided.
+  explanation: The intercostobrachial nerve, a sensory branch of T2, crosses the axilla to the inner upper arm and is often stretched or divided. The thoracodorsal nerve is also at risk, but its injury weakens latissimus dorsi without causing numbness.
 - id: cords
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - Wound seroma
   - Axillary web syndrome
   answerIndex: 3
-  explanation: Cording typically appears within two to eight weeks and tightens with abduction and elbow extension.
+  explanation: Axillary web syndrome, or cording, typically appears two to eight weeks after node surgery and tightens with abduction and elbow extension. Adhesive capsulitis also limits abduction, but restricts external rotation at the side and produces no cords.
 - id: early-limit
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - About 140°
   - About 170°
   answerIndex: 1
-  explanation: Movement to shoulder height allows light use of the arm while limiting wound drainage.
+  explanation: Movement to about 90° allows light use of the arm while avoiding the extra wound drainage caused by full elevation. A limit of 30° would be needlessly strict, preventing ordinary self-care and encouraging a stiff shoulder.
 - id: aromatase
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Aromatase inhibitors
   - Sentinel node biopsy
   answerIndex: 2
-  explanation: These drugs lower oestrogen to very low levels, which accelerates bone loss and commonly causes arthralgia.
+  explanation: Aromatase inhibitors lower oestrogen to very low levels, which accelerates bone loss and commonly causes joint pain. Trastuzumab is also a prolonged drug treatment, but its characteristic risk is heart failure.
 - id: never-lift
   type: tf
   difficulty: 1
@@ -78,7 +78,7 @@
   section: Radiotherapy and drug treatment
   prompt: Radiotherapy can tighten the chest wall months after the course has ended.
   answerIndex: 0
-  explanation: Fibrosis develops slowly, so stretching needs to continue.
+  explanation: Radiation fibrosis develops slowly, over months or years, so chest and shoulder stretching should continue long after the last dose.
 - id: modified-radical
   type: tf
   difficulty: 3

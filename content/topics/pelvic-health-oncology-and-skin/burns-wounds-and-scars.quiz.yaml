@@ -9,7 +9,7 @@
   - 36%
   - 45%
   answerIndex: 1
-  explanation: By the rule of nines, one arm is 9% and the front of the trunk is 18%.
+  explanation: By the adult rule of nines, one arm is 9% and the front of the trunk is 18%, making 27%. A total of 36% comes from counting the arm as 18%, which is the value for a whole leg.
 - id: burn-depth
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Superficial partial thickness
   - Full thickness
   answerIndex: 2
-  explanation: Blisters show dermal injury, while brisk refill and pain show that the dermal vessels and nerves survive.
+  explanation: Blisters show that the dermis is injured, while brisk refill and severe pain show that its vessels and nerves survive. A deep partial-thickness burn damages more of them, so it is blotchy, refills sluggishly and has reduced sensation.
 - id: neck-position
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Neck rotated to the more painful side
   - Curled up in side lying
   answerIndex: 0
-  explanation: The healing skin must be kept long to prevent a flexion contracture.
+  explanation: Slight extension without a pillow keeps the healing skin at the front of the neck long as the scar contracts. Flexion on soft pillows is more comfortable, but the position of comfort becomes the position of contracture.
 - id: hand-splint
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Knuckles and fingers straight
   - Knuckles flexed, fingers straight
   answerIndex: 3
-  explanation: This keeps the collateral ligaments long, protects the extensor mechanism and opposes clawing.
+  explanation: Flexing the knuckles to 70–90° keeps their collateral ligaments long, and straight interphalangeal joints protect the extensor mechanism. Straight knuckles with flexed fingers is the clawed posture into which a burned, swollen hand drifts and stiffens.
 - id: venous-ulcer
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - Arterial bypass surgery
   - Drying the wound
   answerIndex: 1
-  explanation: This is a venous ulcer, and compression counters the venous hypertension that causes it.
+  explanation: The site, wetness and brown staining identify a venous ulcer, and graduated compression counters the venous hypertension that causes it. Keeping the leg dependent eases arterial pain, but here it would raise venous pressure and worsen the swelling.
 - id: full-thickness-pain
   type: tf
   difficulty: 1

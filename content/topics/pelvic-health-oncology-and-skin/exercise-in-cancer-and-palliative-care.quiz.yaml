@@ -9,7 +9,7 @@
   - Moderate exercise
   - High-dose vitamins
   answerIndex: 2
-  explanation: Exercise reduces fatigue during and after treatment, whereas extra rest adds deconditioning.
+  explanation: Moderate exercise reduces cancer-related fatigue during and after treatment, and does so more effectively than drugs. Extra bed rest seems the natural remedy, but this fatigue is not relieved by rest, and deconditioning makes every task more tiring.
 - id: cord-first-symptom
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Paralysis of both legs
   - Saddle numbness
   answerIndex: 0
-  explanation: Pain commonly precedes neurological loss by weeks, which is the best time to treat.
+  explanation: Worsening back pain commonly precedes neurological loss by weeks, and treatment then gives the best chance of continued walking. Retention of urine is a well-known warning, but comes late, when the cord is already badly compressed.
 - id: low-platelets
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - Deep calf massage
   - Gentle supervised walking
   answerIndex: 3
-  explanation: At this count, resistance, impact and firm pressure risk bleeding, but gentle mobility remains valuable.
+  explanation: With platelets of 10–20 × 10⁹/L, gentle walking agreed with the team maintains mobility with little risk of bleeding. Jogging adds impact and the chance of a fall, and heavy resistance or deep massage could also cause haemorrhage.
 - id: fever
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Advise rest and fluids
   - Rebook for the following week
   answerIndex: 1
-  explanation: Neutrophils are often at their lowest at this time, and sepsis can progress within hours.
+  explanation: A temperature of 38 °C or more during chemotherapy may be neutropenic sepsis, and neutrophils are often lowest at about this time. Advising rest and fluids, as for an ordinary fever, delays antibiotics for an infection that can kill within hours.
 - id: dietz-preventive
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - Preventive
   - Palliative
   answerIndex: 2
-  explanation: It is given before an expected impairment in order to lessen it.
+  explanation: Training before surgery is preventive, because it is given ahead of an expected impairment in order to lessen it. Restorative rehabilitation may use the same exercises, but comes afterwards, to regain function that has already been lost.
 - id: last-days-only
   type: tf
   difficulty: 1
@@ -71,7 +71,7 @@
   section: Easing symptoms near the end of life
   prompt: A hand-held fan directed at the face can ease breathlessness in advanced disease.
   answerIndex: 0
-  explanation: Cool airflow over the face reduces the sensation of breathlessness.
+  explanation: Cool airflow over the face reduces the sensation of breathlessness, and oxygen is no better than air in patients who are not hypoxaemic.
 - id: metastases-ban
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - Delivery of the placenta
   - Full cervical dilatation
   answerIndex: 3
-  explanation: The second stage begins at 10 cm of dilatation and ends with the birth of the baby.
+  explanation: The second stage begins at full cervical dilatation, 10 cm, and ends with the birth of the baby. Rupture of the membranes defines no stage, since it can happen before labour or at any time during it.
 - id: first-stage-level
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   - L3–L5
   - S2–S4
   answerIndex: 1
-  explanation: Afferents from the uterus and cervix enter the cord at T10 to L1. The sacral segments carry perineal pain.
+  explanation: Afferents from the uterus and cervix enter the cord at T10 to L1, so electrodes there target first-stage pain. A second pair is placed at S2–S4, but those segments carry the vaginal and perineal pain of the second stage.
 - id: tear-degree
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Third degree
   - Fourth degree
   answerIndex: 2
-  explanation: Any sphincter involvement makes it third degree. A fourth-degree tear also opens the anorectal lining.
+  explanation: A tear that involves the anal sphincter but spares the anorectal lining is third degree. It would be fourth degree only if that lining were torn too, while a second-degree tear stops at the perineal muscles.
 - id: diastasis-structure
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - The pubic symphysis
   - The perineal body
   answerIndex: 0
-  explanation: The midline aponeurosis stretches, increasing the distance between the two rectus muscles.
+  explanation: The linea alba stretches and thins, increasing the distance between the two rectus muscles without any tear or hernia. The pubic symphysis can also widen in pregnancy, but it is a pelvic joint and its separation is a different condition.
 - id: heaviness-running
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Avoid all exercise for the next year
   - Stop breastfeeding and try again
   answerIndex: 1
-  explanation: Heaviness suggests that the load exceeds her pelvic support. She can keep up low-impact exercise while it is assessed and trained.
+  explanation: Heaviness suggests that jogging exceeds her pelvic support, so she keeps to low-impact exercise while the floor is assessed and trained. Having passed 12 weeks is no reason to carry on, because readiness depends on symptoms more than dates.
 - id: upright-labour
   type: tf
   difficulty: 1

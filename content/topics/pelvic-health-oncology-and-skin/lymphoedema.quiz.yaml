@@ -9,7 +9,7 @@
   - A pit remains after thumb pressure
   - Swelling clears after a night in bed
   answerIndex: 1
-  explanation: Thickened tissue prevents a skin fold from being pinched up at the base of the second toe or finger.
+  explanation: Lymphoedema thickens the skin and underlying tissue, so a fold cannot be pinched up at the base of the second toe or finger. A pit after thumb pressure shows only that fluid is present, as in many kinds of oedema.
 - id: bandage-pressures
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   - Low working and low resting
   - High working and low resting
   answerIndex: 3
-  explanation: It yields little when muscles contract, and has little elastic recoil when they relax.
+  explanation: A short-stretch bandage yields little, so pressure rises when muscles contract against it and falls when they relax. Low working and high resting pressure describes an elastic, long-stretch bandage, which gives way in activity and keeps squeezing at rest.
 - id: stage-one
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Stage II
   - Stage III
   answerIndex: 1
-  explanation: Swelling that reverses with elevation is stage I. In stage II it no longer does.
+  explanation: Soft, pitting swelling that reverses with elevation is stage I. Stage II may still pit at first, but elevation no longer clears it as fat and fibrosis develop, and stage 0 has no visible swelling.
 - id: spared-feet
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Thrombosis
   - Heart failure
   answerIndex: 0
-  explanation: Lipoedema is a disorder of fat that spares the feet and gives a negative Stemmer's sign.
+  explanation: Lipoedema is a symmetrical disorder of fat, almost always in women, that is tender, bruises easily and spares the feet. Heart failure also enlarges both legs, but with pitting fluid that collects in the feet and ankles.
 - id: red-hot-arm
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
   - Stop and seek same-day care
   - Apply heat and elevate
   answerIndex: 2
-  explanation: These signs suggest cellulitis, which needs prompt antibiotics.
+  explanation: A red, hot limb with fever suggests cellulitis, which needs antibiotics the same day and destroys more lymphatics if neglected. Lighter strokes are not a safe compromise, because drainage and compression are contraindicated until the infection is being treated.
 - id: proximal-first
   type: tf
   difficulty: 2
@@ -65,13 +65,13 @@
   prompt: Manual lymphatic drainage treats the trunk and proximal areas before the distal limb.
   answerIndex: 0
   explanation: The sequence is intended to prepare the regions that will receive the fluid.
-- id: deep-pressure
+- id: non-pitting-response
   type: tf
   difficulty: 1
-  section: Drainage and exercise
-  prompt: Manual lymphatic drainage should be firm enough to redden the skin.
+  section: Pumps and surgery
+  prompt: A lymphoedematous limb that no longer pits will shrink more with bandaging than one that pits deeply.
   answerIndex: 1
-  explanation: The strokes are light. Increasing blood flow would increase filtration into the tissue.
+  explanation: Pitting shows fluid that compression can shift. A limb that no longer pits is enlarged mainly by fat and fibrous tissue, so it shrinks much less.
 - id: diuretics
   type: tf
   difficulty: 2

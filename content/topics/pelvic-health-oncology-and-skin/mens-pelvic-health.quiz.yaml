@@ -9,7 +9,7 @@
   - Functional incontinence
   - Urge incontinence
   answerIndex: 0
-  explanation: Surgery weakens the outlet, so leakage occurs when abdominal pressure rises.
+  explanation: Surgery removes much of the smooth muscle sphincter, so urine leaks when standing up or coughing raises abdominal pressure. Overflow incontinence is linked with an enlarged prostate obstructing the outlet, whereas prostatectomy leaves the outlet too weak.
 - id: best-cue
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Shorten the penis
   - Bear down gently
   answerIndex: 2
-  explanation: Ultrasound studies show that cues directed at the front of the pelvic floor produce most movement at the urethral sphincter.
+  explanation: Cues aimed at the front of the pelvic floor, such as shortening the penis, produce most movement at the urethral sphincter. Squeezing the buttocks feels like a strong effort, but recruits the gluteal muscles, which cannot close the urethra.
 - id: dribble-muscle
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Iliococcygeus
   - Cremaster
   answerIndex: 1
-  explanation: It surrounds the bulb of the penis and compresses the urethra within it.
+  explanation: Bulbospongiosus surrounds the bulb of the penis and compresses the urethra within it, so a firm contraction after voiding prevents dribbling. Its neighbour ischiocavernosus compresses the roots of the penis and increases rigidity during erection.
 - id: pain-plan
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Strict fluid restriction
   - Pelvic floor relaxation work
   answerIndex: 3
-  explanation: This is chronic pelvic pain syndrome with muscle overactivity, so treatment aims to reduce guarding.
+  explanation: This is chronic pelvic pain syndrome with an overactive floor, so treatment begins with breathing and relaxation to reduce guarding. Further antibiotics are often tried under the label of prostatitis, but do not help when there is no infection.
 - id: erection-pathway
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Lumbar somatic motor
   - Vagal parasympathetic
   answerIndex: 1
-  explanation: Fibres from S2 to S4 travel in the cavernous nerves and relax the smooth muscle of the erectile tissue.
+  explanation: Parasympathetic fibres from S2 to S4 travel in the cavernous nerves and relax the smooth muscle of the erectile tissue, letting it fill. The thoracolumbar sympathetic pathway controls the later event of emission.
 - id: catheter-training
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
   - Pubococcygeus
   - Piriformis
   answerIndex: 2
-  explanation: Levator ani comprises puborectalis, pubococcygeus and iliococcygeus. The two hip rotators line the pelvic walls, and bulbospongiosus is superficial.
+  explanation: Levator ani comprises puborectalis, pubococcygeus and iliococcygeus, and forms most of the deep pelvic floor. Obturator internus lies beside it, and its fascia gives levator ani an attachment, but it is a hip rotator lining the side wall.
 - id: pudendal-roots
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - L4–S1
   - S2–S4
   answerIndex: 3
-  explanation: The pudendal nerve carries fibres from S2 to S4 to the external sphincters and perineal skin.
+  explanation: The pudendal nerve carries somatic fibres from S2 to S4 to the external sphincters and perineal skin. The segments around T11–L2 also serve the bladder, but through sympathetic fibres that travel in the hypogastric nerves.
 - id: oxford-grade
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Grade 4
   - Grade 5
   answerIndex: 1
-  explanation: Lift first appears at grade 3. Grades 4 and 5 require lift against resistance.
+  explanation: A moderate squeeze with a definite lift is grade 3, the first grade at which lift appears. Grade 4 requires that lift to be held against some resistance, while grade 2 is a weak squeeze without lift.
 - id: anorectal-angle
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Ischiocavernosus
   - Iliococcygeus
   answerIndex: 0
-  explanation: It loops behind the anorectal junction and draws it towards the pubis.
+  explanation: Puborectalis loops behind the anorectal junction like a sling and draws it towards the pubis, relaxing to allow defecation. Iliococcygeus is also part of levator ani, but forms a flat supporting shelf further back.
 - id: perfect-reading
   type: mcq
   difficulty: 3
@@ -57,14 +57,14 @@
   - The length of each hold in seconds
   - The number of holds
   answerIndex: 2
-  explanation: The order is power, endurance, repetitions and fast contractions, so the second figure is endurance.
+  explanation: PERFECT is recorded in the order power, endurance, repetitions and fast contractions, so 6 is the seconds for which a maximal contraction is held. The number of such holds is the third figure, which here is 4.
 - id: bulge-correct
   type: tf
   difficulty: 1
   section: Consent and examination
   prompt: The perineum should bulge downwards during a correct pelvic floor contraction.
   answerIndex: 1
-  explanation: It should draw inwards and upwards. Bulging shows straining.
+  explanation: A correct contraction squeezes and lifts the perineum inwards. Downward bulging shows that the patient is straining and needs a different cue.
 - id: slow-fibres
   type: tf
   difficulty: 2

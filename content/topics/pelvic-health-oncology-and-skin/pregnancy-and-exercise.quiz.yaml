@@ -9,7 +9,7 @@
   - Vascular resistance
   - Circulating plasma volume
   answerIndex: 2
-  explanation: Vessels dilate under hormonal influence, which lowers blood pressure until mid-pregnancy despite a higher cardiac output.
+  explanation: Vessels dilate under hormonal influence, so resistance falls and blood pressure drops until mid-pregnancy. Tidal volume might be expected to shrink as the uterus lifts the diaphragm, but progesterone stimulates breathing and makes it rise.
 - id: supine-faint
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Ask her to stand up quickly
   - Give her a sweet drink
   answerIndex: 0
-  explanation: Side lying moves the uterus off the inferior vena cava and restores venous return.
+  explanation: Left side lying moves the uterus off the inferior vena cava and restores venous return. Raising the legs is the usual first aid for a faint, but while she stays supine the vein remains compressed.
 - id: absolute-contraindication
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Pelvic girdle pain
   - Ruptured membranes
   answerIndex: 3
-  explanation: Ruptured membranes carry risks of infection, cord prolapse and preterm birth. Exercise can be adapted for the other three.
+  explanation: Ruptured membranes carry risks of infection, cord prolapse and preterm birth, so training stops. Controlled gestational diabetes is a complication too, but is a reason to exercise, since activity such as walking after meals lowers blood glucose.
 - id: intensity-guide
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Stopping before any sweating
   - Keeping the pulse below 90
   answerIndex: 1
-  explanation: The talk test remains useful when pregnancy has altered the heart rate response.
+  explanation: Being able to talk reflects moderate effort, and remains a useful guide when pregnancy has altered the heart rate response. Keeping the pulse below 90 would allow almost no exercise, as the resting rate rises by 10–20 beats.
 - id: pre-eclampsia
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Severe pre-eclampsia
   - Supine hypotension
   answerIndex: 2
-  explanation: These are warning symptoms of pre-eclampsia and need immediate obstetric assessment.
+  explanation: Severe headache, visual disturbance and pain below the right ribs after 20 weeks are warnings of pre-eclampsia and need immediate obstetric assessment. Rib joint pain is common in late pregnancy, but cannot explain the headache and flashing lights.
 - id: inactive-start
   type: tf
   difficulty: 1
@@ -71,7 +71,7 @@
   section: How the body adapts
   prompt: Minute ventilation rises in pregnancy mainly because tidal volume increases.
   answerIndex: 0
-  explanation: Progesterone deepens breathing, while the respiratory rate changes little.
+  explanation: Progesterone stimulates deeper breathing, raising minute ventilation by up to about 50%, while the respiratory rate changes little.
 - id: scuba
   type: tf
   difficulty: 1

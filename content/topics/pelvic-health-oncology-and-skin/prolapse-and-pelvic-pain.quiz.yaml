@@ -9,7 +9,7 @@
   - Small bowel
   - Uterus
   answerIndex: 1
-  explanation: A cystocele is descent of the bladder behind the anterior vaginal wall.
+  explanation: A cystocele is descent of the bladder against the anterior vaginal wall, and is the commonest type of prolapse. The rectum bulges through the posterior wall as a rectocele, and descent of small bowel is an enterocele.
 - id: popq-stage
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   - Stage III
   - Stage IV
   answerIndex: 1
-  explanation: Stage II covers the zone from 1 cm above to 1 cm below the hymen.
+  explanation: Stage II covers the zone from 1 cm above to 1 cm below the hymen, so 0.5 cm beyond falls within it. Passing the hymen does not make it stage III, which begins more than 1 cm below.
 - id: specific-symptom
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - Painful periods
   - Feeling a vaginal bulge
   answerIndex: 3
-  explanation: Backache and urinary symptoms have many causes, whereas a bulge closely reflects descent.
+  explanation: Seeing or feeling a vaginal bulge directly reflects descent, and usually begins as the leading edge nears the hymen. Low backache can accompany uterine prolapse, but has so many other causes that it says little alone.
 - id: sitting-pain
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Cauda equina syndrome
   - Uterine prolapse
   answerIndex: 0
-  explanation: Sitting loads the pudendal nerve. Objective numbness would suggest a root lesion instead.
+  explanation: Sitting, especially on a saddle, loads the pudendal nerve and causes burning in its territory without objective sensory loss. Cauda equina syndrome involves the same area, but brings saddle numbness and bladder or bowel change.
 - id: vaginismus-plan
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - Relaxation and graded vaginal trainers
   - Fitting of a ring pessary
   answerIndex: 2
-  explanation: The muscles are guarding, so treatment reduces tension and fear through exposure that she controls.
+  explanation: In vaginismus the muscles guard involuntarily, so treatment reduces tension and fear through graded exposure that the woman controls. Maximal squeezes with cones are meant for a weak floor, and can worsen one that cannot let go.
 - id: evening-worse
   type: tf
   difficulty: 1
@@ -85,7 +85,7 @@
   section: Treating prolapse
   prompt: Every prolapse found on examination needs treatment.
   answerIndex: 1
-  explanation: Mild descent is common, and treatment is guided by bother.
+  explanation: Some descent is found in up to half of women who have given birth, and a prolapse that causes no bother needs no treatment.
 - id: dyspareunia
   type: card
   difficulty: 1

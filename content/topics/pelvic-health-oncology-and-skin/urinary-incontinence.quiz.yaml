@@ -9,7 +9,7 @@
   - Mixed
   - Stress
   answerIndex: 3
-  explanation: Leakage at the moment abdominal pressure rises, without urgency, shows failure of the outlet.
+  explanation: Leakage at the moment abdominal pressure rises shows that the outlet is failing, which is stress incontinence. Mixed incontinence would require leaks that follow a sudden, compelling need to void as well, and she has no urgency.
 - id: detrusor-nerve
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Pudendal nerves
   - Ilioinguinal nerves
   answerIndex: 1
-  explanation: They carry parasympathetic fibres from S2 to S4, which act on muscarinic receptors.
+  explanation: The pelvic splanchnic nerves carry parasympathetic fibres from S2 to S4, which contract the detrusor through muscarinic receptors. The pudendal nerves arise from the same segments, but are somatic and contract the external sphincter.
 - id: urgency-first-line
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - Sling surgery
   - An indwelling catheter
   answerIndex: 0
-  explanation: Gradually lengthening the voiding interval, with urge suppression, is tried for at least six weeks.
+  explanation: Bladder training gradually lengthens the interval between voids and teaches urge suppression, and is tried for at least six weeks. Strict fluid restriction risks dehydration and constipation, and does not teach the bladder to hold a normal volume.
 - id: training-duration
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Three months
   - Eighteen months
   answerIndex: 2
-  explanation: Timing can improve quickly, but structural change in muscle takes months.
+  explanation: Building a thicker, stiffer muscular support for the urethra takes months, so supervised training continues for at least three. Better timing may reduce leaks within four weeks, but that is too soon to judge the effect of strengthening.
 - id: inhibition-frequency
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - 80–100 Hz
   - 150–200 Hz
   answerIndex: 1
-  explanation: Low frequencies are used for reflex inhibition, while 35–50 Hz produces a tetanic pelvic floor contraction.
+  explanation: Low frequencies of about 5–10 Hz are conventionally used to inhibit the detrusor by reflex. The range of 35–50 Hz produces a tetanic pelvic floor contraction, and is chosen when a patient cannot contract voluntarily.
 - id: dry-overactive
   type: tf
   difficulty: 2
@@ -85,7 +85,7 @@
   section: The neurogenic bladder
   prompt: A cauda equina lesion typically causes a flaccid bladder with retention.
   answerIndex: 0
-  explanation: It interrupts the sacral reflex arc that contracts the detrusor.
+  explanation: Damage to the sacral roots interrupts the reflex arc that contracts the detrusor, so the bladder fills and eventually overflows.
 - id: knack
   type: card
   difficulty: 1
