@@ -58,6 +58,7 @@ test.each([
   ['part of an option', 'why wouldnt you just manipulate it', 'Why not “Manipulation of the knee'],
   ['the position of an option', "what's wrong with the third option", 'Why not “Twelve weeks'],
   ['the correct option', 'why a surgeon?', 'is the correct answer'],
+  ['an option, without "why"', 'could it not just need stretching', 'Why not “Prolonged'],
   ['a test', 'how do you do the Lachman test', 'Positive result:'],
   ['a term', 'what does haemarthrosis mean', 'Haemarthrosis:'],
   ['another pathology', 'what are the symptoms of gout', 'Gout, symptoms'],

@@ -1,8 +1,10 @@
 - id: why-not
-  keywords: [why not, wrong, incorrect, rule out, ruled out, what about, instead, other options, the others, my answer, why is it not, could it be, rather than]
+  keywords: [why not, wrong, incorrect, rule out, ruled out, what about, instead, other options, the others, my answer, why is it not, could it be, rather than, tell it from, distinguish]
   examples:
     - Why not this option?
     - Why not the others?
+    - Could this not be that?
+    - How do I tell it from that one?
     - Why is my answer wrong?
     - Why was I wrong?
     - What's wrong with the other options?
@@ -59,9 +61,10 @@
     - What in the history suggests it?
 
 - id: tests
-  keywords: [test, examine, examination, assess, assessment, confirm, investigation, imaging, scan, outcome measure, scale, measure, x-ray, mri]
+  keywords: [test, examine, examination, assess, assessment, confirm, investigation, imaging, scan, outcome measure, scale, measure, x-ray, mri, bloods]
   examples:
     - Which test?
+    - Which bloods should be ordered?
     - Which test would you do?
     - What tests confirm it?
     - How would you examine this patient?
@@ -179,9 +182,10 @@
     - How else can it present?
 
 - id: causes
-  keywords: [cause, risk factors, aetiology, who gets, at risk, mechanism, predispose, pathophysiology, why does it happen]
+  keywords: [cause, risk factors, aetiology, who gets, at risk, mechanism, predispose, pathophysiology, why does it happen, people get]
   examples:
     - What causes it?
+    - Why do people get it?
     - What are the risk factors?
     - Why does it happen?
     - Who gets it?

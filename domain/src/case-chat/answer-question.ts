@@ -87,7 +87,8 @@ export function createCaseAnswerer(library: Library, classifyText: ClassifyText<
     if (namedOptions.length === 0) return false;
     const remainder = removeOptionWords(question, namedOptions);
     const { intent, hasKeyword } = classifyText(remainder);
-    return /\bwhy\b/.test(remainder) || (hasKeyword && ['why-not', 'reasoning'].includes(intent));
+    const isExplicit = hasKeyword || /\b(?:why|not)\b/.test(remainder);
+    return isExplicit && (intent === 'why-not' || intent === 'reasoning');
   }
 
   return function answerQuestion(answeredCase: AnsweredCase, question: string): LibraryAnswer {
@@ -99,6 +100,9 @@ export function createCaseAnswerer(library: Library, classifyText: ClassifyText<
     if (intent === 'unknown' || probability < MIN_PROBABILITY) return toAnswer(CANNOT_ANSWER_TEXT);
     if (intent === 'thanks') return toAnswer(`Glad to help. ${SCOPE}`);
     if (intent === 'reasoning') return explainOptions(answeredCase, [options[correctIndex]!]);
+
+    if (intent === 'why-not' && namedOptions.length > 0)
+      return explainOptions(answeredCase, namedOptions);
 
     const namedEntry = findEntry(question);
     if (namedEntry && (intent === 'why-not' || intent === 'definition')) {
