@@ -1,6 +1,7 @@
 import { buildDevServer } from './build-dev-server';
 import { createDatabaseIfMissing } from './database';
 import { API_PORT, DATABASE_URL } from './settings';
+import { HAS_POCKETSPHINX } from './speech-server';
 import { createTestLogins, TEST_LOGINS, TEST_PASSWORD } from './test-logins';
 
 export async function startApi(): Promise<void> {
@@ -18,6 +19,9 @@ export async function startApi(): Promise<void> {
   await server.listen({ host: '0.0.0.0', port: API_PORT });
 
   console.log(`API:         http://localhost:${API_PORT}`);
+  if (!HAS_POCKETSPHINX) {
+    console.log('Speech:      off (install pocketsphinx and pocketsphinx-en-us to transcribe)');
+  }
   console.log(
     `Test logins: ${TEST_LOGINS.map(({ email }) => email).join(', ')} (password ${TEST_PASSWORD})`,
   );

@@ -29,6 +29,7 @@ import { searchRoutes } from './search/routes';
 import { getSearchIndexStatus } from './search/search-index';
 import type { ServerServices } from './services';
 import { simulatorRoutes } from './simulator/routes';
+import { startJobRunner } from './transcription/job-runner';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -105,5 +106,6 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   server.get('/openapi.json', () => server.swagger());
   await server.register(authRoutes);
   await server.register(registerAuthenticatedRoutes);
+  await startJobRunner(server);
   return server;
 }

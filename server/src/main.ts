@@ -4,6 +4,7 @@ import { buildServer } from './build-server';
 import { migrateDatabase } from './database/migrate';
 import { createSmtpMail } from './mail/smtp-mail';
 import { readSettingsOrExit, settingsSchema } from './settings';
+import { createSpeechServerClient } from './transcription/speech-server-client';
 
 const settings = readSettingsOrExit(settingsSchema);
 
@@ -17,6 +18,13 @@ const server = await buildServer({
         baseUrl: settings.LANGUAGE_MODEL_URL,
         model: settings.LANGUAGE_MODEL_NAME,
         apiKey: settings.LANGUAGE_MODEL_API_KEY,
+      })
+    : undefined,
+  transcriber: settings.SPEECH_SERVER_URL
+    ? createSpeechServerClient({
+        baseUrl: settings.SPEECH_SERVER_URL,
+        model: settings.SPEECH_SERVER_MODEL,
+        apiKey: settings.SPEECH_SERVER_API_KEY,
       })
     : undefined,
   logLevel: settings.LOG_LEVEL,

@@ -1,4 +1,5 @@
 import type { LanguageModel } from './ai/language-model';
+import type { Transcriber } from './transcription/transcriber';
 
 export interface Mail {
   send(message: { to: string; subject: string; text: string }): Promise<void>;
@@ -32,6 +33,8 @@ export interface ServerServices {
   receipts?: Receipts;
   /** When absent, every AI answer comes from the library alone. */
   languageModel?: LanguageModel;
+  /** When absent, a recording fails with that cause. Notes are still summarised. */
+  transcriber?: Transcriber;
   logLevel: string;
   /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string;

@@ -12,6 +12,9 @@ export const settingsSchema = z.object({
   LANGUAGE_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
   LANGUAGE_MODEL_NAME: z.string().min(1).optional(),
   LANGUAGE_MODEL_API_KEY: z.string().min(1).optional(),
+  SPEECH_SERVER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SPEECH_SERVER_MODEL: z.string().min(1).optional(),
+  SPEECH_SERVER_API_KEY: z.string().min(1).optional(),
 });
 
 /** Parses `process.env`. Exits with code 1 after naming each missing or invalid variable. */

@@ -4,6 +4,7 @@ import { AUDIO_TYPES, MAX_RECORDING_MS } from './audio';
 
 export const PAIN_RANGE = { min: 0, max: 10 };
 export const MAX_NOTES_LENGTH = 20_000;
+export const MAX_TRANSCRIPT_LENGTH = 60_000;
 const MIN_BIRTH_YEAR = 1900;
 
 /** Removes NUL and unpaired surrogates, which pasted text can hold and PostgreSQL cannot. */
@@ -70,9 +71,11 @@ export const sessionFieldsSchema = z.object({
   pain: painSchema,
   /** True until the user taps "Save session". */
   isDraft: z.boolean(),
-  transcript: createTextSchema(60_000).nullable(),
+  transcript: createTextSchema(MAX_TRANSCRIPT_LENGTH).nullable(),
   summary: createTextSchema(8000).nullable(),
   summaryStatus: z.enum(['none', 'pending', 'done', 'failed']),
+  /** The cause, for the user, while `summaryStatus` is "failed". */
+  summaryError: createTextSchema(200).nullable(),
 });
 
 export const prescriptionFieldsSchema = z.object({
@@ -142,5 +145,6 @@ export function createBlankSession(): FieldsOf<'session'> {
     transcript: null,
     summary: null,
     summaryStatus: 'none',
+    summaryError: null,
   };
 }

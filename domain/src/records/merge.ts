@@ -12,7 +12,7 @@ import {
 } from './record';
 
 /** Users do not type these, so the last write wins. */
-const CONFLICT_FREE_FIELDS = ['isDraft', 'summary', 'summaryStatus'];
+const CONFLICT_FREE_FIELDS = ['isDraft', 'summary', 'summaryStatus', 'summaryError'];
 
 /**
  * Builds the update from `snapshot`, the record as its editor saw it, to `values`.

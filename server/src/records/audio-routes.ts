@@ -12,6 +12,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { runInTransaction, type Queryable } from '../database/pool';
 import { HttpError } from '../http/errors';
+import { requestSessionProcessing } from '../transcription/request-processing';
 import { applyOperation } from './apply-operation';
 import { createNotFoundError, getRecord, readAudio } from './queries';
 
@@ -49,6 +50,7 @@ async function insertAudioPart(
      ON CONFLICT DO NOTHING`,
     [userId, part.id, content],
   );
+  await requestSessionProcessing(transaction, userId, operation);
   return part;
 }
 

@@ -8,6 +8,7 @@ import { getRecordKey } from '@plinth/domain/records/record';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { runInTransaction } from '../database/pool';
+import { requestSessionProcessing } from '../transcription/request-processing';
 import { applyOperation, updateRecord } from './apply-operation';
 import { audioRoutes } from './audio-routes';
 import {
@@ -33,7 +34,10 @@ export const recordRoutes: FastifyPluginAsyncZod = async (server) => {
   /** Applies all of `operations` or none. */
   function applyBatch(userId: string, operations: Operation[]): Promise<void> {
     return runInTransaction(database, async (transaction) => {
-      for (const operation of operations) await applyOperation(transaction, userId, operation);
+      for (const operation of operations) {
+        await applyOperation(transaction, userId, operation);
+        await requestSessionProcessing(transaction, userId, operation);
+      }
     });
   }
 

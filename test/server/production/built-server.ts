@@ -25,7 +25,7 @@ export function runBuiltFile(
 }
 
 /** Starts the built server as a child process on a free loopback port. */
-export async function startBuiltServer(databaseUrl: string, smtpUrl: string) {
+export async function startBuiltServer(databaseUrl: string, smtpUrl: string, settings = {}) {
   const subprocess = runBuiltFile('main.js', {
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpUrl,
@@ -33,6 +33,7 @@ export async function startBuiltServer(databaseUrl: string, smtpUrl: string) {
     CONTENT_DIRECTORY: CONTENT_OUTPUT_DIRECTORY,
     HOST: '127.0.0.1',
     PORT: '0',
+    ...settings,
   });
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(subprocess.stdout).on('line', (line) => {
@@ -59,11 +60,11 @@ export async function startBuiltServer(databaseUrl: string, smtpUrl: string) {
     };
   }
 
-  /** Sends SIGTERM and returns the exit code. */
-  async function stop() {
-    subprocess.kill('SIGTERM');
+  /** Sends `signal` and returns the exit code. */
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    subprocess.kill(signal);
     return (await subprocess).exitCode;
   }
 
-  return { request: sendRequest, stop };
+  return { url, request: sendRequest, stop };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import pg from 'pg';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -13,6 +13,12 @@ import { DATABASE_URL } from '../../../dev/server/settings';
 import domainPackage from '../../../domain/package.json';
 import serverPackage from '../../../server/package.json';
 import { takeCode } from '../../support/codes';
+import { startMockSpeechServer } from '../../support/mock-speech-server';
+import {
+  AUDIO_SKIP_REASON,
+  createDraftSession,
+  synthesizeRecording,
+} from '../../support/recordings';
 import { PASSWORD } from '../../support/test-server';
 import {
   buildProductionServer,
@@ -39,9 +45,9 @@ afterAll(async () => {
   await dropDatabase(databaseUrl);
 });
 
-async function signUp() {
+async function signUp(instance = first) {
   const email = `${randomUUID()}@example.com`;
-  const { body } = await first.request('POST', '/auth/sign-up', {
+  const { body } = await instance.request('POST', '/auth/sign-up', {
     email,
     password: PASSWORD,
     displayName: 'Student',
@@ -246,3 +252,40 @@ describe('the Pro command', () => {
     });
   });
 });
+
+test.for(['SIGTERM', 'SIGKILL'])(
+  'a transcription interrupted by %s finishes after a restart',
+  async (signal, { skip }) => {
+    skip(AUDIO_SKIP_REASON !== '', AUDIO_SKIP_REASON);
+    // A separate database, because `first` and `second` would otherwise take the job.
+    const jobDatabaseUrl = replaceDatabaseName(
+      DATABASE_URL,
+      `plinth_test_${randomUUID().slice(0, 8)}`,
+    );
+    await createDatabaseIfMissing(jobDatabaseUrl);
+    onTestFinished(() => dropDatabase(jobDatabaseUrl));
+    const speechServer = await startMockSpeechServer();
+    onTestFinished(speechServer.close);
+    const settings = { SPEECH_SERVER_URL: speechServer.baseUrl, PATH: process.env.PATH };
+    const instance = await startBuiltServer(jobDatabaseUrl, mailCatcher.url, settings);
+    const { token } = await signUp(instance);
+    const session = await createDraftSession(instance, token);
+    await session.uploadAudio(await synthesizeRecording('My knee hurts'));
+    await session.saveSession();
+    await vi.waitUntil(() => speechServer.requests.length > 0, WAIT_TIMEOUT_MS);
+
+    expect(await instance.stop(signal)).toBe(signal === 'SIGTERM' ? 0 : undefined);
+    speechServer.setText('My knee hurts.');
+    const restartedInstance = await startBuiltServer(jobDatabaseUrl, mailCatcher.url, settings);
+    onTestFinished(() => restartedInstance.stop());
+
+    await expect
+      .poll(
+        () => restartedInstance.request('GET', `/patients/${session.patientId}`, undefined, token),
+        { timeout: WAIT_TIMEOUT_MS },
+      )
+      .toMatchObject({
+        body: { sessions: [{ summaryStatus: 'done', transcript: 'My knee hurts.' }] },
+      });
+  },
+);

@@ -29,6 +29,9 @@ function SessionRow({ session, recordedMs }: { session: RecordOf<'session'>; rec
         <View className="flex-row flex-wrap gap-1.5">
           <ConflictBadge record={session} />
           {isDraft && <Badge tone="warning" label="Draft" />}
+          {session.fields.summaryStatus === 'failed' && (
+            <Badge tone="danger" label="Transcription failed" />
+          )}
           {pain !== null && <Badge tone="info" label={`Pain ${pain}/10`} />}
           {recordedMs > 0 && <Badge icon={Mic} label={formatDuration(recordedMs)} />}
         </View>

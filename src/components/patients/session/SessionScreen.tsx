@@ -14,6 +14,8 @@ import { ConflictCards } from '../sync/ConflictCards';
 import { RefusedWrites } from '../sync/RefusedWrites';
 import { RecordingCard } from './RecordingCard';
 import { NotesCard, PainCard } from './SessionFields';
+import { SummaryCard } from './SummaryCard';
+import { TranscriptCard } from './TranscriptCard';
 
 function describeSaveState(draft: SessionDraft): string {
   if (draft.error) return 'Not saved';
@@ -77,6 +79,8 @@ export function SessionScreen({ chart, sessionId }: { chart: PatientChart; sessi
         <RecordingCard recorder={draft.recorder} parts={listAudioParts(chart, sessionId)} />
         <NotesCard draft={draft} />
         <PainCard draft={draft} />
+        {storedSession && <SummaryCard session={storedSession} />}
+        <TranscriptCard draft={draft} />
         {storedSession && (
           <Button
             variant="danger"
