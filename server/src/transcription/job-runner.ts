@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { Logger, run, type JobHelpers } from 'graphile-worker';
+import { createPool } from '../database/pool';
 import { processSession } from './process-session';
 import {
   enqueueSessionJob,
@@ -33,8 +34,14 @@ export async function startJobRunner(server: FastifyInstance): Promise<void> {
     });
   }
 
+  // A separate pool, because the listener and each running job hold a connection.
+  const pgPool = createPool(services.databaseUrl, (err) =>
+    log.warn({ err }, 'Job runner connection lost'),
+  );
+  server.addHook('onClose', () => pgPool.end());
+
   const runner = await run({
-    connectionString: services.databaseUrl,
+    pgPool,
     concurrency: CONCURRENCY,
     taskList: {
       [SESSION_TASK]: (payload, helpers) => runSessionJob(payload as SessionJob, helpers),
