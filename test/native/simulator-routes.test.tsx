@@ -38,7 +38,11 @@ test('/simulator lists the scenarios', async () => {
 });
 
 test("the keyboard's send key sends the message", async () => {
-  const messages = [...SESSION.messages, { role: 'patient', text: 'Since Monday.' }];
+  const messages = [
+    ...SESSION.messages,
+    { role: 'user', text: 'Since when?' },
+    { role: 'patient', text: 'Since Monday.' },
+  ];
   await renderApp('/simulator/session-1', {
     responses: {
       'GET /ai/simulator/session-1': SESSION,

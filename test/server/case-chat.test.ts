@@ -77,6 +77,14 @@ test.each([
   expect(answerQuestion(kneeCase, question).text).toBe(CANNOT_ANSWER_TEXT);
 });
 
+test('a question about tests quotes the investigations of the case', () => {
+  const shoulderCase = cases.find(({ id }) => id === 'both-shoulders-in-a-fortnight');
+
+  expect(answerQuestion(shoulderCase, 'what bloods would you order').text).toContain(
+    'for blood tests',
+  );
+});
+
 describe('POST /ai/case-chat', () => {
   const askAboutTreatment = (user) =>
     user.request('POST', '/ai/case-chat', { date: getDate(), question: 'What treatment?' });

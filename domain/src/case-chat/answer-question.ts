@@ -1,3 +1,4 @@
+import { splitSentences } from '../clinical-text/tokenize';
 import { listRebuttals, type AnsweredCase } from '../daily-case/daily-case';
 import type { ClassifyText } from '../intents/classifier';
 import type { Library } from '../pack/library';
@@ -17,6 +18,7 @@ import {
 const MIN_PROBABILITY = 0.4;
 const REFERS_TO_CASE = /\b(?:it|this|that|condition|disease|pathology)\W*$/i;
 const REFERS_TO_ALL_OPTIONS = /\b(?:others?|options|answers|alternatives|rest)\b/i;
+const INVESTIGATION = /\b(?:tests?|scans?|imaging|radiographs?|MRI|CT|ultrasound)\b/;
 
 const SCOPE =
   'I can explain the answer or any option, and tell you about the tests, treatment, signs, causes and differentials.';
@@ -41,6 +43,13 @@ function listImpliedOptions(answeredCase: AnsweredCase, question: string): strin
   return listRebuttals(answeredCase).map(({ option }) => option);
 }
 
+function quoteInvestigations({ management }: AnsweredCase): string {
+  const sentences = splitSentences(management)
+    .map(({ start, end }) => management.slice(start, end))
+    .filter((sentence) => INVESTIGATION.test(sentence));
+  return sentences.length === 0 ? '' : `For this patient: ${sentences.join(' ')}`;
+}
+
 /** Answers about the pathology that the question names, or else about the case's main one. */
 function answerFromLibrary(
   library: Library,
@@ -59,11 +68,9 @@ function answerFromLibrary(
       namedEntry?.type === 'test' ? [namedEntry.id] : [],
     );
     if (namedTest) return describeTest(namedTest);
-    return describeAssessment(
-      library,
-      (isOtherPathology ? pathology : answeredCase).testIds,
-      pathology,
-    );
+    if (isOtherPathology) return describeAssessment(library, pathology.testIds, pathology);
+    const { text, links } = describeAssessment(library, answeredCase.testIds, pathology);
+    return { text: joinParagraphs(quoteInvestigations(answeredCase), text), links };
   }
 
   // General advice can be unsafe for this patient, so the case's own management comes first.
