@@ -14,14 +14,18 @@
   options: [Brachialis, Biceps brachii, Brachioradialis, Pronator teres]
   answerIndex: 0
   explanation: Brachialis inserts on the ulna, which hardly moves as the forearm turns, so its pull is the same in every position. Biceps brachii inserts on the radius, and loses effect in pronation as its tendon wraps around that bone.
-- id: valgus-restraint
+- id: secondary-valgus-restraint
   type: mcq
   difficulty: 2
   section: Resisting sideways forces
-  prompt: Which structure is the main restraint to valgus stress at the flexed elbow?
-  options: [Radial collateral ligament, Ulnar collateral ligament, Interosseous membrane, Annular ligament]
+  prompt: Which structure backs up the ulnar collateral ligament as a secondary restraint to valgus at the elbow?
+  options:
+    - The annular ligament
+    - The radial head
+    - The radial collateral ligament
+    - The biceps tendon
   answerIndex: 1
-  explanation: Valgus opens the medial side of the elbow, and in flexion the anterior bundle of the ulnar collateral ligament resists most of it. The radial collateral ligament lies on the side that is being compressed, and its role is to resist varus.
+  explanation: Valgus presses the outer side of the elbow together, so the radial head acts as a buttress against the capitulum. The radial collateral ligament lies on the same side, but a ligament resists only tension, and this one is tightened by varus.
 - id: biceps-supination-angle
   type: mcq
   difficulty: 2

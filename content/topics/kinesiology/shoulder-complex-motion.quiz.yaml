@@ -14,14 +14,18 @@
   options: [Levator scapulae, Pectoralis minor, Rhomboid major, Serratus anterior]
   answerIndex: 3
   explanation: Serratus anterior draws the inferior angle forwards and outwards, forming a force couple with upper and lower trapezius. Levator scapulae raises the scapula, but because it lifts the medial border it turns the glenoid downwards.
-- id: anterior-restraint
+- id: sternoclavicular-glides
   type: mcq
   difficulty: 3
-  section: Keeping the head in the socket
-  prompt: Which ligament best resists anterior translation of the humeral head in 90° of abduction and lateral rotation?
-  options: [Inferior glenohumeral, Superior glenohumeral, Middle glenohumeral, Coracohumeral]
+  section: Four joints in one chain
+  prompt: How does the medial end of the clavicle glide during elevation and retraction of the shoulder girdle?
+  options:
+    - Down in elevation, backwards in retraction
+    - Down in elevation, forwards in retraction
+    - Upwards in elevation, backwards in retraction
+    - Upwards in elevation, forwards in retraction
   answerIndex: 0
-  explanation: In this position the anterior band of the inferior glenohumeral ligament tightens across the front of the humeral head. The middle glenohumeral ligament also resists anterior translation, but does so mainly at about 45° of abduction.
+  explanation: The clavicle's saddle-shaped end is convex from top to bottom, so it glides down as the shaft rises. A forward glide in retraction would need it to be convex from front to back too, but it is concave and follows the shaft backwards.
 - id: clavicle-in-elevation
   type: mcq
   difficulty: 3
@@ -74,12 +78,12 @@
   prompt: In mid range, glenohumeral stability depends more on the rotator cuff than on the ligaments.
   answerIndex: 0
   explanation: The ligaments are slack in mid range, and the cuff compresses the head into the glenoid.
-- id: scapular-plane
+- id: rotator-strength-ratio
   type: card
   difficulty: 1
-  section: Four joints in one chain
-  prompt: Where is the scapular plane?
-  explanation: About 30° to 40° in front of the frontal plane. Elevation in it is called scaption.
+  section: Deltoid and the rotator cuff
+  prompt: Which are normally stronger at the shoulder, the medial or the lateral rotators?
+  explanation: The medial rotators, which include pectoralis major and latissimus dorsi. Lateral rotation strength is normally about two thirds of medial rotation strength.
 - id: downward-rotators
   type: card
   difficulty: 2

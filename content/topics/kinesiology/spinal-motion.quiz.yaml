@@ -13,7 +13,7 @@
   prompt: Which movement do the lumbar facet joints restrict most?
   options: [Flexion, Extension, Side flexion, Rotation]
   answerIndex: 3
-  explanation: The facets lie close to the sagittal plane, so they meet after only a degree or two of rotation.
+  explanation: The lumbar facets lie close to the sagittal plane, so they meet after only a degree or two of rotation at each segment. They also press together at the end of extension, but first slide far enough to allow 15° to 25° overall.
 - id: side-flexion-facets
   type: mcq
   difficulty: 2

@@ -1,11 +1,15 @@
-- id: opening-muscle
+- id: jaw-close-packed
   type: mcq
   difficulty: 1
-  section: The muscles of mastication
-  prompt: Which muscle of mastication helps to open the mouth?
-  options: [Medial pterygoid, Anterior temporalis, Superficial masseter, Lateral pterygoid]
+  section: One joint with two compartments
+  prompt: In which position is the temporomandibular joint usually described as close-packed?
+  options:
+    - With the teeth slightly apart
+    - With the chin pushed forwards
+    - With the chin moved to one side
+    - With the teeth clenched
   answerIndex: 3
-  explanation: The inferior head of lateral pterygoid pulls the condyle forwards along the articular eminence, which is the translation needed for wide opening. Medial pterygoid also helps to protrude the jaw, but it closes the mouth, with masseter and temporalis.
+  explanation: Clenching the teeth holds each condyle and its disc firmly against the temporal bone, leaving very little joint play. Having the teeth 2 to 4 mm apart, with the lips together and the tongue on the palate, is the resting position.
 - id: normal-opening
   type: mcq
   difficulty: 1
