@@ -1,15 +1,15 @@
-- id: load-constant
+- id: repetitive-cycle
   type: mcq
   difficulty: 1
-  section: Manual handling
-  prompt: What is the load constant in the revised NIOSH lifting equation?
+  section: What makes work demanding
+  prompt: Below which cycle time is a work task traditionally called highly repetitive?
   options:
-  - 15 kg
-  - 23 kg
-  - 32 kg
-  - 40 kg
+    - 5 seconds
+    - 30 seconds
+    - 2 minutes
+    - 10 minutes
   answerIndex: 1
-  explanation: The limit under ideal conditions is 23 kg, and six multipliers reduce it for the real task.
+  explanation: A task is highly repetitive when its cycle lasts under 30 seconds, leaving the same tissues little time to recover. A cycle of 2 minutes qualifies only if one movement fills more than half of it.
 - id: lifting-index
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   - '2.0'
   - '9.0'
   answerIndex: 2
-  explanation: The index is the load divided by the limit. A value above 1 indicates increased risk.
+  explanation: The lifting index is the actual load divided by the recommended limit, so 18 ÷ 9 = 2.0, and values above 1 indicate increased risk. Inverting the division gives 0.5, which would make the task look safe.
 - id: best-control
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Teaching lifting technique
   - Issuing back belts
   answerIndex: 0
-  explanation: Elimination removes the hazard and does not depend on anyone's behaviour.
+  explanation: Removing the lift eliminates the hazard and does not depend on anyone's behaviour. Teaching lifting technique is the most familiar response, but it is an administrative control that leaves the load unchanged and alone does not prevent back pain.
 - id: reach-percentile
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - The tallest current employee
   - A 5th percentile woman
   answerIndex: 3
-  explanation: If the smallest users can reach it, larger users can too.
+  explanation: Reaches are designed for the smallest users, because if a 5th percentile woman can touch the button, larger people can too. A 95th percentile man is the reference for clearances, such as headroom and legroom.
 - id: shift-domain
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
   - Cognitive ergonomics
   - Anthropometric ergonomics
   answerIndex: 1
-  explanation: Organisational ergonomics concerns how work is structured, scheduled and managed.
+  explanation: Organisational ergonomics concerns how work is structured, scheduled and managed, including shifts, pace, breaks and teamwork. Cognitive ergonomics deals with the individual's attention, memory and decisions, as in the design of alarms.
 - id: screen-height
   type: tf
   difficulty: 1
@@ -78,7 +78,7 @@
   section: What makes work demanding
   prompt: Static muscle work causes fatigue sooner than rhythmic work at a similar force.
   answerIndex: 0
-  explanation: A sustained contraction restricts the muscle's own blood flow.
+  explanation: A sustained contraction restricts the muscle's own blood supply, whereas rhythmic work pumps blood through it between efforts.
 - id: training-alone
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - Screening newborns for hip dysplasia
   - Building cycle lanes
   answerIndex: 2
-  explanation: Screening detects a condition at an early, silent stage so that it can be treated promptly.
+  explanation: Newborn hip screening detects a condition at an early, silent stage so that it can be treated promptly, which is secondary prevention. Gait training after a stroke reduces disability from established disease, making it tertiary, while vaccination is primary.
 - id: quaternary
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Tertiary
   - Quaternary
   answerIndex: 3
-  explanation: It protects the patient from the harms of needless investigation and treatment.
+  explanation: Quaternary prevention protects people from the harms of care itself, such as the fear and further procedures that follow a needless scan. Tertiary prevention also concerns people with symptoms, but targets disability caused by the disease.
 - id: ottawa-area
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Screen every adult yearly
   - Promote private insurance
   answerIndex: 0
-  explanation: The charter seeks to change the settings in which people live, as well as policy, communities, skills and services.
+  explanation: Creating supportive environments stands beside healthy public policy, community action, personal skills and reoriented health services. Reorienting services means moving them towards prevention and health promotion, so it should not be confused with expanding specialist hospitals.
 - id: lead-time
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Length bias
   - Healthy volunteer bias
   answerIndex: 1
-  explanation: Survival is counted from diagnosis, so moving the diagnosis earlier lengthens it without any real benefit.
+  explanation: Survival is counted from diagnosis, so finding the disease two years earlier adds two years without postponing death, which is lead-time bias. Length bias also flatters screening, but does so by picking up mainly slow, mild cases.
 - id: adult-activity
   type: mcq
   difficulty: 1
@@ -57,14 +57,14 @@
   - 150–300 minutes
   - 450–600 minutes
   answerIndex: 2
-  explanation: This can be replaced by 75–150 vigorous minutes, and strengthening is added on two or more days.
+  explanation: Adults are advised to do 150–300 minutes of moderate activity a week, with strengthening on two or more days. A total of 75–100 minutes is enough only if the activity is vigorous, since each vigorous minute counts as two.
 - id: rehabilitation-tertiary
   type: tf
   difficulty: 1
   section: The levels of prevention
   prompt: Rehabilitation after a stroke is tertiary prevention.
   answerIndex: 0
-  explanation: It reduces disability from a disease that is already established.
+  explanation: Tertiary prevention reduces disability and complications from a disease that is already established, which is the aim of stroke rehabilitation.
 - id: promotion-education
   type: tf
   difficulty: 1

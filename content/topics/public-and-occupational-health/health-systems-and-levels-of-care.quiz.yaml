@@ -9,7 +9,7 @@
   - Voluntary premiums
   - Direct fees
   answerIndex: 1
-  explanation: Care is financed from taxes and is available on the basis of residence. Payroll contributions characterise the Bismarck model.
+  explanation: A Beveridge system, as in the United Kingdom or Spain, is financed from general taxation and largely provided by public services. Payroll insurance funds are also compulsory, but are linked to employment and define the Bismarck model.
 - id: tertiary-example
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - A home falls visit
   - A regional burns centre
   answerIndex: 3
-  explanation: Tertiary services treat uncommon, complex problems for a large population.
+  explanation: A regional burns centre is tertiary because it concentrates uncommon, complex problems from a large population in one highly specialised team. A district fracture clinic also takes referrals, but is ordinary specialist hospital work, which is secondary care.
 - id: process-measure
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - Mortality at thirty days
   - Share living at home at four months
   answerIndex: 0
-  explanation: Process is the care delivered. Staffing is structure, while survival and residence are outcomes.
+  explanation: Process is what a service does, such as assessing patients by the first day. The share living at home at four months is also a proportion, but describes what happened to patients, making it an outcome; staffing is structure.
 - id: capitation
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Capitation payment
   - Co-payment
   answerIndex: 2
-  explanation: Capitation pays per head, however many visits each person makes.
+  explanation: Capitation pays a fixed sum per registered person, however many visits each makes, which rewards prevention but risks undertreatment. Case-based payment is also a set price, but is paid for each admission of a given type.
 - id: alma-ata
   type: mcq
   difficulty: 2
@@ -57,14 +57,14 @@
   - Specialist hospital building
   - Single-disease campaigns
   answerIndex: 1
-  explanation: It named comprehensive primary health care as the way to achieve health for all.
+  explanation: Alma-Ata named comprehensive primary health care, built on fair distribution and community participation, as the route to health for all. Single-disease campaigns belong to the cheaper, selective approach that many donors preferred afterwards.
 - id: coverage-rehabilitation
   type: tf
   difficulty: 1
   section: Universal health coverage
   prompt: Universal health coverage includes rehabilitation services.
   answerIndex: 0
-  explanation: It spans promotion, prevention, treatment, rehabilitation and palliative care.
+  explanation: Universal coverage spans promotion, prevention, treatment, rehabilitation and palliative care, all of which should be obtainable without financial hardship.
 - id: care-equals-prevention
   type: tf
   difficulty: 2
@@ -78,7 +78,7 @@
   section: Judging quality and value
   prompt: Efficacy describes how well a treatment works in routine practice.
   answerIndex: 1
-  explanation: That is effectiveness. Efficacy is its effect under ideal conditions.
+  explanation: Efficacy is whether a treatment works under ideal conditions. How well it works in routine practice is its effectiveness.
 - id: fee-incentive
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - With a dry towel
   - By changing gloves only
   answerIndex: 1
-  explanation: Alcohol does not kill spores, so they must be washed off.
+  explanation: Clostridioides difficile forms spores, which must be physically washed off with soap and running water. Alcohol rub is preferred for most hand hygiene, but it does not kill spores, and hands are also contaminated as gloves come off.
 - id: airborne-disease
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Catheter-related cystitis
   - Pulmonary tuberculosis
   answerIndex: 3
-  explanation: Its particles remain suspended in air, so a respirator and a negative-pressure room are needed.
+  explanation: Tuberculosis spreads in particles that remain suspended in air, so a respirator and a negative-pressure room are needed. A resistant wound infection may be hard to treat, but it spreads by touch and calls for contact precautions.
 - id: near-miss
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - A sentinel event
   - A violation
   answerIndex: 0
-  explanation: The error was caught before it reached the patient.
+  explanation: The error was caught before it reached the patient, which makes it a near miss, and it should still be reported. It would have become an adverse event only if the wrong treatment had been given and caused harm.
 - id: spaulding
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - A semi-critical item
   - An environmental surface
   answerIndex: 2
-  explanation: Contact with mucosa or broken skin calls for at least high-level disinfection.
+  explanation: An item that touches mucous membrane or broken skin is semi-critical and needs at least high-level disinfection after cleaning. Critical items, such as acupuncture needles, enter sterile tissue and must themselves be sterile.
 - id: latent-condition
   type: mcq
   difficulty: 3
@@ -57,14 +57,14 @@
   - Misreading one oxygen setting
   - Treating the wrong limb
   answerIndex: 1
-  explanation: Latent conditions are weaknesses in the system. The others are active failures by an individual.
+  explanation: Chronic understaffing is a weakness built into the system, which makes errors more likely for whoever is on duty. Forgetting a wheelchair brake may result from it, but is an active failure by a person at the front line.
 - id: standard-all
   type: tf
   difficulty: 1
   section: The chain of infection
   prompt: Standard precautions apply to every patient, whether or not infection is known.
   answerIndex: 0
-  explanation: People can carry transmissible organisms without symptoms or a diagnosis.
+  explanation: People can carry transmissible organisms without symptoms or a diagnosis, so hand hygiene and equipment cleaning cannot be kept for known infections.
 - id: gloves-replace
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
   - 20%
   - 28%
   answerIndex: 1
-  explanation: Only the 400 without pain were at risk, so the incidence is 40 ÷ 400.
+  explanation: Only the 400 workers without pain were at risk of becoming new cases, so the incidence is 40 ÷ 400 = 10%. Dividing by all 500 gives 8%, and wrongly includes those who already had neck pain.
 - id: case-fatality
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - 5%
   - 20%
   answerIndex: 3
-  explanation: Case fatality divides deaths by cases, so it is 40 ÷ 200.
+  explanation: Case fatality divides deaths by the number of people with the disease, so 40 ÷ 200 = 20%. Dividing the same deaths by the whole town gives 0.04%, which is the cause-specific mortality.
 - id: relative-risk
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - '16'
   - '32'
   answerIndex: 0
-  explanation: Relative risk is the ratio of the two risks. Their difference, 16 percentage points, is the attributable risk.
+  explanation: Relative risk is the risk in the exposed divided by that in the unexposed, so 24 ÷ 8 = 3.0. Subtracting one from the other gives 16 percentage points, which is the attributable risk.
 - id: survey-measure
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Point prevalence
   - Relative risk
   answerIndex: 2
-  explanation: It counts existing cases at one moment, regardless of when they began.
+  explanation: Point prevalence counts all existing cases at one moment, regardless of when they began. Cumulative incidence counts only new cases, so it would require following people who were free of knee pain over a period.
 - id: essential-criterion
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - Plausibility
   - Strength
   answerIndex: 1
-  explanation: A cause must precede its effect. The other considerations add weight but may be absent.
+  explanation: Temporality is indispensable, because a cause must come before its effect. Strength of association adds weight, but a true cause may have a weak effect, and a strong association can still result from confounding.
 - id: survival-prevalence
   type: tf
   difficulty: 2
@@ -85,7 +85,7 @@
   section: The burden of disease
   prompt: The word pandemic describes how severe a disease is.
   answerIndex: 1
-  explanation: It describes spread across countries and continents.
+  explanation: A pandemic is an epidemic that has spread across countries and continents. The word says nothing about how severe the illness is.
 - id: daly
   type: card
   difficulty: 2

@@ -9,7 +9,7 @@
   - Longitudinality
   - First contact
   answerIndex: 2
-  explanation: Longitudinality is care of the person over time, across different episodes of illness.
+  explanation: Longitudinality is a continuing relationship with the person over time, across different episodes of illness. Coordination also joins care together, but across services, as when the team follows up a hospital discharge plan.
 - id: ecomap
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - A body chart
   - A nomogram
   answerIndex: 0
-  explanation: An ecomap shows outside relationships, whereas a genogram shows the structure of the family itself.
+  explanation: An ecomap shows the family's links with outside people and services, revealing where support is strong or missing. A genogram looks inwards, mapping the structure and illnesses of the family itself over at least three generations.
 - id: high-risk-care
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - An urgent surgical opinion
   - Psychologically informed therapy
   answerIndex: 3
-  explanation: The tool estimates the risk of persistent disability, largely from psychosocial factors. It does not detect serious disease.
+  explanation: A high-risk result predicts persistent disability, largely from psychosocial factors, so treatment addresses beliefs and distress alongside movement. Immediate imaging misreads the word risk, since the tool is not designed to detect serious spinal disease.
 - id: emergency-triage
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - Heel pain on the first steps of each day
   - Neck stiffness after decorating
   answerIndex: 1
-  explanation: Bladder dysfunction with sciatica suggests cauda equina syndrome.
+  explanation: New difficulty in passing urine with sciatica suggests cauda equina syndrome, in which delay can cause permanent damage. Six months of knee pain on stairs deserves treatment, but long duration alone does not make a mechanical problem urgent.
 - id: matrix-support
   type: mcq
   difficulty: 3
@@ -57,14 +57,14 @@
   - Sharing expertise with the local team
   - Auditing the team's spending
   answerIndex: 2
-  explanation: The specialist advises, teaches and consults jointly, while the local team keeps responsibility for the patient.
+  explanation: In matrix support, the therapist advises, teaches and consults jointly, while the local team keeps responsibility for the patient. Passing each case to a hospital specialist is ordinary referral, which transfers the patient without building the team's skills.
 - id: direct-imaging
   type: tf
   difficulty: 2
   section: First-contact practice
   prompt: Direct access to physiotherapy is associated with more imaging and prescribing.
   answerIndex: 1
-  explanation: Studies generally find less of both, with similar clinical outcomes.
+  explanation: Studies, most of them observational, generally find less imaging and fewer prescriptions with direct access, along with similar clinical outcomes.
 - id: groups-similar
   type: tf
   difficulty: 1
@@ -78,7 +78,7 @@
   section: Working through the team
   prompt: Admission rates for asthma and heart failure can be used as an indicator of primary care quality.
   answerIndex: 0
-  explanation: Timely community care can prevent many of these admissions.
+  explanation: Timely community care can prevent many of these admissions, so high rates suggest that primary care is hard to reach or of poor quality.
 - id: arrival-order
   type: tf
   difficulty: 2

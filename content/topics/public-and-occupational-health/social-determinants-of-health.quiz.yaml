@@ -9,7 +9,7 @@
   - Age, sex and inherited constitution
   - Socioeconomic and cultural conditions
   answerIndex: 3
-  explanation: The economy, culture and environment shape all of the layers within them.
+  explanation: General socioeconomic, cultural and environmental conditions lie outermost, because they shape every layer within them. Social and community networks also lie beyond the individual, but sit much closer in, between lifestyle and living and working conditions.
 - id: inverse-care
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - The healthy worker effect
   - Vertical equity
   answerIndex: 0
-  explanation: Care tends to be least available to the populations that need it most.
+  explanation: Tudor Hart's inverse care law states that good care tends to be least available where it is most needed. Vertical equity would be the opposite arrangement, with more physiotherapists provided for the district that has more disability.
 - id: vertical-equity
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Booking in order of arrival
   - A flat fee for all patients
   answerIndex: 1
-  explanation: Vertical equity treats people differently in proportion to their differing needs.
+  explanation: Vertical equity gives more help to those with greater need, such as a longer visit for someone who needs an interpreter. The same visit length for everyone is equality, which looks fair but ignores differences in need.
 - id: structural
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - National policy on access to education
   - Stress from caring for a relative
   answerIndex: 2
-  explanation: Structural determinants create social position. Housing, behaviour and stress are intermediary routes.
+  explanation: Education policy is structural because it helps to sort people into social positions, shaping their later work and income. Damp housing concerns a physical structure, but is an intermediary determinant, one route by which social position reaches the body.
 - id: upstream
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
   - Regulating the loads lifted at work
   - Referring for surgery
   answerIndex: 2
-  explanation: Regulation changes the conditions that produce the problem for everyone exposed.
+  explanation: Regulating loads changes the conditions that produce the problem for everyone exposed, before anyone is hurt. A leaflet may seem preventive, but giving it to injured staff comes after the harm and relies on individual effort.
 - id: only-poorest
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
   - Blue flag
   - Black flag
   answerIndex: 2
-  explanation: Blue flags are perceptions of work and its relationships. Black flags are objective rules and systems.
+  explanation: Her belief about the supervisor is a perception of work and its relationships, which is a blue flag. Black flags also concern work, but are objective features of the system, such as having no policy for modified duties.
 - id: job-strain
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Low demands, low control
   - Low demands, high control
   answerIndex: 0
-  explanation: Heavy demands are most harmful when the worker has little say in how to meet them.
+  explanation: Job strain arises when demands are heavy and the worker has little say in how to meet them. High demands with high control are much better tolerated, because the person can choose their own methods and pace.
 - id: white-fingers
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - Lateral elbow tendinopathy
   - Hand-arm vibration syndrome
   answerIndex: 3
-  explanation: Prolonged vibration damages the small vessels and nerves of the fingers.
+  explanation: Years of using vibrating tools damage the small vessels and nerves of the fingers, causing numbness and blanching in the cold. Complex regional pain syndrome also changes skin colour, but usually follows an injury and is dominated by disproportionate pain.
 - id: useful-advice
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - No work until free of all pain
   - Take care when lifting
   answerIndex: 1
-  explanation: Good advice is specific, states what the person can do and has a time limit.
+  explanation: A limit of 8 kg for two weeks says what the worker can do, in measurable terms and for a stated time. Light duties until further notice sounds helpful, but gives the manager neither a load nor a review date.
 - id: schilling-one
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Hypertension
   - Asthma
   answerIndex: 1
-  explanation: Silicosis requires exposure to silica dust. Work may contribute to or aggravate the others.
+  explanation: Silicosis cannot develop without exposure to silica dust, so work is a necessary cause. Low back pain is often work-related too, but has many other causes, which places it in group II, where work is a contributing factor.
 - id: pain-free
   type: tf
   difficulty: 1
