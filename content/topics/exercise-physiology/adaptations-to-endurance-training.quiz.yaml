@@ -5,7 +5,7 @@
   prompt: Which maximal value does not increase with endurance training?
   options: [Stroke volume, Cardiac output, Ventilation, Heart rate]
   answerIndex: 3
-  explanation: Maximal heart rate depends on age, and stays the same or falls slightly with training.
+  explanation: Maximal heart rate depends on age, and stays the same or falls slightly with training. Maximal cardiac output still rises despite this, because the larger, better-filled ventricle ejects a greater stroke volume with each beat.
 - id: fixed-workload
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: After three months of aerobic training, which value is about the same as before when cycling at 75 W?
   options: [Heart rate, Oxygen uptake, Stroke volume, Blood lactate]
   answerIndex: 1
-  explanation: The work costs the same energy. It is delivered with fewer, larger heartbeats and less reliance on glycolysis.
+  explanation: Cycling at 75 W costs the same energy however fit the rider is, so oxygen uptake hardly changes. Heart rate does change, falling because a larger stroke volume now delivers that oxygen in fewer beats.
 - id: earliest-change
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which adaptation to endurance training appears first?
   options: [A larger plasma volume, A greater red cell mass, A thicker ventricular wall, More muscle capillaries]
   answerIndex: 0
-  explanation: Plasma expands within days, whereas structural changes take weeks or months.
+  explanation: Plasma volume expands by about 10% within the first week or two, which improves cardiac filling. Red cell mass rises more slowly, and this lag is why haemoglobin concentration may dip early in training.
 - id: lung-disease-benefit
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
     - It lowers the ventilation needed for a given task
     - It reverses narrowing of the airways
   answerIndex: 2
-  explanation: More oxidative muscles produce less acid and carbon dioxide at a given workload. Lung function itself changes little.
+  explanation: Fitter leg muscles produce less acid and carbon dioxide at a given workload, so the same walk needs less breathing. Training does not reverse the narrowing of the airways, and spirometry stays much as it was even when walking improves.
 - id: fuel-shift
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
     - More fat is used and more lactate forms
     - Less fat is used and more lactate forms
   answerIndex: 1
-  explanation: Extra mitochondria favour fat oxidation and reduce the stimulus to glycolysis, which spares glycogen.
+  explanation: With more mitochondria sharing the work, trained muscle burns more fat and stimulates glycolysis less, which spares glycogen. Lactate does not rise alongside the extra fat use, because it is formed from carbohydrate and so falls as glycolysis slows.
 - id: resting-output
   type: tf
   difficulty: 2

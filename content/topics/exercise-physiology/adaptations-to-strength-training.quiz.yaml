@@ -5,7 +5,7 @@
   prompt: What mainly explains a beginner's strength gain after three weeks of resistance training?
   options: [Better neural activation, Larger type II muscle fibres, A greater number of fibres, Thicker tendons]
   answerIndex: 0
-  explanation: Recruitment, firing rate and coordination improve before there has been time for much growth.
+  explanation: In the first weeks the nervous system learns to recruit more motor units, fire them faster and coordinate the muscles better. Type II fibres do enlarge, but growth is barely detectable at three weeks and becomes evident at eight to twelve.
 - id: fibre-shift
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: Which change of fibre type is most typical of resistance training?
   options: [Type I to type IIx, Type IIa to type IIx, Type IIx to type IIa, Type IIa to type I]
   answerIndex: 2
-  explanation: Type IIx fibres that are recruited regularly take on the more fatigue-resistant IIa form.
+  explanation: Type IIx fibres that are recruited regularly take on the more fatigue-resistant IIa form. Although heavy lifting might be expected to create more of the fastest fibres, a shift from IIa to IIx is what follows inactivity.
 - id: satellite-role
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - They form new motor end plates
     - They secrete testosterone
   answerIndex: 1
-  explanation: They multiply and fuse with the fibre, giving it more nuclei to maintain a larger volume.
+  explanation: Satellite cells are muscle stem cells that multiply after loading and fuse with the fibre, adding nuclei to support its larger volume. No new motor end plates are needed, because hypertrophy enlarges existing fibres that already have a nerve supply.
 - id: maximal-strength-dose
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
     - 5 repetitions at 40% of 1RM
     - 4 repetitions at 85% of 1RM
   answerIndex: 3
-  explanation: Maximal strength is specific to heavy loads, which give practice in recruiting the largest motor units at high force.
+  explanation: A trained adult gains most maximal strength from 1 to 6 repetitions at 80% of 1RM or more, which gives practice in recruiting the largest motor units. Five repetitions at 40% is far too light, and suits power training if moved fast.
 - id: slowest-adaptation
   type: mcq
   difficulty: 1
@@ -45,14 +45,14 @@
   prompt: Which adaptation to resistance training takes longest to become measurable?
   options: [Motor unit firing rate, Muscle fibre diameter, Bone mineral density, Tendon stiffness]
   answerIndex: 2
-  explanation: Bone remodels slowly, and a change in density needs at least six months.
+  explanation: Bone remodels slowly, so a measurable change in density takes at least six months and amounts to only about 1–3%. Tendon also lags behind muscle, but its stiffness can increase after two to three months of heavy loading.
 - id: hyperplasia
   type: tf
   difficulty: 1
   section: How muscle grows
   prompt: Adult human muscle grows mainly by increasing its number of fibres.
   answerIndex: 1
-  explanation: It grows by enlarging the fibres that it already has.
+  explanation: It grows by hypertrophy, adding myofibrils to the fibres that it already has. New fibres contribute little if anything in humans.
 - id: light-load-growth
   type: tf
   difficulty: 3

@@ -1,15 +1,11 @@
-- id: normal-pressure-response
+- id: muscle-flow-share
   type: mcq
   difficulty: 1
-  section: Blood pressure in different kinds of work
-  prompt: What is the normal blood pressure response to progressively harder cycling?
-  options:
-    - Systolic is steady and diastolic rises
-    - Systolic falls and diastolic is steady
-    - Systolic rises and diastolic is steady
-    - Systolic and diastolic rise equally
+  section: The response in numbers
+  prompt: About what share of cardiac output goes to skeletal muscle during maximal exercise?
+  options: [15–20%, 45–50%, 80–85%, 95–100%]
   answerIndex: 2
-  explanation: Greater cardiac output raises systolic pressure, while dilation in the working muscles keeps diastolic pressure from rising.
+  explanation: Local dilators open the vessels of working muscle while sympathetic activity constricts those of the gut and kidneys, so muscle receives about 80–85% of the output. A share of 15–20% is what it receives at rest.
 - id: karvonen-calculation
   type: mcq
   difficulty: 3
@@ -17,7 +13,7 @@
   prompt: A 40-year-old has a resting heart rate of 60 beats/min. Using 220 minus age, what is the target at 50% of heart rate reserve?
   options: [90 beats/min, 120 beats/min, 135 beats/min, 150 beats/min]
   answerIndex: 1
-  explanation: The maximum is 180 and the reserve is 120. Half of the reserve added to the resting rate gives 120.
+  explanation: The predicted maximum is 180, so the reserve is 120, and half of it added to the resting 60 gives 120 beats/min. An answer of 90 beats/min is simply half of the maximum and ignores the resting rate.
 - id: myocardial-demand
   type: mcq
   difficulty: 2
@@ -29,7 +25,7 @@
     - Stroke volume × pulse pressure
     - Stroke volume × heart rate
   answerIndex: 0
-  explanation: The rate-pressure product reflects how often the ventricle contracts and how much pressure it must generate.
+  explanation: Heart rate × systolic pressure, the rate-pressure product, reflects how often the ventricle contracts and how much pressure it must generate. Stroke volume × heart rate is cardiac output, which measures flow but leaves out the pressure that the heart works against.
 - id: drift-pattern
   type: mcq
   difficulty: 2
@@ -41,7 +37,7 @@
     - Heart rate and stroke volume both rise
     - Heart rate rises and stroke volume falls
   answerIndex: 3
-  explanation: Heat and fluid loss reduce cardiac filling, and a faster rate keeps cardiac output about the same.
+  explanation: Rising temperature and a shrinking plasma volume reduce stroke volume, and heart rate creeps up to keep cardiac output about the same. If both rose, cardiac output would climb, which is the response to a higher workload instead of a constant one.
 - id: reduced-flow
   type: mcq
   difficulty: 1
@@ -49,14 +45,14 @@
   prompt: Which of these receives much less blood during hard exercise than at rest?
   options: [Myocardium, Brain, Kidneys, Diaphragm]
   answerIndex: 2
-  explanation: Sympathetic constriction diverts blood from the kidneys and gut. Flow to the heart and breathing muscles rises.
+  explanation: Sympathetic activity constricts the arterioles of the kidneys and gut, diverting their blood to working muscle. The brain receives a smaller share of a much larger cardiac output, but its actual blood flow is maintained.
 - id: arm-exercise
   type: tf
   difficulty: 2
   section: Blood pressure in different kinds of work
   prompt: At the same oxygen uptake, arm exercise raises blood pressure more than leg exercise.
   answerIndex: 0
-  explanation: A smaller vascular bed dilates and sympathetic drive is greater.
+  explanation: With a smaller muscle mass at work, less of the vascular bed dilates and sympathetic drive is greater, so pressure rises further.
 - id: stroke-volume-linear
   type: tf
   difficulty: 2

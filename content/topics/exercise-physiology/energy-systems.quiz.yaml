@@ -5,7 +5,7 @@
   prompt: Which process resupplies most of the ATP for a single maximal jump?
   options: [Breakdown of stored phosphocreatine, Oxidation of muscle glycogen, Beta-oxidation of fatty acids, Glycolysis of blood glucose]
   answerIndex: 0
-  explanation: It takes a single reaction, so it delivers ATP faster than any other route, though only for seconds.
+  explanation: Phosphocreatine rebuilds ATP in a single reaction, so it is the fastest source and dominates efforts lasting a few seconds. Glycolysis also needs no oxygen, but takes ten reactions and leads only in efforts of about 15 to 60 seconds.
 - id: glycolysis-enzyme
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which enzyme limits the rate of glycolysis?
   options: [Creatine kinase, Lactate dehydrogenase, Phosphofructokinase, Citrate synthase]
   answerIndex: 2
-  explanation: Phosphofructokinase is the main control point, and is stimulated as the breakdown products of ATP accumulate.
+  explanation: Phosphofructokinase is the main control point of glycolysis, and speeds up as the breakdown products of ATP accumulate. Lactate dehydrogenase acts afterwards, converting pyruvate to lactate, so it follows the rate of the pathway instead of setting it.
 - id: exchange-ratio-fuel
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: During steady exercise the respiratory exchange ratio is 0.73. Which fuel is supplying most of the energy?
   options: [Muscle glycogen, Fatty acids, Blood glucose, Amino acids]
   answerIndex: 1
-  explanation: Pure fat oxidation gives a ratio of 0.70 and pure carbohydrate 1.00, so this value is close to fat alone.
+  explanation: Pure fat oxidation gives a ratio of 0.70 and pure carbohydrate 1.00, so 0.73 means that fatty acids supply nearly all the energy. Muscle glycogen is a carbohydrate, and would push the ratio towards 1.00 if it were the main fuel.
 - id: phosphocreatine-recovery
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: After an all-out sprint, about how long does phosphocreatine take to recover almost fully?
   options: [5–10 seconds, 20–30 seconds, 45–60 minutes, 3–5 minutes]
   answerIndex: 3
-  explanation: About half returns in 30 seconds and nearly all within a few minutes, which is why heavy sets need long rests.
+  explanation: Phosphocreatine is rebuilt with ATP from the mitochondria and is almost restored in three to five minutes, which is why heavy sets need long rests. After 20 to 30 seconds, only about half of what was used has returned.
 - id: equal-contribution
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: In a maximal effort of which duration are the total aerobic and anaerobic contributions closest to equal?
   options: [10 seconds, 25 seconds, 75 seconds, 10 minutes]
   answerIndex: 2
-  explanation: Anaerobic supply dominates shorter efforts, but oxygen uptake rises fast enough to provide half of the total by a little over a minute.
+  explanation: Oxygen uptake rises quickly enough for aerobic metabolism to supply about half of the total energy in a maximal effort of 75 seconds. In an effort of 25 seconds, phosphocreatine and glycolysis still provide three-quarters or more.
 - id: lactate-soreness
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: When does delayed-onset muscle soreness usually peak after exercise?
   options: [1–2 hours, 6–12 hours, 1–3 days, 7–10 days]
   answerIndex: 2
-  explanation: It builds over the first day, peaks between 24 and 72 hours and settles within about a week.
+  explanation: The response to microscopic damage takes time to sensitise nerve endings, so soreness peaks between 24 and 72 hours and settles within about a week. At 6 to 12 hours it has usually not yet begun.
 - id: maintenance-variable
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which training variable is most important to preserve when the aim is to maintain fitness on less exercise?
   options: [Intensity, Frequency, Duration, Variety]
   answerIndex: 0
-  explanation: Sessions can be fewer and shorter for many weeks with little loss, as long as they stay hard.
+  explanation: Each hard session renews the stimulus that produced the adaptation, so fitness is held for weeks as long as intensity is kept. Frequency matters much less, and like duration can be cut by up to about two thirds.
 - id: central-fatigue-sign
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: As a maximal contraction is sustained, stimulating the motor nerve adds more and more extra force. What does this show?
   options: [Glycogen depletion, Neuromuscular block, Fibre damage, Central fatigue]
   answerIndex: 3
-  explanation: The muscle can still produce more force than the nervous system is asking of it, so voluntary drive has fallen.
+  explanation: The extra force shows that the muscle can do more than the brain and cord are asking of it, so voluntary drive has fallen. With a neuromuscular block, impulses from the stimulator would fail at the junction just as voluntary ones do.
 - id: early-detraining
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: What mainly causes the fall in maximal oxygen uptake in the first two weeks without training?
   options: [Lower maximal heart rate, Lower circulating blood volume, Smaller lung volumes, Fewer muscle fibres]
   answerIndex: 1
-  explanation: Plasma volume shrinks within days, which reduces cardiac filling and stroke volume.
+  explanation: Plasma volume shrinks within days of stopping, which reduces cardiac filling, stroke volume and therefore maximal cardiac output. Maximal heart rate is not the cause, because it depends on age and does not fall when training stops.
 - id: dark-urine
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
     - Repeat the class at a lower effort
     - Book a deep tissue massage
   answerIndex: 0
-  explanation: Dark urine suggests myoglobin from rhabdomyolysis, which can cause acute kidney injury.
+  explanation: Severe pain, swelling and dark urine suggest rhabdomyolysis, in which myoglobin from damaged muscle can cause acute kidney injury. The timing resembles delayed-onset soreness, but that never darkens the urine, so stretching and waiting a week would be unsafe.
 - id: stretching-prevents-soreness
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: What oxygen uptake corresponds to 1 MET?
   options: [1.0 mL/kg/min, 3.5 mL/kg/min, 5.0 mL/kg/min, 7.5 mL/kg/min]
   answerIndex: 1
-  explanation: One MET is the conventional oxygen cost of sitting at rest, 3.5 mL per kilogram per minute.
+  explanation: One metabolic equivalent is the conventional oxygen cost of sitting at rest, 3.5 mL/kg/min, or about 250 mL/min for a 70 kg adult. The figure of 5 belongs to a different conversion, the kilocalories released by each litre of oxygen.
 - id: fick-calculation
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: Cardiac output is 15 L/min and the tissues remove 120 mL of oxygen from each litre of blood. What is the oxygen uptake?
   options: [0.8 L/min, 1.2 L/min, 3.0 L/min, 1.8 L/min]
   answerIndex: 3
-  explanation: By the Fick equation, uptake is flow multiplied by extraction, so 15 × 120 = 1,800 mL/min.
+  explanation: By the Fick equation, uptake is cardiac output multiplied by oxygen extraction, so 15 × 120 = 1,800 mL/min, or 1.8 L/min. An uptake of 1.2 L/min at this extraction would mean a cardiac output of only 10 L/min.
 - id: main-limit
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: What chiefly limits maximal oxygen uptake in a healthy person at sea level?
   options: [Maximal cardiac output, Maximal minute ventilation, Muscle glycogen content, Vital capacity]
   answerIndex: 0
-  explanation: The lungs have reserve and the muscles could use more oxygen than the circulation can bring them.
+  explanation: The muscles could use more oxygen than they receive, so the ceiling is set by how much blood the heart can deliver. Breathing feels like the limit, but healthy people still have ventilation in reserve at exhaustion.
 - id: primary-criterion
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Oxygen uptake levels off as workload still rises
     - Breathing becomes too heavy for conversation
   answerIndex: 2
-  explanation: A plateau shows that uptake can rise no further. The other findings all appear at submaximal workloads.
+  explanation: A plateau despite a rising workload shows directly that oxygen uptake can go no higher; without it, the result is called a peak value. Reaching 85% of predicted maximal heart rate is the usual end point of a submaximal test.
 - id: capacity-in-mets
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: A patient's peak oxygen uptake is 28 mL/kg/min. What is this in METs?
   options: [4 METs, 8 METs, 10 METs, 14 METs]
   answerIndex: 1
-  explanation: Dividing 28 by the resting value of 3.5 gives 8.
+  explanation: One MET is 3.5 mL/kg/min, so the patient's capacity is 28 ÷ 3.5 = 8 METs, about the cost of jogging at 8 km/h. A capacity of 10 METs would need a peak uptake of 35 mL/kg/min.
 - id: trained-deficit
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: By which route is most heat lost during hard exercise on a warm day?
   options: [Conduction, Evaporation, Radiation, Convection]
   answerIndex: 1
-  explanation: The other routes need surroundings cooler than the skin, while evaporating sweat removes heat even in hot air.
+  explanation: Each litre of sweat that evaporates removes about 2,400 kJ, and this works even in hot air. Radiation is the main route at rest in a cool room, but it dwindles as the surroundings approach skin temperature.
 - id: heat-stroke-sign
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which finding in an overheated runner points to heat stroke instead of heat exhaustion?
   options: [Heavy sweating, A rapid pulse, Muscle cramps, New confusion]
   answerIndex: 3
-  explanation: Dysfunction of the central nervous system defines heat stroke. The other signs occur in both conditions.
+  explanation: Heat stroke involves dysfunction of the central nervous system, whereas a person with heat exhaustion stays mentally clear. Heavy sweating does not separate the two, because an athlete with exertional heat stroke is often still sweating.
 - id: acclimatised-sweat
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - It starts later and is less salty
     - It starts later and is more salty
   answerIndex: 0
-  explanation: The glands respond at a lower core temperature and reabsorb more sodium under the influence of aldosterone.
+  explanation: After about 10 to 14 days the glands respond at a lower core temperature and produce more sweat, which improves cooling. The larger flow does not make it saltier, because aldosterone causes the glands to reclaim more sodium.
 - id: overdrinking-runner
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: A slow marathon finisher is confused and vomiting, has gained 2 kg and has a rectal temperature of 37.8 °C. What is most likely?
   options: [Exertional heat stroke, Severe dehydration, Hyponatraemia, Heat syncope]
   answerIndex: 2
-  explanation: Weight gain shows that intake exceeded losses and diluted the blood sodium. The temperature is too low for heat stroke.
+  explanation: Weight gain shows that the runner drank more than was lost, diluting the blood sodium and causing confusion and vomiting. Exertional heat stroke also causes confusion, but the rectal temperature would be above about 40 °C.
 - id: sweat-rate
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: In two hours a player loses 1.4 kg, drinks 1 L and passes no urine. What is the hourly sweat rate?
   options: [0.7 L, 1.2 L, 1.4 L, 2.4 L]
   answerIndex: 1
-  explanation: Total sweat is the mass lost plus the fluid drunk, 2.4 L, spread over two hours.
+  explanation: Each kilogram lost is about a litre, so total sweat is 1.4 + 1 = 2.4 L, or 1.2 L an hour. An answer of 0.7 L counts only the change in mass and forgets the litre that was drunk.
 - id: sweating-excludes-stroke
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
     - A rise in blood lactate concentration
     - An increase in core temperature
   answerIndex: 1
-  explanation: Central command and limb receptors act within a breath, before blood chemistry or temperature can change.
+  explanation: Central command from the brain and receptors in the moving limbs raise ventilation within a breath or two. The step is too quick to be chemical, and arterial oxygen tension stays almost unchanged in a healthy person during exercise.
 - id: ventilation-calculation
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: A cyclist takes 30 breaths a minute with a tidal volume of 2 L. What is the minute ventilation?
   options: [15 L/min, 32 L/min, 45 L/min, 60 L/min]
   answerIndex: 3
-  explanation: Minute ventilation is tidal volume multiplied by frequency, so 2 × 30 = 60 L/min.
+  explanation: Minute ventilation is tidal volume multiplied by breathing frequency, so 2 × 30 = 60 L/min. An answer of 15 L/min comes from dividing the frequency by the volume, and is only about twice the resting ventilation.
 - id: maximal-blood-gases
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
     - Carbon dioxide falls and pH rises
     - Carbon dioxide rises and pH rises
   answerIndex: 0
-  explanation: Metabolic acidosis lowers the pH, and the hyperventilation that partly compensates for it lowers carbon dioxide.
+  explanation: Metabolic acidosis lowers the pH, and the hyperventilation that partly compensates for it lowers arterial carbon dioxide. The muscles produce far more carbon dioxide than at rest, but its arterial level does not rise because breathing increases even more.
 - id: hyperinflation-effect
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which measure falls as dynamic hyperinflation develops during exercise?
   options: [End-expiratory volume, Breathing frequency, Inspiratory capacity, Work of breathing]
   answerIndex: 2
-  explanation: Trapped air raises the volume from which each breath starts, which leaves less room to breathe in.
+  explanation: Trapped air raises the volume from which each breath starts, leaving less room to breathe in, so inspiratory capacity falls. End-expiratory volume falls during exercise in healthy people, but its rise is what defines dynamic hyperinflation.
 - id: breathing-reserve-case
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   prompt: A patient with a maximal voluntary ventilation of 40 L/min stops exercising while breathing 39 L/min. What does this suggest?
   options: [A submaximal effort, A ventilatory limit, A circulatory limit, A normal response]
   answerIndex: 1
-  explanation: Almost no breathing reserve remains. Healthy people stop with at least 15–20% unused.
+  explanation: The patient is using almost all of their breathing capacity, and a reserve below about 15% indicates a ventilatory limit. Someone who reaches a circulatory limit, as healthy people do, stops while using only about 60–80% of that capacity.
 - id: depth-first
   type: tf
   difficulty: 1
