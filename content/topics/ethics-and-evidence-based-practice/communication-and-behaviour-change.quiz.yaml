@@ -9,7 +9,7 @@
   - Preparation
   - Maintenance
   answerIndex: 1
-  explanation: She is considering change but remains ambivalent and has no immediate plan.
+  explanation: Considering change within the next few months while remaining ambivalent is contemplation. Preparation would mean intending to act within a month and making a specific plan, while in precontemplation there is no intention to change.
 - id: efficacy-source
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Reading about the benefits
   - Having succeeded at the task oneself
   answerIndex: 3
-  explanation: Personal mastery is the most convincing evidence that one can do something.
+  explanation: Succeeding at the task, which Bandura called mastery experience, is the most convincing evidence that one can do it. Encouragement from a clinician also builds confidence, but is weaker and is quickly undone by a failed attempt.
 - id: check-understanding
   type: mcq
   difficulty: 1
@@ -33,7 +33,7 @@
   - Give them a leaflet
   - Repeat the instructions slowly
   answerIndex: 0
-  explanation: Teach-back reveals what was really understood, while a yes may only be polite.
+  explanation: A demonstration is a form of teach-back, showing what was really understood and letting errors be corrected at once. Asking whether the patient understands nearly always produces a yes, which may only be polite.
 - id: opportunity-barrier
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - Physical opportunity
   - Psychological capability
   answerIndex: 2
-  explanation: The barrier lies in the environment, so teaching or persuasion will not remove it.
+  explanation: Having nowhere safe to walk is a barrier in the environment, so physical opportunity is lacking. Physical capability refers to the person's own strength and skill, and this patient is already able, so more training would not help.
 - id: reflective-reply
   type: mcq
   difficulty: 3
@@ -57,14 +57,14 @@
   - Everyone enjoys the gym once they start
   - You should go three times a week
   answerIndex: 1
-  explanation: A reflection acknowledges his objection and highlights his own wish to change.
+  explanation: Saying that he wants a way to get fit that suits him is a reflection, which acknowledges his objection and highlights his own wish to change. Warning that he will get worse argues for change and invites him to argue back.
 - id: nocebo
   type: tf
   difficulty: 1
   section: Explaining without harming
   prompt: Alarming explanations from a clinician can increase a patient's pain.
   answerIndex: 0
-  explanation: Negative expectations can amplify symptoms, which is the nocebo effect.
+  explanation: Negative expectations can amplify pain and disability. This is the nocebo effect, and patients may remember a careless phrase for years.
 - id: more-exercises
   type: tf
   difficulty: 1

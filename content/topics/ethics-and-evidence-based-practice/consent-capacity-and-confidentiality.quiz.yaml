@@ -9,7 +9,7 @@
   - A voluntary decision
   - A witness
   answerIndex: 2
-  explanation: Consent must be voluntary, informed and given with capacity. It need not usually be written.
+  explanation: 'Consent is valid only when it is voluntary, informed and given by a person with capacity. A signed form is merely evidence of a discussion: it does not prove understanding, and oral consent is enough for most physiotherapy.'
 - id: capacity-ability
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Agreeing with advice
   - Reading a consent form
   answerIndex: 1
-  explanation: The person must understand, retain, use or weigh the information and communicate a decision.
+  explanation: Capacity requires the person to understand, retain, and use or weigh the relevant information, and to communicate a decision. Knowing the date and place tests orientation, and someone who is disoriented may still be able to make a particular choice.
 - id: capable-refusal
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Stand him up with a colleague
   - Discharge him from physiotherapy
   answerIndex: 0
-  explanation: His refusal must be respected, but it does not end the duty to offer care.
+  explanation: An adult with capacity may refuse, so the discussion is recorded and treatment is offered again later. Discharging him treats one refusal as permanent and abandons the duty to offer care, and no relative can consent in his place.
 - id: justified-disclosure
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - A spouse telephones for news
   - A child appears to be suffering abuse
   answerIndex: 3
-  explanation: Protecting someone from serious harm can outweigh confidentiality. The other requests need the patient's permission.
+  explanation: Protecting a child from serious harm outweighs confidentiality, so the minimum necessary information goes to the proper authority. A spouse who telephones may seem entitled to news, but relatives, like employers and coaches, need the patient's permission.
 - id: material-risk
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Those the patient would find significant
   - Only those that the patient has asked about
   answerIndex: 2
-  explanation: Materiality is judged from the patient's position and does not depend on a percentage.
+  explanation: A risk must be disclosed if a reasonable person in the patient's position, or this particular patient, would think it significant, however rare it is. What most clinicians would mention reflects the older professional standard, which Montgomery replaced.
 - id: dementia-capacity
   type: tf
   difficulty: 1
@@ -78,7 +78,7 @@
   section: Confidentiality and records
   prompt: The duty of confidentiality continues after a patient has died.
   answerIndex: 0
-  explanation: Professional codes continue to protect the information.
+  explanation: Professional codes continue to protect information after death, because patients confide in clinicians on the understanding that it will stay private.
 - id: psychiatrist-only
   type: tf
   difficulty: 3

@@ -9,19 +9,19 @@
   - 80%
   - 90%
   answerIndex: 3
-  explanation: Sensitivity is true positives divided by everyone with the condition, so it is 45 ÷ 50.
-- id: rule-out
+  explanation: Sensitivity is true positives divided by everyone with the condition, so 45 ÷ 50 = 90%. The figure of 80% is the specificity, since 80 of the 100 people without a tear test negative.
+- id: cut-off-trade-off
   type: mcq
   difficulty: 1
-  section: Sensitivity and specificity
-  prompt: Which result is most useful for ruling a condition out?
+  section: Cut-offs and combinations
+  prompt: The cut-off of a screening test is moved so that more people count as positive. What happens to its accuracy?
   options:
-  - A negative, highly sensitive test
-  - A positive, highly sensitive test
-  - A negative, highly specific test
-  - A positive, highly specific test
+    - Sensitivity rises, specificity falls
+    - Sensitivity falls, specificity rises
+    - Sensitivity and specificity both rise
+    - Sensitivity and specificity both fall
   answerIndex: 0
-  explanation: A sensitive test misses few cases, so a negative result makes the condition unlikely.
+  explanation: A more inclusive cut-off catches more true cases, so sensitivity rises. The two values cannot both improve, because the same change labels more healthy people as positive, which lowers specificity.
 - id: calculate-ratio
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - '3.0'
   - '7.0'
   answerIndex: 2
-  explanation: Sensitivity is divided by 1 minus specificity, so 0.90 ÷ 0.30 = 3.
+  explanation: The positive likelihood ratio is sensitivity divided by 1 minus specificity, so 0.90 ÷ 0.30 = 3.0. Dividing by specificity itself gives 1.3, but the denominator must be the false positive rate.
 - id: low-prevalence
   type: mcq
   difficulty: 2
@@ -45,7 +45,7 @@
   - The test's specificity
   - The share of true negatives
   answerIndex: 1
-  explanation: With fewer true cases, false positives make up more of the positive results.
+  explanation: With fewer true cases, false positives make up more of the positive results, so the positive predictive value falls. The negative predictive value moves the other way, because a negative result is more often correct when the condition is rare.
 - id: spectrum-bias
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Spectrum bias
   - Lead-time bias
   answerIndex: 2
-  explanation: Separating severe cases from healthy people is easier than real diagnosis, so accuracy is exaggerated.
+  explanation: Separating severe cases from healthy people is easier than real diagnosis, so this narrow spectrum of participants exaggerates accuracy. Incorporation bias also inflates it, but arises when the test under study forms part of the final diagnosis.
 - id: ratio-one
   type: tf
   difficulty: 1
@@ -85,7 +85,7 @@
   section: Cut-offs and combinations
   prompt: An area under the ROC curve of 0.5 indicates a moderately accurate test.
   answerIndex: 1
-  explanation: It indicates performance no better than chance.
+  explanation: An area of 0.5 means that the test discriminates no better than chance, whereas 1.0 would mean perfect discrimination.
 - id: predictive-value
   type: card
   difficulty: 1

@@ -9,7 +9,7 @@
   - Autonomy
   - Non-maleficence
   answerIndex: 2
-  explanation: Autonomy is the right to make informed decisions about one's own body, including refusal.
+  explanation: Autonomy is the right to make informed decisions about one's own body, including the refusal of helpful treatment. Beneficence might favour treating, but using it to override a capable patient's choice would be paternalism.
 - id: waiting-list
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - Veracity
   - Confidentiality
   answerIndex: 0
-  explanation: Sharing a limited resource fairly is a question of justice.
+  explanation: A waiting list shares out a limited resource, so distributive justice requires priority by need, urgency and likely benefit. Respect for autonomy lets each patient accept or refuse care, but gives nobody a right to be seen first.
 - id: duty-theory
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Paternalism
   - Egoism
   answerIndex: 1
-  explanation: Deontology holds that some duties apply regardless of their consequences.
+  explanation: Deontology holds that some duties, such as truthfulness, apply regardless of their consequences. Utilitarianism judges an action by its results, so it could permit a lie that really did produce more good overall.
 - id: negligence-element
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Harm caused by the breach
   - An intention to harm
   answerIndex: 3
-  explanation: Negligence is a failure to take reasonable care. It does not require bad intent.
+  explanation: 'Negligence is a failure to take reasonable care, so no intention to harm is needed. Harm caused by the breach does have to be proved: careless practice that injures nobody is poor practice, but a claim for damages would fail.'
 - id: equipoise
   type: mcq
   difficulty: 3
@@ -57,7 +57,7 @@
   - Experts are unsure which treatment is better
   - Assessors are unaware of the allocation
   answerIndex: 2
-  explanation: Real uncertainty about which treatment is better makes it fair to allocate them by chance.
+  explanation: Equipoise is real uncertainty among experts about which treatment is better, and it makes allocation by chance fair to participants. The balance lies in the evidence, and has nothing to do with the groups being of equal size.
 - id: fixed-ranking
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - Internal consistency
   - Predictive validity
   answerIndex: 1
-  explanation: Agreement between different examiners is inter-rater reliability.
+  explanation: Agreement between different examiners measuring the same patients is inter-rater reliability. Intra-rater reliability asks whether one examiner gets the same result on repeating the measurement, and it is usually the higher of the two.
 - id: categorical-agreement
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - Cohen's kappa
   - Standard deviation
   answerIndex: 2
-  explanation: Kappa measures agreement on categories after allowing for chance.
+  explanation: Kappa measures agreement on categories, such as positive or negative, after allowing for the agreement expected by chance. Pearson's r describes linear association between continuous values, and can be perfect even when examiners consistently disagree.
 - id: concurrent-validity
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Content
   - Discriminant
   answerIndex: 0
-  explanation: The measure is compared with a gold standard at the same time.
+  explanation: Comparing a measure with a gold standard obtained at the same time tests concurrent validity. Predictive validity is the other form of criterion validity, but asks whether a score forecasts a later event, such as a fall.
 - id: interpret-change
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Important but probably not real
   - Real but perhaps unimportant
   answerIndex: 3
-  explanation: The gain exceeds measurement error but falls short of the change that patients typically value.
+  explanation: A gain of 7 exceeds the minimal detectable change of 5, so it is unlikely to be measurement error. It cannot be called clearly important, because it falls short of the 9 points that patients typically regard as worthwhile.
 - id: ceiling
   type: mcq
   difficulty: 1
@@ -57,14 +57,14 @@
   - A practice effect
   - Observer drift
   answerIndex: 1
-  explanation: The scale is too easy to show either her deficit or any improvement.
+  explanation: She already has the best possible score, so the scale is too easy to show either her deficit or any improvement, which is a ceiling effect. A floor effect is the reverse, when a test is too hard and scores cluster at the bottom.
 - id: reliable-not-valid
   type: tf
   difficulty: 1
   section: Consistency and truth
   prompt: A measurement can be reliable without being valid.
   answerIndex: 0
-  explanation: It may give the same wrong answer every time.
+  explanation: Reliability is only consistency. Scales that always read 3 kg too high give the same wrong answer every time.
 - id: correlation-agreement
   type: tf
   difficulty: 3
@@ -78,7 +78,7 @@
   section: Measurement error in real units
   prompt: Averaging several trials reduces random measurement error.
   answerIndex: 0
-  explanation: Random errors tend to cancel out, although systematic error remains.
+  explanation: Random errors fall on either side of the true value and tend to cancel out, although any systematic error remains.
 - id: fixed-importance
   type: tf
   difficulty: 2

@@ -9,7 +9,7 @@
   - '10'
   - '20'
   answerIndex: 1
-  explanation: The absolute risk reduction is 0.20, and 1 ÷ 0.20 = 5.
+  explanation: The absolute risk reduction is 0.30 − 0.10 = 0.20, and 1 ÷ 0.20 = 5 people treated to prevent one reinjury. The figure of 20 is that reduction in percentage points, before its reciprocal is taken.
 - id: type-two
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   - A type II error
   - Publication bias
   answerIndex: 2
-  explanation: A type II error is a false negative, and is likely when power is low.
+  explanation: Missing an effect that really exists is a false negative, or type II error, and is likely when a small sample gives low power. A type I error is the reverse, finding an effect where there is none.
 - id: choose-test
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   - Wilcoxon signed-rank test
   - Pearson's correlation
   answerIndex: 0
-  explanation: It uses ranks and is meant for independent groups. The Wilcoxon signed-rank test is for paired data.
+  explanation: The Mann-Whitney U test uses ranks, which suits ordinal scores, and is designed for two independent groups. The Wilcoxon signed-rank test also uses ranks, but is for paired data, such as the same people measured twice.
 - id: skewed-summary
   type: mcq
   difficulty: 1
@@ -45,7 +45,7 @@
   - The variance
   - The median
   answerIndex: 3
-  explanation: The median is the middle value and is little affected by extremes.
+  explanation: 'The median is the middle value, so a few extreme results barely move it. The mean is dragged towards them: stays of 3, 4, 4, 5 and 34 days have a mean of 10 but a median of 4.'
 - id: significant-ratio
   type: mcq
   difficulty: 2
@@ -57,7 +57,7 @@
   - 0.95 to 1.60
   - 0.40 to 2.50
   answerIndex: 1
-  explanation: For a ratio, no effect is 1, so a significant interval must exclude 1.
+  explanation: For a ratio, no effect is 1, and only 0.60 to 0.90 excludes that value. The interval from 0.95 to 1.60 lies mostly above 1 but still includes it; excluding zero matters only for a difference.
 - id: p-size
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
   - Crossover trial
   - Case series
   answerIndex: 1
-  explanation: Participants are chosen by outcome, and the exposure is then sought in their past.
+  explanation: Participants are chosen by outcome, with or without a rupture, and the exposure is then sought in their past, which is a case-control study. A prospective cohort would start from antibiotic use and follow people forwards to count ruptures.
 - id: highest-level
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   - One randomised trial
   - A systematic review of randomised trials
   answerIndex: 3
-  explanation: It gathers and appraises all of the randomised evidence.
+  explanation: A systematic review gathers and appraises all the relevant randomised trials, giving a more complete and precise answer. One randomised trial also controls confounding, but its result may reflect chance or the particular patients and setting studied.
 - id: prognosis-design
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   - Ecological study
   - Qualitative interview study
   answerIndex: 0
-  explanation: It follows people forwards from a common early point in the condition.
+  explanation: An inception cohort recruits people at the same early point in a condition and follows them, showing who recovers and when. A cross-sectional survey is a single snapshot, which cannot show the course and misses those who have already recovered.
 - id: assessor-blinding
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   - Detection bias
   - Publication bias
   answerIndex: 2
-  explanation: An assessor who does not know the allocation cannot judge one group more favourably.
+  explanation: Detection bias arises when outcomes are judged differently between groups, and an assessor who does not know the allocation cannot favour either. Selection bias occurs earlier, when participants enter their groups, and is prevented by random, concealed allocation.
 - id: randomisation-purpose
   type: mcq
   difficulty: 1
@@ -57,7 +57,7 @@
   - To prevent dropouts
   - To blind the treating therapists
   answerIndex: 1
-  explanation: Chance allocation tends to balance known and unknown prognostic factors.
+  explanation: Allocation by chance tends to balance known and unknown prognostic factors, so later differences can be attributed to treatment. It does not make the sample representative, which depends on who was recruited before any allocation took place.
 - id: sample-size-bias
   type: tf
   difficulty: 2
@@ -71,7 +71,7 @@
   section: Bias and its remedies
   prompt: An intention-to-treat analysis keeps participants in their original groups even if they stopped the treatment.
   answerIndex: 0
-  explanation: This preserves the comparability that randomisation created.
+  explanation: Keeping everyone in their allocated group preserves the comparability that randomisation created. Analysing only those who complied often flatters the treatment.
 - id: snapshot-cause
   type: tf
   difficulty: 1
