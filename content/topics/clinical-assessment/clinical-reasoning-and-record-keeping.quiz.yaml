@@ -9,7 +9,7 @@
     - Reports waking twice a night with knee pain
     - Will begin static cycling at the next visit
   answerIndex: 0
-  explanation: It interprets the findings. The others are a measurement, a report from the patient and a plan.
+  explanation: The assessment part holds the clinician's interpretation, such as a judgement about why progress is slow. A measurement of knee flexion is gathered while assessing the patient, but it is an observed fact and belongs in the objective part.
 - id: confirmation-bias
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: A clinician performs only the tests likely to support a favoured diagnosis. Which bias is this?
   options: [Availability bias, Diagnostic overshadowing, Confirmation bias, Hindsight bias]
   answerIndex: 2
-  explanation: Evidence that could disprove the hypothesis is never sought.
+  explanation: Confirmation bias is seeking only supportive evidence, so that findings which could disprove the favoured diagnosis are never looked for. Availability bias acts earlier, when a diagnosis is favoured because a recent or memorable case brings it easily to mind.
 - id: correcting-an-error
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
     - Rewrite the page and destroy the old one
     - Ink it out fully and add the date
   answerIndex: 1
-  explanation: The original must stay legible, and it must be clear who changed it and when.
+  explanation: A single line leaves the original legible, and the signature and date show who changed it and when. Correction fluid hides what was first written, so even a signed alteration casts doubt on the record as a legal document.
 - id: sensitive-test
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
     - A positive result on a sensitive test
     - A negative result on a sensitive test
   answerIndex: 3
-  explanation: A sensitive test misses few people who have the condition, so a negative result makes it unlikely.
+  explanation: A highly sensitive test misses few people who have the condition, so a negative result makes it unlikely. A specific test is useful for ruling a condition in when positive, but it may miss many cases, so a negative result proves little.
 - id: expert-reasoning
   type: mcq
   difficulty: 1
@@ -49,7 +49,7 @@
   prompt: An experienced clinician identifies a familiar condition within moments of hearing the story. Which kind of reasoning is this?
   options: [Pattern recognition, Hypothesis testing, Narrative reasoning, Collaborative reasoning]
   answerIndex: 0
-  explanation: The presentation is matched directly to a pattern stored from earlier cases.
+  explanation: Pattern recognition matches the presentation at once to one stored from earlier cases, which is fast but depends on experience. Hypothesis testing is the slower process of checking several explanations in turn, used by novices and for unfamiliar problems.
 - id: sleep-report-subjective
   type: tf
   difficulty: 1
@@ -70,7 +70,7 @@
   section: Thinking in probabilities
   prompt: Performing more special tests lowers the chance of getting a false positive result.
   answerIndex: 1
-  explanation: Every extra test is another opportunity for a false positive.
+  explanation: Every extra test is another opportunity for a false positive, so choose only those that could change your decision.
 - id: record-negatives
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which dermatome lies at the level of the umbilicus?
   options: [T4, T7, T10, T12]
   answerIndex: 2
-  explanation: T10 is at the umbilicus, with T4 at the nipples and T12 just above the groin.
+  explanation: The thoracic nerves slope downwards as they run round the trunk, so the skin at the umbilicus is supplied by T10. T12 is lower still, with its key point at the middle of the inguinal ligament, while T4 marks the nipples.
 - id: triceps-root
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: A patient has weak elbow extension, a reduced triceps jerk and a numb middle finger. Which root is affected?
   options: [C7, C8, C5, C6]
   answerIndex: 0
-  explanation: The myotome, reflex and dermatome all belong to C7.
+  explanation: Elbow extension, the triceps jerk and sensation in the middle finger are the myotome, reflex and dermatome of C7. A C6 lesion would instead weaken wrist extension and elbow flexion, reduce the brachioradialis jerk and numb the thumb.
 - id: ankle-jerk-root
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: Which nerve root does the ankle jerk mainly test?
   options: [L3, L4, L5, S1]
   answerIndex: 3
-  explanation: The reflex arc of the calf muscles runs chiefly through S1, by way of the tibial nerve.
+  explanation: The ankle jerk is a stretch reflex of the calf muscles, whose arc runs through the tibial nerve and chiefly the S1 root. An L5 lesion weakens great toe extension but usually leaves both the ankle and knee jerks normal.
 - id: foot-drop-source
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: In a patient with foot drop, weakness of which movement points to the L5 root instead of the common fibular nerve?
   options: [Foot eversion, Foot inversion, Great toe extension, Ankle dorsiflexion]
   answerIndex: 1
-  explanation: Tibialis posterior receives L5 fibres through the tibial nerve, so a common fibular lesion spares it.
+  explanation: Tibialis posterior, the main invertor, receives its L5 fibres through the tibial nerve, so a common fibular lesion spares it. Great toe extension is the standard L5 test, but its muscle is supplied through the common fibular nerve and weakens with either lesion.
 - id: upper-motor-sign
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which finding cannot be explained by compression of a lumbar nerve root?
   options: [A reduced knee jerk, Wasting of the quadriceps, Sustained clonus at the ankle, Numbness of the inner shin]
   answerIndex: 2
-  explanation: Clonus is an upper motor neurone sign, so the lesion must be in the spinal cord or brain.
+  explanation: Sustained clonus is an upper motor neurone sign, so the lesion must lie in the spinal cord or brain. Quadriceps wasting may look as serious, but it is a lower motor neurone sign that compression of L3 or L4 can explain.
 - id: single-root-anaesthesia
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Where is the goniometer's fulcrum placed to measure knee flexion?
   options: [Lateral border of the patella, Lateral femoral epicondyle, Head of the fibula, Tibial tuberosity]
   answerIndex: 1
-  explanation: The epicondyle approximates the knee's axis, with the arms aimed at the greater trochanter and lateral malleolus.
+  explanation: The lateral femoral epicondyle approximates the axis of the knee, with the arms aimed at the greater trochanter and lateral malleolus. The head of the fibula lies below the joint line, and is a landmark for measuring ankle dorsiflexion instead.
 - id: elbow-notation
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
     - It lacks 20° of extension
     - It has 20° of extension lag
   answerIndex: 2
-  explanation: The movement starts at 20° of flexion instead of zero, so the arc is 110°. A lag concerns active range.
+  explanation: Full extension is 0°, so a range that starts at 20° of flexion lacks 20° of extension and has an arc of 110°. An extension lag is a shortfall of active against passive range, and cannot be read from a passive measurement alone.
 - id: springy-block
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: Which end-feel is typical of a displaced meniscal tear that prevents full knee extension?
   options: [Springy, Empty, Bone to bone, Boggy]
   answerIndex: 0
-  explanation: The trapped fragment is compressed between the surfaces and makes the joint rebound.
+  explanation: The displaced fragment of meniscus is squeezed between the joint surfaces and makes the knee rebound short of full extension. A bone-to-bone end-feel also blocks movement, but it is an abrupt, unyielding stop, as from an osteophyte.
 - id: shoulder-capsular-pattern
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which movement is most limited in the capsular pattern of the shoulder?
   options: [Medial rotation, Horizontal adduction, Forward flexion, Lateral rotation]
   answerIndex: 3
-  explanation: Lateral rotation is lost most, followed by abduction and then medial rotation.
+  explanation: When the whole capsule is affected, as in frozen shoulder, lateral rotation is lost most, followed by abduction. Patients often complain of difficulty reaching behind the back, but medial rotation is the least limited of the three movements in the pattern.
 - id: active-passive-gap
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: A shoulder abducts to 50° actively and to 170° passively. Which problem fits best?
   options: [A frozen shoulder, A large rotator cuff tear, Advanced osteoarthritis, A locked dislocation]
   answerIndex: 1
-  explanation: The joint is free to move but the muscles cannot move it. The other conditions restrict passive range as well.
+  explanation: Nearly full passive range shows that the joint is free to move, so the fault lies in the muscles and tendons that should move it. A frozen shoulder has a tight capsule, which limits passive and active range about equally.
 - id: stationary-arm
   type: tf
   difficulty: 1

@@ -9,7 +9,7 @@
     - It hurts on stairs, doesn't it?
     - Is the pain sharp or is it dull?
   answerIndex: 1
-  explanation: It invites an account in the patient's own words instead of a yes, a no or a choice between options.
+  explanation: Asking how the pain affects the day invites an account in the patient's own words. Asking whether it is sharp or dull avoids a yes or no, but is still closed because it limits the reply to two choices.
 - id: most-irritable
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
     - Builds over a working day and eases with a short rest
     - Starts after one reach and lasts for two hours
   answerIndex: 3
-  explanation: Very little activity provokes it and it is slow to settle, so the examination should be brief and gentle.
+  explanation: Pain that one reach provokes and that takes two hours to settle is highly irritable, so the examination should be brief and gentle. A sharp catch that stops straight away may be severe, but it settles too quickly to be irritable.
 - id: inflammatory-feature
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Onset during a single heavy lift
     - A sharp catch on bending one way
   answerIndex: 0
-  explanation: Prolonged morning stiffness is typical of inflammation. The other features are mechanical.
+  explanation: Inflamed joints stiffen with rest, so morning stiffness lasting more than 30 minutes suggests an inflammatory disorder. Relief within minutes of lying down is a mechanical pattern, since inflammatory pain tends to ease with movement and not with rest.
 - id: pack-years
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: A patient has smoked 10 cigarettes a day for 30 years. How many pack-years is that?
   options: ["3", "10", "15", "30"]
   answerIndex: 2
-  explanation: Ten cigarettes are half of a pack of 20, and 0.5 × 30 is 15.
+  explanation: Pack-years are packs of 20 smoked each day multiplied by the years of smoking, so 0.5 × 30 = 15. A total of 30 pack-years would need a whole pack a day over the same period.
 - id: rapid-swelling
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
   prompt: A knee became tensely swollen within an hour of a twisting injury. What does this suggest?
   options: [A synovial effusion, A haemarthrosis, Septic arthritis, A bursitis]
   answerIndex: 1
-  explanation: Only bleeding fills a joint so quickly. Synovial fluid takes many hours to accumulate.
+  explanation: Only bleeding fills a joint within an hour or two of injury, as when the anterior cruciate ligament tears. A synovial effusion can also follow a twist, but it builds up more slowly, usually over 6 to 24 hours.
 - id: severe-means-irritable
   type: tf
   difficulty: 2

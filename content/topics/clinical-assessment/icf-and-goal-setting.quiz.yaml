@@ -9,7 +9,7 @@
     - Feeling pain on wrist extension
     - Having to give up a job
   answerIndex: 3
-  explanation: Employment is a life role. Weakness and pain are impairments, and fastening a button is an activity.
+  explanation: Participation is involvement in a life situation, so losing a role such as employment is a participation restriction. Being unable to fasten a button concerns a single task and is an activity limitation, while weakness and pain are impairments.
 - id: environmental-factor
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
   prompt: How does the ICF classify a supportive partner who helps with daily exercises?
   options: [A personal factor, An environmental factor, A participation qualifier, A capacity qualifier]
   answerIndex: 1
-  explanation: Support and attitudes of other people lie outside the person, and here they act as a facilitator.
+  explanation: Environmental factors are those outside the person, including the support and attitudes of others, and this partner acts as a facilitator. Personal factors are the individual's own characteristics, such as age, education, habits and ways of coping.
 - id: best-goal
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
     - Walk 200 m to the shop unaided within a month
     - Regain as much leg strength as possible by discharge
   answerIndex: 2
-  explanation: It names a meaningful activity, a measurable standard, the conditions and a deadline.
+  explanation: Walking 200 m to the shop unaided within a month names a meaningful activity, a measurable standard, the conditions and a deadline. Gait training twice a week is also specific and timed, but it describes a treatment instead of an outcome.
 - id: code-letter
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which letter begins the ICF codes for activities and participation?
   options: [The letter d, The letter b, The letter s, The letter e]
   answerIndex: 0
-  explanation: Activities and participation share one list, prefixed d. Body functions take b, structures s and the environment e.
+  explanation: Activities and participation share one list of codes beginning with d, so walking, for example, is d450. The letter b is for body functions such as pain, while s marks body structures and e the environment.
 - id: attainment-zero
   type: mcq
   difficulty: 3
@@ -49,14 +49,14 @@
     - The goal could not be tested
     - The goal was abandoned
   answerIndex: 1
-  explanation: Zero is the expected outcome, with positive scores for better results and negative scores for worse.
+  explanation: The scale runs from −2 to +2 and is centred on the expected outcome, so 0 means that the goal was met as planned. Making no change towards a goal of improvement is worse than expected, and would score below zero.
 - id: personal-factors-coded
   type: tf
   difficulty: 2
   section: The components
   prompt: The ICF provides codes for personal factors such as age and coping style.
   answerIndex: 1
-  explanation: Personal factors appear in the model but are not classified.
+  explanation: Personal factors are part of the model but have no codes. Environmental factors, the other kind of contextual factor, are coded.
 - id: pain-impairment
   type: tf
   difficulty: 1

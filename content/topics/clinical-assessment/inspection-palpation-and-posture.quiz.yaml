@@ -9,7 +9,7 @@
     - Centre of the umbilicus
     - Tip of the xiphisternum
   answerIndex: 0
-  explanation: It is the nearest easily felt fixed point above the hip. Midline landmarks give the apparent length.
+  explanation: The anterior superior iliac spine is the nearest easily felt bony point above the hip, so the tape spans little except the limb itself. Measuring from the umbilicus or xiphisternum gives the apparent length, which also changes with pelvic tilt.
 - id: iliac-crest-level
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: A line between the tops of the iliac crests crosses the spine at about which level?
   options: [T12, L2, L4, S2]
   answerIndex: 2
-  explanation: It crosses L4 or the space just below, and is the usual starting point for counting lumbar levels.
+  explanation: The line between the tops of the crests crosses L4 or the space just below, and is the usual starting point for counting lumbar levels. S2 is lower, level with the posterior superior iliac spines at the back ends of the crests.
 - id: sway-back
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: A patient stands with the pelvis shifted forwards and tilted posteriorly, and the hips hyperextended. Which posture is this?
   options: [Flat back, Sway back, Kyphotic-lordotic, Scoliotic]
   answerIndex: 1
-  explanation: The forward shift of the pelvis, with the upper trunk leaning back over it, is what marks a sway back.
+  explanation: In a sway back the pelvis is shifted forwards and tilted posteriorly, so the hips hyperextend and the upper trunk leans back. A flat back also has a posterior tilt, but lacks the marked forward shift of the pelvis.
 - id: apparent-shortening
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - A right tibial growth arrest
     - A fixed adduction of the right hip
   answerIndex: 3
-  explanation: To bring the legs parallel, the patient must hitch the pelvis on the adducted side, which draws that foot upwards.
+  explanation: To bring the legs parallel, the patient must hitch the pelvis on the side of the adducted hip, which draws the right foot upwards. A malunited femur shortens the bone itself, so the true lengths would not be equal.
 - id: lower-crossed
   type: mcq
   difficulty: 2
@@ -49,7 +49,7 @@
     - Abdominals and back extensors
     - Hip flexors and back extensors
   answerIndex: 0
-  explanation: The model pairs weak posterior tilters of the pelvis with tight hip flexors and back extensors.
+  explanation: Janda described the abdominal and gluteal muscles, which tilt the pelvis posteriorly, as weak, allowing an anterior tilt and a deeper lordosis. The hip flexors and back extensors form the other arm of the cross and are described as tight.
 - id: valgus-direction
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: A seated patient fully straightens the knee but cannot hold it against any resistance. What is the muscle grade?
   options: [Grade 1, Grade 2, Grade 3, Grade 4]
   answerIndex: 2
-  explanation: Full range against gravity, with no added resistance, defines grade 3.
+  explanation: Straightening the knee in sitting lifts the leg through its full range against gravity, and doing so with no added resistance defines grade 3. Grade 4 would require the patient to hold against moderate resistance as well.
 - id: abductor-position
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: In which position are the hip abductors tested for grade 2?
   options: [Supine lying, Side lying, High sitting, Supported standing]
   answerIndex: 0
-  explanation: The leg slides sideways in the horizontal plane, so gravity does not oppose the movement.
+  explanation: Grade 2 is full range with gravity eliminated, and in supine the supported leg slides sideways in the horizontal plane. Side lying eliminates gravity for hip flexion and extension, but makes the abductors lift the leg against it.
 - id: weak-painless
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A resisted isometric test is markedly weak but painless. Which cause fits best?
   options: [A mild muscle strain, An irritable tendinopathy, An acute bursitis, A lesion of the motor nerve]
   answerIndex: 3
-  explanation: Painless weakness means that the muscle is not being activated or is no longer attached. The other conditions hurt.
+  explanation: Painless weakness means that the muscle is not being activated, as in a nerve lesion, or has ruptured completely. A mild strain or tendinopathy leaves the injured tissue under tension during the test, so the classic response is strong and painful.
 - id: abduction-substitute
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: During side-lying hip abduction, a patient rolls backwards and flexes the hip. Which muscle is substituting?
   options: [Quadratus lumborum, Tensor fasciae latae, Upper gluteus maximus, Biceps femoris]
   answerIndex: 1
-  explanation: It both flexes and abducts the hip, and rolling back puts it uppermost to do the work of gluteus medius.
+  explanation: Tensor fasciae latae both flexes and abducts the hip, and rolling backwards puts it uppermost to do the work of a weak gluteus medius. Quadratus lumborum can also imitate abduction, but it does so by hitching the pelvis without flexing the hip.
 - id: flicker
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: A tendon is felt to tighten on effort, but the joint does not move even with gravity eliminated. What is the muscle grade?
   options: [Grade 0, Grade 1, Grade 2, Grade 3]
   answerIndex: 1
-  explanation: A contraction that can be seen or felt without producing movement is a trace, or grade 1.
+  explanation: A contraction that can be seen or felt without moving the joint is a trace, or grade 1. Grade 0 means that no contraction can be detected at all, so the tendon must be palpated before that grade is given.
 - id: equal-steps
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: Which nerve fibres carry slow, dull, burning pain?
   options: [A-alpha fibres, A-beta fibres, A-delta fibres, C fibres]
   answerIndex: 3
-  explanation: They are unmyelinated and conduct at about 1 m/s, so their signal arrives after the sharp first pain.
+  explanation: C fibres are unmyelinated and conduct at only 0.5 to 2 m/s, so their dull, burning signal arrives as the second pain. A-delta fibres are also nociceptive, but are thinly myelinated and carry the fast, sharp, well-localised first pain.
 - id: bedsheet-pain
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: A patient finds the light touch of a bedsheet painful. What is this called?
   options: [Hyperalgesia, Allodynia, Paraesthesia, Analgesia]
   answerIndex: 1
-  explanation: The stimulus is not normally painful. Hyperalgesia is an exaggerated response to one that is.
+  explanation: Allodynia is pain from a stimulus that does not normally hurt, and arises when sensitisation lets input from touch fibres provoke pain. Hyperalgesia is an exaggerated response to something that is normally painful, such as a pinprick.
 - id: neuropathic-picture
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A patient has burning pain in both feet, with reduced pinprick sensation up to the ankles. Which type of pain is most likely?
   options: [Neuropathic, Nociplastic, Nociceptive, Somatic referred]
   answerIndex: 0
-  explanation: The pain lies in an area of sensory loss that fits a polyneuropathy.
+  explanation: Burning pain within a stocking-shaped area of sensory loss points to disease of the peripheral nerves, which makes it neuropathic. Nociplastic pain is typically widespread and hypersensitive, without a sensory deficit that fits a lesion of the nervous system.
 - id: rubbing-a-knock
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
     - Touch input inhibits dorsal horn neurones
     - Pressure exhausts the local nociceptors
   answerIndex: 2
-  explanation: Large A-beta fibres excite inhibitory interneurones, which reduce onward nociceptive transmission.
+  explanation: Rubbing activates large A-beta touch fibres, which excite inhibitory interneurones in the dorsal horn and reduce onward nociceptive transmission. It does not stop conduction in the C fibres, whose signals still reach the cord but are passed on less effectively.
 - id: central-sign
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
     - Pain on stretching a torn ligament
     - Warmth and swelling around a joint
   answerIndex: 1
-  explanation: Nociceptors in uninjured tissue are normal, so increased sensitivity there must come from central processing.
+  explanation: Nociceptors in uninjured tissue are normal, so tenderness far from the injury implies that neurones in the cord and brain have become more responsive. Heat sensitivity within a fresh burn is explained by peripheral sensitisation, as inflammatory chemicals lower local thresholds.
 - id: chronic-means-nociplastic
   type: tf
   difficulty: 1

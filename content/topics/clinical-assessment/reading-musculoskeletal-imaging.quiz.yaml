@@ -5,7 +5,7 @@
   prompt: Which imaging method uses no ionising radiation?
   options: [Computed tomography, Bone scintigraphy, Magnetic resonance, Plain radiography]
   answerIndex: 2
-  explanation: It uses a magnetic field and radio waves. The others use X-rays or a radioactive tracer.
+  explanation: Magnetic resonance imaging uses a strong magnetic field and radio waves, neither of which ionises tissue. Bone scintigraphy uses no X-ray beam, but it still gives a dose of ionising radiation from an injected radioactive tracer.
 - id: not-osteoarthritis
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which radiographic sign suggests rheumatoid arthritis instead of osteoarthritis?
   options: [Marginal erosions, Marginal osteophytes, Subchondral sclerosis, Uneven narrowing]
   answerIndex: 0
-  explanation: Inflamed synovium erodes bone at the edges of the joint, whereas osteoarthritis forms new bone.
+  explanation: In rheumatoid arthritis, inflamed synovium erodes bone at the edges of the joint, and the joint space narrows uniformly. Osteophytes also appear at the margins, but they are new bone and, with subchondral sclerosis, are signs of osteoarthritis.
 - id: ottawa-positive
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - A limp while walking across the room
     - Tenderness of the fifth metatarsal base
   answerIndex: 3
-  explanation: Bony tenderness there or over the navicular is a criterion. Swelling, bruising and limping are not.
+  explanation: With midfoot pain, bony tenderness at the base of the fifth metatarsal or over the navicular calls for a foot radiograph. A limp does not count, because the walking criterion is inability to take four steps, however awkwardly they are taken.
 - id: occult-hip-fracture
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
     - Repeat the radiographs in six weeks
     - Request a bone density scan
   answerIndex: 1
-  explanation: An undisplaced hip fracture can be invisible on plain films and may displace if the patient walks on it.
+  explanation: An undisplaced hip fracture can be invisible on plain films, and MRI is the most sensitive next test. Mobilising with a frame treats the normal radiograph as proof that nothing is broken, and could displace the fracture.
 - id: anisotropy
   type: mcq
   difficulty: 3
@@ -45,7 +45,7 @@
   prompt: On ultrasound, a dark patch in a tendon disappears when the probe is tilted. What was it?
   options: [A partial tear, A calcific deposit, An angle artefact, A fluid collection]
   answerIndex: 2
-  explanation: This is anisotropy. Tendon reflects sound back to the probe only when the beam meets it at a right angle.
+  explanation: A normal tendon looks bright only when the beam meets it at a right angle, and the darkening at other angles is called anisotropy. A partial tear is also dark, but it stays dark however the probe is tilted.
 - id: fluid-on-t2
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: What is the normal resting breathing rate of an adult, in breaths per minute?
   options: [6 to 10, 12 to 20, 22 to 28, 30 to 40]
   answerIndex: 1
-  explanation: Adults normally take 12 to 20 breaths a minute, and a rising rate is an early sign of deterioration.
+  explanation: A resting adult normally takes 12 to 20 breaths a minute, best counted while they are unaware of being watched. A rate of 22 to 28 is tachypnoea, which is often the earliest sign that a patient is deteriorating.
 - id: falsely-high-pressure
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
     - Raising the arm above the heart
     - Starting within the auscultatory gap
   answerIndex: 0
-  explanation: A small cuff needs extra pressure to close the artery. The other errors lower the systolic reading.
+  explanation: A cuff that is too small transmits its pressure poorly, so it must be inflated further to close the artery. Raising the arm above the heart has the opposite effect, lowering the pressure in the brachial artery and with it the reading.
 - id: mean-pressure
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: What is the approximate mean arterial pressure when the blood pressure is 120/60 mmHg?
   options: [60 mmHg, 70 mmHg, 80 mmHg, 90 mmHg]
   answerIndex: 2
-  explanation: The pulse pressure is 60. A third of it added to the diastolic pressure gives 80 mmHg.
+  explanation: The pulse pressure is 60 mmHg, and adding a third of it to the diastolic pressure gives 60 + 20 = 80 mmHg. The midpoint of 90 mmHg overestimates the mean, because diastole lasts longer than systole at rest.
 - id: orthostatic-reading
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: A patient's lying blood pressure is 140/80 mmHg. Which standing value shows orthostatic hypotension?
   options: [146/86 mmHg, 132/78 mmHg, 126/74 mmHg, 116/76 mmHg]
   answerIndex: 3
-  explanation: The systolic pressure has fallen by 24 mmHg, which passes the threshold of 20.
+  explanation: Orthostatic hypotension needs a fall of at least 20 mmHg systolic or 10 mmHg diastolic, and at 116/76 the systolic pressure has fallen by 24. At 126/74 the falls are only 14 and 6 mmHg, so neither threshold is reached.
 - id: hypercapnic-target
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
   prompt: What is the usual oxygen saturation target for a patient at risk of hypercapnic respiratory failure?
   options: [80–84%, 88–92%, 94–98%, 99–100%]
   answerIndex: 1
-  explanation: This range prevents dangerous hypoxaemia without the rise in carbon dioxide that excess oxygen can cause.
+  explanation: A target of 88–92% prevents dangerous hypoxaemia without the rise in carbon dioxide that excess oxygen can cause in these patients. The range of 94–98% is the usual target for acutely ill people who do not have that risk.
 - id: irregular-count
   type: tf
   difficulty: 1
