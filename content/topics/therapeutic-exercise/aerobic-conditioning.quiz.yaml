@@ -5,15 +5,15 @@
   prompt: A patient has a maximum heart rate of 170 and a resting rate of 70. What is the target, in beats a minute, at 60% of heart rate reserve?
   options: ['102', '116', '130', '144']
   answerIndex: 2
-  explanation: The reserve is 100 beats. Sixty per cent of it, added to the resting 70, gives 130.
-- id: one-met
+  explanation: The reserve is 170 − 70 = 100, and 60% of it added to the resting rate gives 130 beats a minute. The figure of 102 is 60% of the maximum, which ignores the resting rate and sets a much lighter intensity.
+- id: vigorous-met-threshold
   type: mcq
   difficulty: 1
   section: Measuring the starting point
-  prompt: What oxygen uptake is defined as one metabolic equivalent?
-  options: [1.5 mL/kg/min, 3.5 mL/kg/min, 5.5 mL/kg/min, 7.5 mL/kg/min]
+  prompt: From how many metabolic equivalents (METs) is an activity classed as vigorous?
+  options: [3 METs, 6 METs, 9 METs, 12 METs]
   answerIndex: 1
-  explanation: One MET approximates the oxygen used in quiet sitting, 3.5 mL per kilogram each minute.
+  explanation: Vigorous activity costs 6 METs or more, meaning at least six times the resting oxygen uptake, as jogging does. The threshold of 3 METs marks the start of moderate activity, a band that includes brisk walking.
 - id: beta-blocker-guide
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A patient takes a beta blocker and has had no exercise test. What is the best guide to aerobic intensity?
   options: [Rating of perceived exertion, Age-predicted heart rate, Oxygen saturation, Diastolic blood pressure]
   answerIndex: 0
-  explanation: The drug blunts the heart rate response, but perceived exertion still tracks relative effort.
+  explanation: Perceived exertion still tracks relative effort on a beta blocker, with 12 to 13 on the Borg 6 to 20 scale indicating moderate work. An age-predicted heart rate is invalid, because the drug lowers the pulse at rest and at every workload.
 - id: abnormal-response
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which response to an increasing workload is a reason to stop exercise?
   options: [Systolic pressure rises by 30 mmHg, Diastolic pressure stays unchanged, Heart rate rises by 40 beats, Systolic pressure falls by 20 mmHg]
   answerIndex: 3
-  explanation: A falling systolic pressure suggests that cardiac output cannot meet demand. The other responses are normal.
+  explanation: Systolic pressure that falls by more than 10 mmHg as the workload rises suggests that cardiac output cannot meet demand. A rise of 30 mmHg is expected, since systolic pressure normally climbs by about 10 mmHg for each metabolic equivalent.
 - id: weekly-volume
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: A patient cycles at 5 METs for 30 minutes on four days a week. What is the weekly volume?
   options: [150 MET-minutes, 600 MET-minutes, 420 MET-minutes, 900 MET-minutes]
   answerIndex: 1
-  explanation: Volume is intensity times duration times frequency, so 5 × 30 × 4 = 600.
+  explanation: Volume is intensity multiplied by duration and frequency, so 5 × 30 × 4 = 600 MET-minutes, within the usual target of 500 to 1,000. The figure of 150 MET-minutes covers only one of the four sessions.
 - id: talk-test
   type: tf
   difficulty: 1

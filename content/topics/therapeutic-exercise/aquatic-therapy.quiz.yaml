@@ -5,7 +5,7 @@
   prompt: About how much body weight is borne when standing still in water up to the xiphisternum?
   options: [10%, 30%, 50%, 70%]
   answerIndex: 1
-  explanation: Roughly 70% of the body's weight is supported at this depth. The load is about half at the pelvis and a tenth at the neck.
+  explanation: At the xiphisternum the legs, pelvis and abdomen displace enough water to support roughly 70% of body weight, leaving about 30% on the feet. A load of 50% corresponds to shallower water, level with the anterior superior iliac spines.
 - id: oedema-property
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which property of water helps to reduce ankle oedema in a standing patient?
   options: [Surface tension, Viscosity, Hydrostatic pressure, Thermal conductivity]
   answerIndex: 2
-  explanation: Pressure increases with depth, which gives graduated compression from the feet upwards.
+  explanation: Hydrostatic pressure rises by about 7.4 mmHg for every 10 cm of depth, giving graduated compression that is greatest at the ankles. Viscosity acts only when a limb moves, when it contributes to drag, and does not compress the tissues.
 - id: doubling-speed
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A patient doubles the speed of an arm sweep under water. What happens to the drag?
   options: [It stays about the same, It roughly doubles, It roughly trebles, It roughly quadruples]
   answerIndex: 3
-  explanation: Drag rises with the square of velocity, so speed is a powerful way to grade resistance.
+  explanation: Drag is proportional to the square of velocity, so twice the speed meets about four times the resistance. It would merely double if it rose in direct proportion to speed, as it does with the area facing the flow.
 - id: float-resistance
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Standing in neck-deep water, a patient lets a hand-held float rise slowly sideways from thigh to surface. Which muscle work controls it?
   options: [Eccentric work of the adductors, Concentric work of the abductors, Eccentric work of the abductors, Concentric work of the adductors]
   answerIndex: 0
-  explanation: Buoyancy produces the abduction, and the shoulder adductors lengthen under tension to slow it.
+  explanation: Buoyancy lifts the arm into abduction, so the shoulder adductors lengthen under tension to slow its rise. On land the same movement would need concentric work from the abductors, but in water the float supplies the upward force.
 - id: pool-contraindication
   type: mcq
   difficulty: 2
@@ -37,14 +37,14 @@
   prompt: Which condition rules out pool therapy?
   options: [Epilepsy controlled by medication, Uncontrolled heart failure, Inability to swim, A wound under a waterproof dressing]
   answerIndex: 1
-  explanation: Immersion shifts blood into the chest, and a decompensated heart cannot cope with the extra preload.
+  explanation: Immersion to the neck shifts about 700 mL of blood into the chest, and a decompensated heart cannot cope with the extra preload. Epilepsy excludes pool therapy only when it is uncontrolled, and otherwise calls for precautions and close supervision.
 - id: stroke-volume
   type: tf
   difficulty: 2
   section: The body's response to immersion
   prompt: Immersion to the neck increases stroke volume in a healthy person.
   answerIndex: 0
-  explanation: Hydrostatic pressure moves blood centrally, which increases cardiac filling.
+  explanation: Hydrostatic pressure moves blood into the chest, which increases cardiac filling and raises stroke volume by roughly a third.
 - id: vital-capacity
   type: tf
   difficulty: 2

@@ -5,7 +5,7 @@
   prompt: A patient is steady on a firm floor with eyes closed and on foam with eyes open, but falls on foam with eyes closed. Which input is probably impaired?
   options: [Visual, Cutaneous, Proprioceptive, Vestibular]
   answerIndex: 3
-  explanation: With vision removed and surface information degraded, only vestibular input remains reliable.
+  explanation: Foam degrades information from the feet and closing the eyes removes vision, so falling only in this condition points to the vestibular system. Proprioceptive loss would already have made the patient unsteady on a firm floor with the eyes closed.
 - id: narrow-beam
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which strategy mainly controls sway when a person stands crosswise on a narrow beam without moving the feet?
   options: [Hip strategy, Ankle strategy, Stepping strategy, Reaching strategy]
   answerIndex: 0
-  explanation: The short surface allows little ankle torque, so the centre of mass is moved by rapid hip flexion and extension.
+  explanation: On a narrow beam the centre of mass is repositioned by rapid hip flexion and extension, beginning with the proximal muscles. The ankle strategy needs a firm surface under the whole foot to push against, so it produces too little torque here.
 - id: position-receptor
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: Which receptors contribute most to joint position sense in mid-range?
   options: [Pacinian corpuscles, Muscle spindles, Free nerve endings, Ruffini endings]
   answerIndex: 1
-  explanation: Spindles signal muscle length throughout the range, whereas joint receptors respond mainly near its limits.
+  explanation: Muscle spindles signal muscle length throughout the range, which makes them the main source of position sense. Ruffini endings in the joint capsule respond mainly when it is stretched near the limits of range, and contribute little in the middle.
 - id: falls-programme
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which programme is most likely to reduce falls in older people living at home?
   options: [Daily brisk walking outdoors, Seated strengthening with bands, Progressive standing balance work, Stretching of the calves and hips]
   answerIndex: 2
-  explanation: Programmes that challenge balance in standing reduce falls. Walking, stretching or seated work alone has not been shown to.
+  explanation: Balance improves specifically with practice, so programmes that progressively challenge it in standing are the ones that reduce falls. Daily brisk walking benefits general fitness, but offers too little challenge to balance and does not prevent falls on its own.
 - id: reactive-task
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: Which task chiefly challenges reactive balance?
   options: [Reaching up to a high shelf, Recovering from a sudden pull, Stepping over a visible obstacle, Holding a tandem stance]
   answerIndex: 1
-  explanation: Reactive control responds to a disturbance that cannot be planned for. Reaching and stepping over obstacles use anticipatory control.
+  explanation: A sudden pull cannot be planned for, so recovery depends on feedback and a rapid corrective response. Stepping over a visible obstacle also disturbs balance, but the person sees it coming and prepares with anticipatory, feedforward control.
 - id: ankle-sequence
   type: tf
   difficulty: 2

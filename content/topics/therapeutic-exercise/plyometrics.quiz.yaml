@@ -9,7 +9,7 @@
     - Amortisation, eccentric, concentric
     - Eccentric, concentric, amortisation
   answerIndex: 1
-  explanation: The muscle and tendon are loaded as they lengthen, the movement reverses, and the stored energy assists shortening.
+  explanation: The muscle and tendon store energy as they lengthen, the movement reverses during amortisation, and recoil then assists shortening. Amortisation cannot come last, because it is the brief changeover between the eccentric and concentric phases, not the final landing.
 - id: energy-store
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: Which tissue stores most of the elastic energy used in hopping?
   options: [Tendon, Cartilage, Ligament, Bone]
   answerIndex: 0
-  explanation: Tendon is the main part of the series elastic component, stretching under load and recoiling at take-off.
+  explanation: Tendon is the main part of the series elastic component, so the Achilles tendon stretches on each landing and recoils at take-off. Ligaments of the foot also store a little energy, but they do not lie in series with the calf muscles.
 - id: reactive-index
   type: mcq
   difficulty: 3
@@ -25,7 +25,7 @@
   prompt: An athlete rebounds 0.40 m after a ground contact of 0.20 s. What is the reactive strength index?
   options: ['0.5', '0.8', '1.2', '2.0']
   answerIndex: 3
-  explanation: The index is jump height divided by contact time, so 0.40 ÷ 0.20 = 2.0.
+  explanation: The reactive strength index is jump height divided by ground contact time, so 0.40 ÷ 0.20 = 2.0. Dividing the other way round gives 0.5, and would wrongly reward a long contact and a low jump.
 - id: lowest-landing-force
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: Which plyometric drill has the lowest landing force?
   options: [A drop jump from a box, A single-leg forward hop, A two-footed jump on to a box, A two-footed tuck jump]
   answerIndex: 2
-  explanation: The box meets the feet near the top of the jump, so the body has hardly begun to fall.
+  explanation: The box meets the feet near the top of the jump, so the body has hardly begun to fall and two legs share the landing. Dropping from a box does the reverse, adding height to the fall and increasing the force.
 - id: not-ready
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: Which finding should delay the start of plyometrics after a knee injury?
   options: [Strength at 90% of the other leg, A moderate knee effusion after jogging, A squat maximum equal to body weight, A single-leg stance of 40 seconds]
   answerIndex: 1
-  explanation: An effusion shows that the joint is not tolerating its present load. A very heavy squat is not needed for introductory drills.
+  explanation: An effusion after jogging shows that the knee is not tolerating its present load, and landing would add much more. Squatting only body weight is no barrier, because the old standard of one and a half times was meant for intense athletic drills.
 - id: pause-benefit
   type: tf
   difficulty: 1
@@ -55,7 +55,7 @@
   section: Dose and progression
   prompt: Plyometric drills are best performed before tiring strength or endurance work.
   answerIndex: 0
-  explanation: Fatigue lengthens ground contact and degrades landing control.
+  explanation: Fatigue lengthens ground contact and degrades landing control, so the drills belong straight after the warm-up.
 - id: thick-mats
   type: tf
   difficulty: 3

@@ -5,7 +5,7 @@
   prompt: Which shoulder movements accompany flexion in the PNF upper limb D2 flexion pattern?
   options: [Adduction and lateral rotation, Abduction and medial rotation, Adduction and medial rotation, Abduction and lateral rotation]
   answerIndex: 3
-  explanation: The arm travels up and out from the opposite hip, turning outwards as if drawing a sword.
+  explanation: In D2 flexion the arm travels up and out from the opposite hip as if drawing a sword, so it abducts and rotates laterally. Adduction with lateral rotation belongs to D1 flexion, which carries the hand up across the face.
 - id: leg-first-diagonal
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: Which PNF lower limb pattern combines dorsiflexion with eversion?
   options: [D1 flexion, D2 flexion, D1 extension, D2 extension]
   answerIndex: 1
-  explanation: Dorsiflexion goes with hip flexion, and eversion goes with abduction and medial rotation, which together make D2 flexion.
+  explanation: In the leg patterns, dorsiflexion goes with hip flexion, and eversion with abduction and medial rotation, which together make D2 flexion. D1 flexion also dorsiflexes the ankle, but it adducts the hip and inverts the foot.
 - id: difficulty-starting
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which PNF technique best suits a patient with Parkinson's disease who has difficulty starting to roll?
   options: [Rhythmic initiation, Rhythmic stabilisation, Alternating isometrics, Contract-relax]
   answerIndex: 0
-  explanation: It establishes the rhythm passively and then hands the movement over to the patient in stages.
+  explanation: Rhythmic initiation sets the movement going passively and then hands it over through assisted and active stages, which overcomes difficulty in starting. Rhythmic stabilisation has a similar name, but uses isometric co-contraction to help a patient hold a position.
 - id: stability-procedure
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which PNF procedure is used chiefly to encourage co-contraction and stability?
   options: [Traction, Quick stretch, Approximation, Normal timing]
   answerIndex: 2
-  explanation: Compression through the joints imitates weight bearing and prompts the surrounding muscles to hold.
+  explanation: Approximation is compression through the limb or trunk, which imitates weight bearing and prompts the muscles around the joints to hold together. Traction is the opposite procedure, elongating the limb, and is used mainly to encourage movement.
 - id: eccentric-technique
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: A patient drops into a chair without control. Which PNF technique specifically trains the missing type of muscle work?
   options: [Dynamic reversals, Combination of isotonics, Rhythmic stabilisation, Repeated stretch]
   answerIndex: 1
-  explanation: It includes eccentric work by the same muscles that lift the body. Dynamic reversals are concentric in both directions.
+  explanation: Sitting down needs eccentric control, and combination of isotonics links concentric, holding and eccentric work by the same muscles. Dynamic reversals also move in both directions, but opposing muscle groups take turns and each works only concentrically.
 - id: pattern-naming
   type: tf
   difficulty: 1

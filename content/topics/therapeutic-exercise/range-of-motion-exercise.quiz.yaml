@@ -5,7 +5,7 @@
   prompt: Which is a realistic aim of passive range-of-motion exercise?
   options: [Preventing muscle atrophy, Building local endurance, Keeping tendons gliding, Raising bone density]
   answerIndex: 2
-  explanation: Passive movement slides tissues over each other. Muscle bulk, endurance and bone all depend on contraction or loading.
+  explanation: Passive movement slides tendons and joint surfaces over their neighbours, which needs no effort from the patient. It cannot prevent muscle atrophy, because muscle keeps its bulk only by contracting and receives no training stimulus from being moved.
 - id: grade-two-exercise
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which exercise best suits hip abductors of muscle grade 2?
   options: [Sliding the leg sideways in supine, Lifting the top leg in side lying, Side-stepping against a band, Relaxed passive abduction]
   answerIndex: 0
-  explanation: A grade 2 muscle moves through range only with gravity eliminated, and it should work actively as far as it can.
+  explanation: A grade 2 muscle can move through range only with gravity eliminated, so sliding the leg in supine lets it work actively. Lifting the top leg in side lying means moving against gravity, which needs at least grade 3.
 - id: gastrocnemius-excursion
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A patient's hip flexes passively to 120° with the knee bent but only 70° with it straight. Which term describes the muscular limit?
   options: [Active insufficiency of the hamstrings, Passive insufficiency of rectus femoris, Active insufficiency of iliopsoas, Passive insufficiency of the hamstrings]
   answerIndex: 3
-  explanation: The hamstrings cannot lengthen enough to allow full hip flexion and knee extension together.
+  explanation: With the knee straight the hamstrings are stretched over both joints and cannot lengthen enough to allow full hip flexion, which is passive insufficiency. Active insufficiency is a loss of force in a shortened muscle, and cannot limit a passive movement.
 - id: tenodesis-handling
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Which passive movement should be avoided in a patient with C6 tetraplegia?
   options: [Finger extension with the wrist fully flexed, Finger extension with the wrist extended, Finger flexion with the wrist extended, Finger flexion with the wrist in neutral]
   answerIndex: 1
-  explanation: Extending both stretches the long finger flexors, whose tightness provides the tenodesis grasp.
+  explanation: Extending the fingers and wrist together stretches the long finger flexors, whose shortness closes the hand in a tenodesis grasp. Extending the fingers with the wrist flexed is safe, because it keeps the joints mobile while those muscles stay slack.
 - id: axial-point
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: For hip abduction in axial suspension, above which point are the ropes fixed?
   options: [The middle of the thigh, The knee joint, The hip joint, The ankle]
   answerIndex: 2
-  explanation: With the fixation point over the axis of the moving joint, the limb swings horizontally and gravity neither helps nor resists.
+  explanation: With all the ropes fixed directly above the hip, the axis of the movement, the leg swings horizontally with gravity eliminated. A rope above the middle of the thigh gives vertical suspension, which supports the segment but allows only a small pendular movement.
 - id: range-versus-stretch
   type: tf
   difficulty: 1
@@ -66,12 +66,12 @@
   prompt: A muscle immobilised in a shortened position loses sarcomeres in series.
   answerIndex: 0
   explanation: Animal studies show that muscle adapts its fibre length to the position in which it is held.
-- id: inner-range
+- id: range-exercise-or-stretching
   type: card
   difficulty: 1
-  section: Joint range and muscle range
-  prompt: What is a muscle's inner range?
-  explanation: The part of its excursion from the midpoint to full shortening.
+  section: Deciding when to progress
+  prompt: When should stretching be added to range-of-motion exercise?
+  explanation: When active and passive range are equally limited by a firm, tolerable resistance, and healing allows. A hard, bony block will not yield to it.
 - id: dorsiflexion-grip
   type: card
   difficulty: 2

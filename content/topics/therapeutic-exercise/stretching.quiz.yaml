@@ -5,7 +5,7 @@
   prompt: A cast holds a joint at a fixed angle, and tension in the stretched tissue gradually falls. What is this called?
   options: [Creep, Stress relaxation, Reciprocal inhibition, Elastic recoil]
   answerIndex: 1
-  explanation: Falling tension at a constant length is stress relaxation. Creep is increasing length under a constant load.
+  explanation: The cast fixes the length of the tissue, and a gradual fall in tension at a constant length is stress relaxation. Creep is gradual lengthening under a constant load, as when the spring of a dynamic splint keeps pulling.
 - id: static-hold
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: How long should most adults hold each static stretch for general flexibility?
   options: [1 to 2 seconds, 3 to 6 seconds, 10 to 30 seconds, 120 to 180 seconds]
   answerIndex: 2
-  explanation: Holds of 10 to 30 seconds, repeated to a total of about a minute, give most of the available gain.
+  explanation: Holds of 10 to 30 seconds, repeated to a total of about a minute for each muscle, give most of the available gain. Three to six seconds is the length of the contraction in hold-relax stretching, not of the stretch itself.
 - id: short-programme-mechanism
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: What best explains the extra range after four weeks of brief daily hamstring stretches?
   options: [Greater tolerance of the stretch, Permanent tendon lengthening, Loss of muscle spindles, Rupture of collagen fibres]
   answerIndex: 0
-  explanation: People accept more passive tension at the end of range, while tissue length changes little over this period.
+  explanation: Over a few weeks people come to accept more tension before calling a halt, so range grows with little change in tissue length. The tendon is not permanently lengthened, and the mechanical effect of each stretch wears off within about an hour.
 - id: stretch-contraindication
   type: mcq
   difficulty: 1
@@ -29,7 +29,7 @@
   prompt: Which finding contraindicates stretching a restricted joint?
   options: [A firm capsular end-feel, A mild pulling feeling, Age over 70 years, A hard bony block]
   answerIndex: 3
-  explanation: Bone will not yield, so force can only injure the joint. A firm end-feel and mild pulling are expected.
+  explanation: A bony block cannot yield, so forcing it can only injure the joint. A firm capsular end-feel also limits range, but it comes from soft tissue that can slowly adapt, and is a reason to use stretching or joint mobilisation.
 - id: hip-flexor-substitution
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which movement makes a half-kneeling iliopsoas stretch less effective?
   options: [Posterior pelvic tilt, Anterior pelvic tilt, Gluteal contraction, Slow breathing out]
   answerIndex: 1
-  explanation: Tilting the pelvis forwards flexes the hip, so the apparent extension comes from the lumbar spine.
+  explanation: Tilting the pelvis forwards flexes the hip and slackens iliopsoas, so the apparent extension comes from the lumbar spine. A posterior tilt, helped by contracting the gluteal muscles, extends the hip further and makes the stretch more effective.
 - id: soreness-prevention
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which muscle belongs to the local stabilising system of the lumbar spine?
   options: [Rectus abdominis, External oblique, Multifidus, Latissimus dorsi]
   answerIndex: 2
-  explanation: Multifidus is deep and attaches segment by segment. The others span the trunk and produce movement.
+  explanation: Multifidus lies deep and attaches from vertebra to vertebra, so it is placed to control movement between segments. External oblique also helps to stiffen the trunk, but it runs superficially from thorax to pelvis and belongs to the global system.
 - id: prone-pressure
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: A pressure cuff under the abdomen of a prone patient reads 70 mmHg. Which reading suggests a correct drawing-in action?
   options: [64 mmHg, 70 mmHg, 78 mmHg, 40 mmHg]
   answerIndex: 0
-  explanation: Drawing in lifts the abdominal wall slightly off the cuff and lowers the pressure by about 4 to 10 mmHg.
+  explanation: Drawing in lifts the abdominal wall slightly off the cuff, so the pressure should fall by about 4 to 10 mmHg. A rise to 78 mmHg means that the abdomen is pressing into the cuff, as it does with bracing or bulging.
 - id: neutral-zone
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: What is the neutral zone of a spinal segment?
   options: [The range in which ligaments are taut, The range with little passive resistance, The range in which muscles are fully silent, The range beyond the elastic limit]
   answerIndex: 1
-  explanation: Near the mid-position, discs and ligaments offer little resistance, so control depends on muscle.
+  explanation: Around the mid-position, the discs and ligaments offer almost no resistance, and this slack part of the range is the neutral zone. The muscles are not silent there, because they must provide the control that the passive tissues do not.
 - id: one-handed-carry
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Carrying a weight in one hand chiefly trains the trunk to resist which movement?
   options: [Forward flexion, Extension, Axial rotation, Side flexion]
   answerIndex: 3
-  explanation: The load pulls the trunk sideways, and the opposite obliques and quadratus lumborum hold it upright.
+  explanation: A weight in one hand pulls the trunk down towards that side, so the opposite obliques and quadratus lumborum work to resist side flexion. It creates little axial rotation, because gravity pulls vertically and cannot twist an upright trunk.
 - id: guarded-patient
   type: mcq
   difficulty: 3
@@ -37,7 +37,7 @@
   prompt: A patient with chronic back pain braces constantly and is afraid to bend. Which approach fits best?
   options: [Longer holds of the front plank, Drawing in before every movement, Graded practice of relaxed bending, A lumbar belt for daily tasks]
   answerIndex: 2
-  explanation: This patient already has too much co-contraction. Further stiffening would reinforce both the guarding and the fear.
+  explanation: This patient already has too much co-contraction, so gradually practising relaxed bending addresses both the guarding and the fear. Drawing in before every movement would add more stiffness and reinforce the belief that the spine is fragile.
 - id: superiority
   type: tf
   difficulty: 1
