@@ -9,7 +9,7 @@
     - Cold, burning, aching, numbness
     - Aching, cold, numbness, burning
   answerIndex: 2
-  explanation: The uncomfortable stages come first, and numbness follows once nerve conduction has slowed enough.
+  explanation: The patient feels cold, then burning and aching, and numbness follows only once nerve conduction has slowed enough. Someone who expects numbness straight after the cold may remove the ice during the uncomfortable stages, just before it begins to work.
 - id: cold-contraindication
   type: mcq
   difficulty: 1
@@ -17,7 +17,7 @@
   prompt: Which condition contraindicates cryotherapy?
   options: [Raynaud's disease, Acute gout, Spasticity after stroke, A metal joint implant]
   answerIndex: 0
-  explanation: Cold provokes arterial spasm in Raynaud's disease. It is commonly used in the other three situations.
+  explanation: Cold provokes spasm of the digital arteries in Raynaud's disease, which can leave the fingers or toes ischaemic. A metal implant matters for shortwave diathermy but not for ice, which is commonly used after joint replacement.
 - id: ice-versus-gel
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
   prompt: Why does crushed ice remove more heat than a gel pack at the same temperature?
   options: [It evaporates from the skin, It absorbs energy as it melts, It dilates the skin vessels, It radiates less energy]
   answerIndex: 1
-  explanation: The change from solid to liquid takes about 334 J per gram, during which the ice stays at 0 °C.
+  explanation: Melting takes about 334 J for each gram, the latent heat of fusion, so ice keeps drawing heat at 0 °C while a gel pack steadily warms. Evaporation is how a vocoolant spray works, whereas a pack cools by conduction.
 - id: foot-drop-after-ice
   type: mcq
   difficulty: 2
@@ -33,7 +33,7 @@
   prompt: A player develops foot drop after ice is strapped to the outer side of the knee for 45 minutes. Which nerve is affected?
   options: [Tibial, Saphenous, Lateral femoral cutaneous, Common fibular]
   answerIndex: 3
-  explanation: The common fibular nerve lies just beneath the skin at the fibular neck and supplies the dorsiflexors.
+  explanation: The common fibular nerve lies just beneath the skin at the fibular neck, where cold and pressure can block its supply to the dorsiflexors. The tibial nerve runs deep at the back of the knee, and its loss would weaken plantarflexion instead.
 - id: spasticity-application
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: Which application of cold is most likely to reduce ankle clonus before walking practice?
   options: [Quick ice strokes over the calf, A calf ice pack for 20 minutes, A vapocoolant spray to the sole, A calf ice pack for 2 minutes]
   answerIndex: 1
-  explanation: The muscle itself must cool before spindle discharge falls. Brief cold stimulates the skin and may increase activity.
+  explanation: Clonus lessens only when the muscle itself has cooled enough to reduce spindle discharge, which takes about 20 to 30 minutes. Quick ice strokes stimulate the skin without cooling the muscle, and are used to facilitate a contraction.
 - id: conduction-speed
   type: tf
   difficulty: 1

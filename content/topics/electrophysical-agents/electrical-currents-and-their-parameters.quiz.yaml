@@ -1,11 +1,11 @@
-- id: chronaxie-current
+- id: phase-charge
   type: mcq
   difficulty: 2
-  section: The strength-duration curve
-  prompt: A muscle has a rheobase of 4 mA. At what current is its chronaxie measured?
-  options: [2 mA, 4 mA, 8 mA, 16 mA]
+  section: The adjustable parameters
+  prompt: A stimulator delivers a rectangular phase of 40 mA lasting 200 µs. How much charge does the phase carry?
+  options: [0.2 microcoulombs, 5 microcoulombs, 8 microcoulombs, 80 microcoulombs]
   answerIndex: 2
-  explanation: Chronaxie is the shortest effective pulse duration at twice the rheobase.
+  explanation: Charge is current multiplied by time, so 0.04 A × 200 µs = 8 microcoulombs. Dividing the duration by the amplitude gives 5, which cannot be right because raising either setting increases the charge and recruits more axons.
 - id: iontophoresis-current
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: Which kind of current is used for iontophoresis?
   options: [Continuous direct, Balanced biphasic, Sinusoidal alternating, Interferential]
   answerIndex: 0
-  explanation: Only a sustained flow in one direction moves ions steadily through the skin.
+  explanation: Continuous direct current flows one way, so it steadily repels a charged drug from the electrode of the same polarity into the skin. A balanced biphasic current carries equal charge in both directions and produces no net movement of ions.
 - id: duty-cycle
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: A stimulator is on for 10 seconds and off for 30 seconds. What is its duty cycle?
   options: [10%, 25%, 33%, 75%]
   answerIndex: 1
-  explanation: Duty cycle is on time divided by the whole cycle, so 10 out of 40 seconds. The on-to-off ratio is 1 to 3.
+  explanation: Duty cycle is the on time as a share of the whole cycle, so 10 seconds out of 40 is 25%. An answer of 33% divides the on time by the off time, confusing it with the on-to-off ratio of 1 to 3.
 - id: dexamethasone-setup
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Which set-up delivers 40 mA·min of negatively charged dexamethasone phosphate?
   options: [Under the anode at 2 mA for 20 minutes, Under the cathode at 4 mA for 20 minutes, Under the anode at 4 mA for 10 minutes, Under the cathode at 2 mA for 20 minutes]
   answerIndex: 3
-  explanation: The negative electrode repels a negative drug, and 2 mA multiplied by 20 minutes is 40 mA·min.
+  explanation: Like charges repel, so a negative drug goes under the cathode, and 2 mA for 20 minutes gives 40 mA·min. The same current and time under the anode would hold the drug at the electrode instead of driving it through the skin.
 - id: response-order
   type: mcq
   difficulty: 1
@@ -41,7 +41,7 @@
     - Tingling, pain, contraction
     - Pain, tingling, contraction
   answerIndex: 1
-  explanation: Large sensory fibres lie closest to the electrodes, motor axons are deeper, and small nociceptive fibres have the highest threshold.
+  explanation: Large sensory fibres lie closest to the electrodes and respond first, followed by the deeper motor axons. Pain does not normally come before contraction, because the small nociceptive fibres have the highest threshold, especially with short pulses.
 - id: small-electrode
   type: tf
   difficulty: 1

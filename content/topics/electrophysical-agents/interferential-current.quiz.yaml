@@ -5,7 +5,7 @@
   prompt: Two interferential circuits run at 4,000 Hz and 4,080 Hz. What is the beat frequency?
   options: [40 Hz, 80 Hz, 160 Hz, 4040 Hz]
   answerIndex: 1
-  explanation: The beat frequency is the difference between the two currents. Their average is the frequency of the wave inside the envelope.
+  explanation: The beat frequency is the difference between the two currents, so 4,080 − 4,000 = 80 Hz. Their average, 4,040 Hz, is the frequency of the wave inside each beat, not the rate at which its amplitude swells and fades.
 - id: carrier-reason
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: What is the traditional reason for using a medium-frequency carrier in interferential therapy?
   options: [It heats the deep tissues, It drives ions through skin, It excites denervated muscle, It meets less skin impedance]
   answerIndex: 3
-  explanation: Skin acts as a capacitor, whose opposition to alternating current falls as frequency rises.
+  explanation: Skin acts as a capacitor, whose opposition to alternating current falls as frequency rises, so in theory more of the stimulus reaches deep tissue. The carrier cannot drive ions through the skin, because it reverses continually and has no net direction.
 - id: vector-scan
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: What does vector scan vary in an interferential unit?
   options: [The relative amplitude of the circuits, The limits of the beat frequency, The frequency of the carrier wave, The pressure in the suction cups]
   answerIndex: 0
-  explanation: Changing the balance between the circuits swings the interference pattern across a larger area.
+  explanation: Vector scan varies the relative amplitude of the two circuits, which swings the interference pattern to and fro across a larger area. Varying the beat frequency between set limits is a different function, called sweep, and is meant to limit habituation.
 - id: acute-pain-band
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which interferential beat frequency is traditionally chosen for acute pain?
   options: [1 to 5 Hz, 10 to 25 Hz, 80 to 150 Hz, 400 to 500 Hz]
   answerIndex: 2
-  explanation: This band gives a fine sensory tingling intended to produce segmental inhibition without muscle contraction.
+  explanation: A beat of 80 to 150 Hz gives a fine tingling intended to produce segmental inhibition without making the injured part contract. Beats of 1 to 5 Hz cause tapping or twitching, and are traditionally chosen for chronic pain and opioid release.
 - id: four-pole-layout
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: How are the two circuits arranged in four-pole interferential therapy?
   options: [Parallel on either side of the pain, Crossing at the painful area, End to end along the limb, One on each side of the body]
   answerIndex: 1
-  explanation: The currents must overlap in the target tissue in order to interfere there.
+  explanation: Each circuit joins opposite corners of a square around the pain, so the two currents cross and interfere in the target tissue. Parallel circuits on either side would hardly overlap, and would produce little beating where it is needed.
 - id: drug-delivery
   type: tf
   difficulty: 2
@@ -51,7 +51,7 @@
   section: Evidence and choice
   prompt: Trials show that interferential current relieves pain much better than TENS.
   answerIndex: 1
-  explanation: Direct comparisons find similar short-term effects.
+  explanation: Direct comparisons find similar short-term relief, and a brief TENS pulse crosses the skin about as easily as the medium-frequency carrier.
 - id: premodulated-mixing
   type: tf
   difficulty: 1

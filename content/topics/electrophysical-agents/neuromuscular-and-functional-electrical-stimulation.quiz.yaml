@@ -5,7 +5,7 @@
   prompt: Which cause of foot drop is most suitable for functional electrical stimulation?
   options: [A hemispheric stroke, A divided sciatic nerve, Previous poliomyelitis, Severe axonal neuropathy]
   answerIndex: 0
-  explanation: A stroke leaves the lower motor neurone intact. The other conditions destroy the axons that the current must excite.
+  explanation: The current works by exciting motor axons, and a stroke leaves the lower motor neurones and their axons intact. Poliomyelitis also affects the central nervous system, but it destroys anterior horn cells, so the paralysed muscle is denervated and cannot respond.
 - id: russian-carrier
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: What is the carrier frequency of Russian current?
   options: [1000 Hz, 4000 Hz, 2500 Hz, 5000 Hz]
   answerIndex: 2
-  explanation: Russian current is a 2,500 Hz alternating current divided into 50 bursts a second.
+  explanation: Russian current is a 2,500 Hz alternating current delivered in 50 bursts a second to produce a strong contraction. A carrier of 4,000 Hz is typical of interferential therapy, and one of 1,000 Hz is used in Aussie current.
 - id: strengthening-settings
   type: mcq
   difficulty: 2
@@ -25,7 +25,7 @@
     - 150 Hz, 50 µs, 30 s on and 5 s off
     - 50 Hz, 300 µs, 10 s on and 50 s off
   answerIndex: 3
-  explanation: Strengthening needs a fused contraction, a pulse long enough to recruit motor axons and ample rest.
+  explanation: A frequency of 50 Hz gives a fused contraction, 300 µs recruits motor axons efficiently, and 50 seconds of rest allows recovery. The same pulse and timing at 4 Hz would give only separate twitches, with too little force to build strength.
 - id: subluxation-muscles
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: Which muscles are usually stimulated to reduce shoulder subluxation after stroke?
   options: [Upper trapezius and levator scapulae, Supraspinatus and posterior deltoid, Pectoralis major and subscapularis, Latissimus dorsi and teres major]
   answerIndex: 1
-  explanation: These muscles draw the humeral head up into the glenoid without pulling the arm into medial rotation.
+  explanation: Supraspinatus and posterior deltoid draw the humeral head up into the glenoid without pulling the arm into medial rotation. Upper trapezius and levator scapulae lift the shoulder girdle, but do not attach to the humerus and so cannot close the gap.
 - id: spastic-flexors
   type: mcq
   difficulty: 3
@@ -41,7 +41,7 @@
   prompt: Stimulating a patient's wrist extensors triggers a catch in the spastic flexors. Which adjustment is most appropriate?
   options: [Raise the frequency, Shorten the off time, Lengthen the ramp, Use smaller electrodes]
   answerIndex: 2
-  explanation: Spasticity depends on velocity, so a slower build-up stretches the flexors without provoking the reflex.
+  explanation: Spasticity depends on the speed of stretch, so a longer ramp extends the wrist slowly enough to avoid provoking the flexors. Raising the frequency would make the contraction stronger and more tiring without slowing its onset.
 - id: fatigue-rate
   type: tf
   difficulty: 1

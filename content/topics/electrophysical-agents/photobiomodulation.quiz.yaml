@@ -5,7 +5,7 @@
   prompt: How long does a 200 mW laser probe take to deliver 6 J?
   options: [12 seconds, 30 seconds, 60 seconds, 120 seconds]
   answerIndex: 1
-  explanation: Time is energy divided by power, so 6 J ÷ 0.2 W = 30 seconds.
+  explanation: Time is energy divided by power, and 200 mW is 0.2 W, so the probe needs 6 ÷ 0.2 = 30 seconds. Sixty seconds would be right for a 100 mW probe, but with this one would deliver 12 J.
 - id: chromophore
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which molecule is the main proposed light absorber behind photobiomodulation?
   options: [Lactate dehydrogenase, Acetylcholinesterase, Creatine kinase, Cytochrome c oxidase]
   answerIndex: 3
-  explanation: This mitochondrial enzyme absorbs red and near-infrared light and is part of the chain that drives energy production.
+  explanation: Cytochrome c oxidase, in the mitochondrial respiratory chain, absorbs red and near-infrared light, which is thought to increase ATP production. Creatine kinase also helps to supply ATP, but has no pigment to absorb these wavelengths, and only absorbed light can act.
 - id: coherence
   type: mcq
   difficulty: 1
@@ -21,7 +21,7 @@
   prompt: Which term means that the waves of a laser beam are in phase?
   options: [Coherent, Collimated, Monochromatic, Pulsed]
   answerIndex: 0
-  explanation: Coherence describes phase. Collimation describes a parallel beam, and monochromatic means a single wavelength.
+  explanation: Light is coherent when its waves are in phase, with their peaks and troughs travelling in step. Collimated describes a different property of a laser, that its beam spreads very little, and monochromatic means that it has a single wavelength.
 - id: deeper-wavelength
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which wavelength of light is most suitable for treating a tendon beneath the skin?
   options: [450 nm, 530 nm, 830 nm, 3000 nm]
   answerIndex: 2
-  explanation: Near-infrared light lies in the optical window. Pigments absorb shorter wavelengths and water absorbs longer ones.
+  explanation: Near-infrared light at 830 nm lies in the optical window of about 600 to 1,100 nm, where light travels furthest in tissue. A longer wavelength is not always deeper, since water absorbs 3,000 nm in the outermost skin.
 - id: laser-class
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: To which safety class does a continuous 100 mW therapeutic laser belong?
   options: [Class 2, Class 3B, Class 3R, Class 4]
   answerIndex: 1
-  explanation: Class 3B covers outputs from 5 to 500 mW, at which the direct beam can injure the retina.
+  explanation: Class 3B covers continuous outputs from 5 to 500 mW, at which the direct beam can injure the retina and goggles are required. Class 4 begins above 500 mW, where the beam can also burn skin and start a fire.
 - id: more-is-better
   type: tf
   difficulty: 1
@@ -58,7 +58,7 @@
   section: Applying the light
   prompt: Pressing a laser probe firmly against the skin increases the light that reaches deeper tissue.
   answerIndex: 0
-  explanation: Contact reduces reflection, shortens the path and displaces light-absorbing blood.
+  explanation: Firm contact limits reflection, brings the target closer and presses light-absorbing blood out of the path of the beam.
 - id: metal-implant
   type: tf
   difficulty: 2

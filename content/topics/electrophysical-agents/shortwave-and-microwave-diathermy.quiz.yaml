@@ -5,7 +5,7 @@
   prompt: At which frequency does shortwave diathermy usually operate?
   options: [3.30 MHz, 433.92 MHz, 27.12 MHz, 2450 MHz]
   answerIndex: 2
-  explanation: This internationally allocated frequency has a wavelength of about 11 m. The two higher values are used for microwave diathermy.
+  explanation: Shortwave diathermy uses 27.12 MHz, with a wavelength of about 11 m, a frequency allocated by international agreement to avoid interference with communications. The much higher 2,450 MHz, with a wavelength of about 12 cm, is the usual frequency of microwave diathermy.
 - id: heating-muscle
   type: mcq
   difficulty: 2
@@ -13,7 +13,7 @@
   prompt: Which method best heats a large muscle beneath a layer of fat?
   options: [Inductive shortwave, Capacitive shortwave, Luminous infrared, Ultrasound at 3 MHz]
   answerIndex: 0
-  explanation: A magnetic field passes through fat and induces eddy currents in the more conductive muscle.
+  explanation: The magnetic field of inductive shortwave passes easily through fat and induces eddy currents in the more conductive muscle beneath. The capacitive method sends an electric field through each layer in turn, and tends to heat the poorly conducting fat most.
 - id: mean-power
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: Pulsed shortwave has a peak power of 150 W, a pulse duration of 200 µs and a rate of 400 Hz. What is the mean power?
   options: [3 W, 6 W, 30 W, 12 W]
   answerIndex: 3
-  explanation: The output is on for 0.0002 × 400, or 8%, of the time, and 8% of 150 W is 12 W.
+  explanation: The output is on for 0.0002 × 400, or 8%, of the time, and 8% of 150 W is 12 W. A mean power of 3 W would result from the same pulses at only 100 a second.
 - id: unequal-spacing
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: Two equal shortwave plates are placed 1 cm and 4 cm from opposite sides of a knee. Where is heating greatest?
   options: [In the centre of the joint, Beneath the closer plate, Beneath the further plate, Equally on the two sides]
   answerIndex: 1
-  explanation: The field is densest near a plate, so the skin closest to one receives the most energy.
+  explanation: The electric field is densest close to a plate, so the skin only 1 cm from one receives the most concentrated energy. The wider gap under the further plate lets the field spread before it enters the tissue, so that side heats less.
 - id: microwave-source
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Which component generates the energy in microwave diathermy?
   options: [A quartz crystal, A laser diode, A magnetron, A cable coil]
   answerIndex: 2
-  explanation: A magnetron produces the microwaves, which an antenna then directs at the tissue.
+  explanation: A magnetron generates the microwaves, and a coaxial cable carries them to an antenna that beams them at the skin. A cable coil belongs to inductive shortwave diathermy, where it creates a magnetic field around the part.
 - id: switched-off-implant
   type: tf
   difficulty: 2

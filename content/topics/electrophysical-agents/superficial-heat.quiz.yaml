@@ -5,7 +5,7 @@
   prompt: By which route does a warm whirlpool mainly transfer heat?
   options: [Conduction, Radiation, Conversion, Convection]
   answerIndex: 3
-  explanation: Moving water continually brings fresh warm fluid to the skin, which is convection.
+  explanation: Convection is transfer by a moving fluid, and the circulating water continually brings fresh warmth to the skin. Conduction is transfer by direct contact with something that stays still, such as a hot pack or a coat of wax.
 - id: towel-layers
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: How many layers of towelling should separate the skin from a hot pack stored at 70 to 75 °C?
   options: [One or two, Three or four, Six to eight, Fourteen to sixteen]
   answerIndex: 2
-  explanation: Six to eight layers slow conduction enough to prevent a burn while still allowing useful warming.
+  explanation: Six to eight layers slow conduction enough to prevent a burn while still allowing useful warming over 15 to 20 minutes. Three or four layers let heat through too quickly from so hot a pack, and could take the skin above 45 °C.
 - id: wax-tolerance
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Why can a hand tolerate paraffin wax at 50 °C better than water at 50 °C?
   options: [Wax has a lower specific heat, Wax conducts heat more quickly, Wax numbs the skin receptors, Wax lets sweat evaporate]
   answerIndex: 0
-  explanation: Wax holds less heat per degree and conducts it poorly, so energy reaches the skin slowly.
+  explanation: Wax has a lower specific heat than water, so it has less heat to give up for each degree that it cools. It also conducts heat more slowly, not more quickly, which gives the circulation time to carry the warmth away.
 - id: lamp-distance
   type: mcq
   difficulty: 3
@@ -29,7 +29,7 @@
   prompt: A small infrared lamp is moved from 50 cm to 100 cm from the skin. What is the new intensity?
   options: [Half of the original, A quarter of the original, An eighth of the original, Three quarters of the original]
   answerIndex: 1
-  explanation: Intensity varies with the inverse square of distance, so doubling the distance leaves a quarter.
+  explanation: Intensity from a small source falls with the square of the distance, so at twice the distance the same radiation covers four times the area. It would be halved only if it fell in simple proportion to distance.
 - id: suitable-for-heat
   type: mcq
   difficulty: 2
@@ -37,7 +37,7 @@
   prompt: Which problem is suitable for superficial heat?
   options: [An ankle sprained this morning, A cold foot with absent pulses, Stiff osteoarthritic finger joints, A numb foot in diabetes]
   answerIndex: 2
-  explanation: Small, chronically stiff joints are within reach of surface heat. Acute injury, ischaemia and sensory loss are contraindications.
+  explanation: Finger joints lie within the 1 to 2 cm that surface heat can reach, and warmth eases their stiffness before exercise. A cold, pulseless foot may seem to need warming, but ischaemic tissue cannot carry heat away or meet the extra oxygen demand.
 - id: hip-depth
   type: tf
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: Which nerve fibres does conventional TENS aim to stimulate?
   options: [A-delta fibres, A-beta fibres, A-gamma fibres, C fibres]
   answerIndex: 1
-  explanation: Large touch fibres have the lowest threshold and activate inhibitory interneurones in the dorsal horn.
+  explanation: Large A-beta touch fibres have the lowest threshold, and they excite the inhibitory interneurones that close the gate in the dorsal horn. A-delta fibres carry sharp pain and need a stronger current than the comfortable tingling of conventional TENS.
 - id: acupuncture-like-settings
   type: mcq
   difficulty: 2
@@ -17,7 +17,7 @@
     - 2 Hz, 50 µs, barely perceptible
     - 2 Hz, 250 µs, visible twitching
   answerIndex: 3
-  explanation: The mode combines a low frequency with pulses long and strong enough to excite motor axons.
+  explanation: Acupuncture-like TENS combines a low frequency of about 2 to 4 Hz with pulses long and strong enough to make the muscle twitch. A setting of 100 Hz with short pulses and strong tingling is conventional TENS, which stays at a sensory intensity.
 - id: fading-sensation
   type: mcq
   difficulty: 1
@@ -25,7 +25,7 @@
   prompt: Ten minutes into conventional TENS, the tingling has become faint. The electrodes are secure. What should the patient do?
   options: [Increase the amplitude, Shorten the pulse duration, Swap the two leads over, End the treatment]
   answerIndex: 0
-  explanation: Fading is habituation, and analgesia depends on keeping the sensation strong but comfortable.
+  explanation: The tingling fades because the nervous system habituates, and pain relief depends on turning the current up to keep it strong but comfortable. Shortening the pulse would deliver less charge and recruit fewer fibres, making the sensation weaker still.
 - id: labour-segments
   type: mcq
   difficulty: 3
@@ -33,7 +33,7 @@
   prompt: At which spinal levels are TENS electrodes placed for uterine pain in the first stage of labour?
   options: [T2 to T5, T6 to T9, T10 to L1, L3 to L5]
   answerIndex: 2
-  explanation: Afferents from the uterus and cervix enter the cord at T10 to L1. A lower pair at S2 to S4 covers perineal pain.
+  explanation: Afferents from the uterus and cervix enter the cord at T10 to L1, so stimulation there acts on the same segments. Labour pain is often felt lower in the back, but L3 to L5 serve the legs and not the uterus.
 - id: tens-contraindication
   type: mcq
   difficulty: 2
@@ -41,7 +41,7 @@
   prompt: Which finding rules out routine TENS for a painful shoulder?
   options: [A metal plate on the humerus, An implanted cardiac defibrillator, A well-healed surgical scar, Medication for hypertension]
   answerIndex: 1
-  explanation: The device may mistake the current for an arrhythmia and deliver a shock. Passive metal implants are not a barrier.
+  explanation: An implanted defibrillator may mistake the current for an arrhythmia and deliver an inappropriate shock. A metal plate is a passive implant with no circuitry to disturb, so it does not prevent the use of TENS.
 - id: lasting-relief
   type: tf
   difficulty: 1

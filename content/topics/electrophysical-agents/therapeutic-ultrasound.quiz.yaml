@@ -5,7 +5,7 @@
   prompt: Which ultrasound setting chiefly determines the depth of treatment?
   options: [Duty cycle, Frequency, Intensity, Duration]
   answerIndex: 1
-  explanation: Higher frequencies are absorbed sooner, so 3 MHz is used superficially and 1 MHz for deeper targets.
+  explanation: Higher frequencies are absorbed sooner, so 3 MHz treats to about 2.5 cm and 1 MHz to about 5 cm. Raising the intensity delivers more energy, but does not change the proportion absorbed in each centimetre of tissue.
 - id: peak-intensity
   type: mcq
   difficulty: 3
@@ -13,7 +13,7 @@
   prompt: An ultrasound head with a beam non-uniformity ratio of 6:1 is set to 1.5 W/cm². What is the highest intensity in the beam?
   options: [0.25 W/cm², 4.0 W/cm², 7.5 W/cm², 9.0 W/cm²]
   answerIndex: 3
-  explanation: The spatial peak is the average multiplied by the ratio, which is why the head must keep moving.
+  explanation: The ratio compares the highest peak with the average shown on the machine, so the peak is 6 × 1.5 = 9.0 W/cm². Dividing instead gives 0.25 W/cm², which is impossible because a peak cannot be lower than the average.
 - id: best-absorber
   type: mcq
   difficulty: 2
@@ -21,7 +21,7 @@
   prompt: Which of these tissues absorbs ultrasound most strongly?
   options: [Tendon, Fat, Blood, Muscle]
   answerIndex: 0
-  explanation: Absorption rises with collagen content and is low in fat and watery tissue.
+  explanation: Absorption rises with collagen content, so dense tissues such as tendon, ligament and scar take up the most energy. Muscle contains more water and less collagen and absorbs less, while sound passes through fat and blood with little loss.
 - id: scar-heating
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which ultrasound output best warms a mature scar 1 cm deep before stretching?
   options: [1 MHz continuous, 1 MHz pulsed at 20%, 3 MHz continuous, 3 MHz pulsed at 20%]
   answerIndex: 2
-  explanation: The higher frequency is absorbed near the surface, and a continuous output lets heat accumulate.
+  explanation: Ultrasound at 3 MHz is absorbed within about 2.5 cm of the surface, and a continuous output lets the heat accumulate. Continuous 1 MHz spreads its energy down to about 5 cm, and warms superficial tissue only about a third as fast.
 - id: ultrasound-contraindication
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: Over which site is therapeutic ultrasound contraindicated?
   options: [A healed fracture with a screw, A calf with a recent thrombosis, A thickened Achilles tendon, A mature surgical scar]
   answerIndex: 1
-  explanation: Heating and mechanical agitation could dislodge the clot. Metal fixation alone is not a contraindication.
+  explanation: Heating and mechanical agitation over a recent thrombosis could dislodge part of the clot and cause a pulmonary embolism. A metal screw rules out thermal diathermy, but is not a contraindication to ultrasound provided that the head keeps moving.
 - id: stationary-head
   type: tf
   difficulty: 1
