@@ -6,14 +6,18 @@
   options: [Shortened and medially rotated, Shortened and laterally rotated, Lengthened and laterally rotated, Lengthened and medially rotated]
   answerIndex: 1
   explanation: Once the neck is broken, muscles pull the shaft upwards while gravity and the lateral rotators turn it outwards. A leg that lies shortened and medially rotated suggests a posterior dislocation of the hip instead.
-- id: femoral-head-artery
+- id: early-leg-length
   type: mcq
   difficulty: 2
-  section: The site decides the operation
-  prompt: Which artery provides most of the blood supply to the adult femoral head?
-  options: [Lateral circumflex femoral, Superior gluteal, Medial circumflex femoral, Deep circumflex iliac]
+  section: Precautions and dislocation
+  prompt: Two weeks after hip replacement, the operated leg feels long and the pelvis tilts down on that side. What is the best advice?
+  options:
+    - Fit a shoe raise on the other side now
+    - Stop bearing weight on the operated leg
+    - Exercise and reassess in some weeks
+    - Ask for early revision of the implant
   answerIndex: 2
-  explanation: The medial circumflex femoral artery sends retinacular branches up the neck inside the capsule, where a displaced fracture can tear them and cause avascular necrosis. The lateral circumflex femoral artery makes only a small contribution to the adult head.
+  explanation: Tight abductors often tilt the pelvis in the early weeks and make the leg feel long, which eases as movement returns. Fitting a shoe raise now could hold the pelvis in that tilt before any true difference is established.
 - id: frail-patient-operation
   type: mcq
   difficulty: 3
