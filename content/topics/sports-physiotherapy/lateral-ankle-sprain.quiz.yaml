@@ -1,15 +1,15 @@
-- id: first-ligament
+- id: inversion-predominance
   type: mcq
   difficulty: 1
   section: The ligaments and how they fail
-  prompt: Which ligament usually tears first when a plantarflexed foot is forced into inversion?
+  prompt: Which feature helps to make eversion sprains of the ankle much rarer than inversion sprains?
   options:
-  - Calcaneofibular
-  - Anterior talofibular
-  - Posterior talofibular
-  - Anterior tibiofibular
+    - The long medial malleolus
+    - The long lateral malleolus
+    - A thin, elastic deltoid ligament
+    - A broad, strong Achilles tendon
   answerIndex: 1
-  explanation: The anterior talofibular ligament is the weakest lateral band and is tight in plantarflexion, so it takes the load first. The calcaneofibular ligament tightens in neutral and dorsiflexion, and usually tears second, when the force is greater.
+  explanation: The lateral malleolus reaches further down than the medial and blocks eversion, helped by the very strong deltoid ligament. The medial malleolus is the shorter one, so it offers little bony resistance when the foot rolls into inversion.
 - id: persistent-deep-pain
   type: mcq
   difficulty: 2
