@@ -67,13 +67,13 @@
   prompt: Maximal-effort grimacing is the recommended exercise during recovery from facial palsy.
   answerIndex: 1
   explanation: Small, slow, symmetrical movements are preferred, because strong effort encourages mass movement and overactivity of the healthy side.
-- id: ulnar-paradox
+- id: end-plate-deadline
   type: tf
   difficulty: 3
-  section: The classic palsies
-  prompt: An ulnar nerve lesion at the wrist causes more obvious clawing than one at the elbow.
+  section: Degeneration and regrowth
+  prompt: A muscle denervated for two years is unlikely to recover useful power even if axons then reach it.
   answerIndex: 0
-  explanation: A distal lesion spares flexor digitorum profundus, which continues to flex the ring and little fingers.
+  explanation: Motor end plates deteriorate after about 12–18 months without a nerve, which is why an injury that is not recovering needs early referral.
 - id: seddon-grades
   type: card
   difficulty: 1

@@ -1,11 +1,15 @@
-- id: leg-dominant-weakness
+- id: main-modifiable-risk
   type: mcq
   difficulty: 1
-  section: From artery to symptoms
-  prompt: A stroke leaves the left leg much weaker than the left arm. Which artery is most likely blocked?
-  options: [Right middle cerebral, Right anterior cerebral, Right posterior cerebral, Left anterior cerebral]
+  section: Types and causes
+  prompt: What is the most important modifiable risk factor for both ischaemic and haemorrhagic stroke?
+  options:
+    - Atrial fibrillation
+    - Hypertension
+    - Raised cholesterol
+    - Physical inactivity
   answerIndex: 1
-  explanation: The left leg is represented on the medial surface of the right hemisphere, which the anterior cerebral artery supplies. A right middle cerebral stroke affects the same side of the body, but weakens the face and arm most.
+  explanation: High blood pressure promotes atheroma and damages small vessels, so it leads to both infarction and bleeding. Atrial fibrillation is a major cause of embolism from the heart, but it does not itself make vessels rupture.
 - id: thrombolysis-window
   type: mcq
   difficulty: 1

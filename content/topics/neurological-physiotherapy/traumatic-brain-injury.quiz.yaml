@@ -1,11 +1,15 @@
-- id: perfusion-calculation
+- id: late-deterioration
   type: mcq
   difficulty: 2
-  section: Pressure inside the skull
-  prompt: Mean arterial pressure is 85 mmHg and intracranial pressure is 30 mmHg. What is the cerebral perfusion pressure?
-  options: [115 mmHg, 70 mmHg, 55 mmHg, 25 mmHg]
+  section: Later rehabilitation
+  prompt: Two months after a severe head injury, a recovering patient walks less well, becomes incontinent and grows drowsy. What must be suspected?
+  options:
+    - Ordinary post-injury fatigue
+    - Heterotopic ossification
+    - Developing hydrocephalus
+    - Loss of motivation
   answerIndex: 2
-  explanation: Perfusion pressure is mean arterial minus intracranial pressure, so 85 − 30 = 55 mmHg, below the usual target of 60–70. Adding them to get 115 mmHg overlooks that pressure inside the skull opposes blood flow.
+  explanation: Worsening gait, new incontinence and drowsiness suggest hydrocephalus or a subdural collection, and need urgent imaging. Fatigue is common after brain injury and makes performance vary, but does not explain a steady loss of skills.
 - id: raised-pressure-position
   type: mcq
   difficulty: 1
