@@ -20,10 +20,10 @@
   section: Four joints in one chain
   prompt: How does the medial end of the clavicle glide during elevation and retraction of the shoulder girdle?
   options:
-    - Down in elevation, backwards in retraction
-    - Down in elevation, forwards in retraction
-    - Upwards in elevation, backwards in retraction
-    - Upwards in elevation, forwards in retraction
+    - Inferiorly in elevation, posteriorly in retraction
+    - Inferiorly in elevation, anteriorly in retraction
+    - Superiorly in elevation, posteriorly in retraction
+    - Superiorly in elevation, anteriorly in retraction
   answerIndex: 0
   explanation: The clavicle's saddle-shaped end is convex from top to bottom, so it glides down as the shaft rises. A forward glide in retraction would need it to be convex from front to back too, but it is concave and follows the shaft backwards.
 - id: clavicle-in-elevation
