@@ -42,13 +42,13 @@
     - Switch to breathing exercises alone
   answerIndex: 1
   explanation: Short bouts load the leg muscles while the rests give ventilation time to recover, bringing similar gains with less breathlessness. Breathing exercises alone would be easier to tolerate, but omit the leg endurance work that produces the benefit.
-- id: clock-during-rest
+- id: education-alone
   type: tf
   difficulty: 2
-  section: Field walking tests
-  prompt: The clock is paused when a patient rests during a six-minute walk test.
+  section: Measuring and keeping the gains
+  prompt: The education sessions of pulmonary rehabilitation improve exercise capacity even without training.
   answerIndex: 1
-  explanation: Rests are allowed, but they count as part of the six minutes.
+  explanation: Education supports inhaler technique and self-management, but fitness improves only with training, of which leg endurance work is the essential part.
 - id: shuttle-pacing
   type: tf
   difficulty: 1
