@@ -25,7 +25,7 @@
   prompt: Why does crushed ice remove more heat than a gel pack at the same temperature?
   options: [It evaporates from the skin, It absorbs energy as it melts, It dilates the skin vessels, It radiates less energy]
   answerIndex: 1
-  explanation: Melting takes about 334 J for each gram, the latent heat of fusion, so ice keeps drawing heat at 0 °C while a gel pack steadily warms. Evaporation is how a vocoolant spray works, whereas a pack cools by conduction.
+  explanation: Melting takes about 334 J for each gram, the latent heat of fusion, so ice keeps drawing heat at 0 °C while a gel pack steadily warms. Evaporation is how a vapocoolant spray works, whereas a pack cools by conduction.
 - id: foot-drop-after-ice
   type: mcq
   difficulty: 2

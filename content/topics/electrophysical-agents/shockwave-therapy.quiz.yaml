@@ -5,7 +5,7 @@
   prompt: In which unit is the energy flux density of shockwave therapy expressed?
   options: [W/cm², mA/cm², mA·min, mJ/mm²]
   answerIndex: 3
-  explanation: It is the energy of one pulse passing through each square millimetre at the focus.
+  explanation: Energy flux density is the energy of one pulse passing through a unit of area, so it is given in millijoules per square millimetre. Watts per square centimetre describe power instead of energy, and are the unit of ultrasound intensity.
 - id: best-indication
   type: mcq
   difficulty: 1
@@ -13,7 +13,7 @@
   prompt: For which problem is shockwave therapy best supported?
   options: [Persistent plantar heel pain, An acute hamstring tear, Non-calcific rotator cuff pain, A recent ankle sprain]
   answerIndex: 0
-  explanation: Trials show reasonably consistent benefit in plantar heel pain that has not responded to first-line care.
+  explanation: Trials show reasonably consistent benefit in plantar heel pain that has persisted despite first-line care. At the shoulder, shockwave therapy is associated with calcific tendinopathy, and it gives no important benefit in rotator cuff pain without a deposit.
 - id: radial-generation
   type: mcq
   difficulty: 3
@@ -21,7 +21,7 @@
   prompt: How does a radial shockwave device generate its pulse?
   options: [A spark discharges under water, Crystals expand in a curved dish, A projectile strikes a metal applicator, A lens focuses a membrane's pulse]
   answerIndex: 2
-  explanation: Radial devices are ballistic. Sparks, crystal arrays and membranes with lenses produce focused waves.
+  explanation: Compressed air or a magnetic field fires a projectile against a metal applicator, sending out a pressure wave that is strongest at the skin. An underwater spark is the electrohydraulic method, which like crystals and membranes is used to produce focused waves.
 - id: unsafe-target
   type: mcq
   difficulty: 2
@@ -29,7 +29,7 @@
   prompt: Which structure must be kept out of the path of therapeutic shock waves?
   options: [The calcaneus, The lung, The plantar fascia, A bursa]
   answerIndex: 1
-  explanation: Almost all of the energy is reflected at a boundary with air, which can tear tissue and cause bleeding.
+  explanation: Almost all of the energy is reflected where tissue meets air, so shock waves can tear the lung and make it bleed. The calcaneus also reflects some energy, but tolerates it and lies in the field whenever plantar heel pain is treated.
 - id: typical-course
   type: mcq
   difficulty: 1
@@ -37,7 +37,7 @@
   prompt: What is a typical course of shockwave therapy for a tendon disorder?
   options: [Twice daily for one week, Daily for six weeks, Weekly for three to five weeks, Monthly for a whole year]
   answerIndex: 2
-  explanation: A few sessions about a week apart are usual, with the result judged at around twelve weeks.
+  explanation: Three to five sessions a week apart are usual, alongside a loading programme, with the result judged at about twelve weeks. Daily treatment would leave no time for the soreness and tissue response, which last several days, to settle.
 - id: radial-depth
   type: tf
   difficulty: 1
