@@ -22,14 +22,18 @@
   options: [Dyskinetic, Spastic diplegic, Spastic hemiplegic, Pure ataxic]
   answerIndex: 0
   explanation: In kernicterus, bilirubin damages the basal ganglia, producing the dystonia and choreoathetosis of dyskinetic cerebral palsy. Spastic diplegia also has a neonatal cause, but follows injury to the periventricular white matter in preterm babies.
-- id: crouch-orthosis
+- id: calf-overlengthening
   type: mcq
   difficulty: 3
   section: Gait and orthoses
-  prompt: Which ankle-foot orthosis is designed to reduce a flexible crouch gait?
-  options: [Posterior leaf spring, Hinged with free dorsiflexion, Supramalleolar, Ground-reaction]
+  prompt: Which gait pattern may follow overlengthening of the calf muscles in a child with spastic diplegia?
+  options:
+    - True equinus
+    - Jump gait
+    - Scissoring gait
+    - Crouch gait
   answerIndex: 3
-  explanation: A ground-reaction orthosis stops the tibia falling forwards, keeping the ground reaction force in front of the knee to extend it. A hinged orthosis with free dorsiflexion suits true equinus, but permits the very movement that produces a crouch.
+  explanation: An overlengthened calf cannot restrain the tibia, which falls forwards and draws the knee and hip into flexion. Jump gait also has flexed hips and knees, but the ankle is plantar flexed by a calf that is still tight.
 - id: unilateral-hand-treatment
   type: mcq
   difficulty: 2
