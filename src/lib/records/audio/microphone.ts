@@ -31,7 +31,12 @@ function waitForFinishEvent(recorder: AudioRecorder): Promise<void> {
 export function createMicrophone(recorder: AudioRecorder): Microphone {
   let finishEvent = Promise.resolve();
   return {
-    getStatus: () => recorder.getStatus(),
+    getStatus: () => ({
+      // On iOS, `getStatus().isRecording` is a cached state that stays true when AVAudioRecorder
+      // fails to start or is paused by the system. The property reads AVAudioRecorder itself.
+      isRecording: recorder.isRecording,
+      durationMillis: recorder.getStatus().durationMillis,
+    }),
     async startFile() {
       // On iOS, a late finish event of the previous file would mark the next file as stopped.
       await Promise.race([finishEvent, delay(FINISH_EVENT_TIMEOUT_MS)]);

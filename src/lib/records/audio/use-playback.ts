@@ -27,7 +27,11 @@ function loadSource(player: AudioPlayer, uri: string): Promise<void> {
 /** Plays `parts` as one recording. */
 export function usePlayback(parts: RecordOf<'audioPart'>[]) {
   const account = useAccount();
-  const player = useAudioPlayer(null, { updateInterval: 250 });
+  const player = useAudioPlayer(null, {
+    updateInterval: 250,
+    // Otherwise iOS deactivates the session 100 ms after a pause, as the next part is starting.
+    keepAudioSessionActive: true,
+  });
   const loadedPart = useRef<ReturnType<typeof findPartAt>>(null);
   const [{ isPlaying, positionMs }, setProgress] = useState({ isPlaying: false, positionMs: 0 });
 
