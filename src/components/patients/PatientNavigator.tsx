@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import { Screen } from '@/components/shell/Screen';
-import { usePalette } from '@/lib/theme/ThemeScope';
+import { useStackOptions } from '@/lib/hooks/use-stack-options';
 import { LockedState } from './lock/LockedState';
 import { LockGate } from './lock/LockGate';
 
 /** Every route under /patient is behind the lock, however it is opened. */
 export function PatientNavigator() {
-  const palette = usePalette();
+  const stackOptions = useStackOptions();
   const lockedScreen = (
     <Screen title="Patients">
       <LockedState />
@@ -14,9 +14,7 @@ export function PatientNavigator() {
   );
   return (
     <LockGate fallback={lockedScreen}>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
-      />
+      <Stack screenOptions={stackOptions} />
     </LockGate>
   );
 }
