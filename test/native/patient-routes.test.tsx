@@ -3,7 +3,8 @@ import { BLANK_PATIENT, createBlankSession } from '@plinth/domain/records/fields
 import { authenticateAsync } from 'expo-local-authentication';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState, Platform } from 'react-native';
 import { createAudioBytes } from '../support/record-device';
 import { expectTextOnScreen, renderApp } from './support/render-app';
 
@@ -11,6 +12,11 @@ jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   getEnrolledLevelAsync: async () => 3,
   authenticateAsync: jest.fn(),
+}));
+
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  allowScreenCaptureAsync: jest.fn(async () => {}),
 }));
 
 const PATIENT_NAME = 'Test Patient';
@@ -56,12 +62,17 @@ async function leaveAndReturnToApp() {
   }
 }
 
-/** Turns the lock on, then returns to the app and fails to authenticate. */
-async function renderLockedApp() {
+async function renderAppWithLockEnabled() {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
-  await renderRoute('/patient/sync');
+  const services = await renderRoute('/patient/sync');
   fireEvent.press(await screen.findByText('Lock patient records'));
   await waitFor(() => expect(screen.getByRole('checkbox')).toBeChecked());
+  return services;
+}
+
+/** Turns the lock on, then returns to the app and fails to authenticate. */
+async function renderLockedApp() {
+  await renderAppWithLockEnabled();
   act(() => router.push(`/patient/${patientId}/hypotheses`));
   fireEvent.changeText(await screen.findByTestId('hypotheses'), 'Typed before the lock');
   jest.mocked(authenticateAsync).mockResolvedValue({ success: false });
@@ -125,4 +136,47 @@ test('going to the background keeps the recording and removes its unsealed file'
   await expectTextOnScreen('Resume recording');
   await expectTextOnScreen('0:05 of 30:00');
   expect(removeFile).toHaveBeenCalledWith('file:///cache/recording.m4a');
+});
+
+test('locking unmounts the audio player', async () => {
+  const { temporaryFiles } = await renderAppWithLockEnabled();
+  jest.spyOn(temporaryFiles, 'readBytes').mockResolvedValue(createAudioBytes());
+  act(() => router.push(`/patient/${patientId}/session/${randomUUID()}`));
+  fireEvent.press(await screen.findByText('Record'));
+  fireEvent.press(await screen.findByText('Pause recording'));
+  await screen.findByTestId('playback-time');
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: false });
+
+  await leaveAndReturnToApp();
+
+  expect(screen.queryByTestId('playback-time', { includeHiddenElements: true })).toBeNull();
+});
+
+test('no patient screen has the full-screen back gesture', async () => {
+  await renderRoute('/patient/new');
+
+  const slider = await screen.findByLabelText('pain level');
+
+  let nativeScreen = slider;
+  while (nativeScreen.type !== 'RNSScreen') nativeScreen = nativeScreen.parent;
+  expect(nativeScreen.props.fullScreenSwipeEnabled).toBe('false');
+});
+
+describe('screen capture', () => {
+  const expectedCallCount = Platform.OS === 'android' ? 1 : 0;
+
+  test('enabling the lock prevents it on Android only', async () => {
+    await renderAppWithLockEnabled();
+
+    expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  test('disabling the lock allows it again', async () => {
+    await renderAppWithLockEnabled();
+
+    fireEvent.press(screen.getByText('Lock patient records'));
+
+    await waitFor(() => expect(screen.getByRole('checkbox')).not.toBeChecked());
+    expect(allowScreenCaptureAsync).toHaveBeenCalledTimes(expectedCallCount);
+  });
 });

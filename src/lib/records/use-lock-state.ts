@@ -8,9 +8,11 @@ export function useLockState() {
   const { isEnabled } = useStore(patientLock.settings);
   const { isUnlocked } = useStore(patientLock.access);
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isLocked = isEnabled && !isUnlocked;
   return {
+    isLocked,
     /** Also true while the app is inactive, which keeps patient data out of iOS's app switcher. */
     isHidden: isEnabled && !(isUnlocked && isAppActive),
-    canPrompt: isEnabled && !isUnlocked && isAppActive,
+    canPrompt: isLocked && isAppActive,
   };
 }

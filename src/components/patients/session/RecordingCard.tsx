@@ -13,6 +13,7 @@ import { Badge, Button, Card, Notice, Text } from '@/components/ui';
 import { AppError } from '@/lib/api/errors';
 import type { PartRecorder } from '@/lib/records/audio/part-recorder';
 import { useMicrophonePermission } from '@/lib/records/audio/use-microphone-permission';
+import { useLockState } from '@/lib/records/use-lock-state';
 import { showToast } from '@/lib/toast';
 import { RecordingPlayer } from './RecordingPlayer';
 
@@ -49,6 +50,9 @@ export function RecordingCard({ recorder, parts }: RecordingCardProps) {
     },
   });
   const pause = useMutation({ mutationFn: recorder.pause });
+  const { isLocked } = useLockState();
+  // expo-audio resumes a mounted player in the foreground, which would be audible while locked.
+  const hasPlayer = parts.length > 0 && !isRecording && !start.isPending && !isLocked;
 
   return (
     <Card className="gap-3">
@@ -64,7 +68,7 @@ export function RecordingCard({ recorder, parts }: RecordingCardProps) {
           {formatDuration(MAX_RECORDING_MS)}
         </Text>
       </View>
-      {parts.length > 0 && !isRecording && !start.isPending && <RecordingPlayer parts={parts} />}
+      {hasPlayer && <RecordingPlayer parts={parts} />}
       {isRecording ? (
         <Button
           variant="danger"
