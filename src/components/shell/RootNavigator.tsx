@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { colorScheme } from 'nativewind';
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { PALETTES } from '@/constants/theme';
@@ -18,6 +20,9 @@ export function RootNavigator() {
   );
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = theme === 'system' ? systemTheme : theme;
+
+  // Applies `theme` to what the system draws: the keyboard, scroll indicators and share sheets.
+  useEffect(() => colorScheme.set(theme), [theme]);
 
   return (
     <ThemeScope name={themeName}>
