@@ -47,7 +47,11 @@ export function ReplyBubble({ sender, text, children }: ReplyBubbleProps) {
 export function PendingBubble() {
   return (
     <View className="self-start rounded-lg rounded-bl-sm border border-line bg-surface px-5 py-3">
-      <ActivityIndicator aria-label="Waiting for the reply" color={usePalette().accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Waiting for the reply"
+        color={usePalette().accent}
+      />
     </View>
   );
 }

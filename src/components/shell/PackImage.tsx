@@ -37,7 +37,7 @@ export function PackImage({ path, aspectRatio, label }: PackImageProps) {
           </Text>
         </>
       ) : (
-        <ActivityIndicator aria-label="Loading picture" />
+        <ActivityIndicator accessible accessibilityLabel="Loading picture" />
       )}
     </View>
   );

@@ -15,7 +15,7 @@ export function Skeleton({ rowCount = 3 }: { rowCount?: number }) {
           </View>
         </Card>
       ))}
-      <ActivityIndicator aria-label="Loading" color={palette.accent} />
+      <ActivityIndicator accessible accessibilityLabel="Loading" color={palette.accent} />
     </View>
   );
 }

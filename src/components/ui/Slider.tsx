@@ -54,7 +54,8 @@ export function Slider({ label, min, max, value, onChange }: SliderProps) {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS maps no trait to role="slider", so VoiceOver could not adjust the value.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={min}
           aria-valuemax={max}

@@ -20,7 +20,8 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
         </Text>
       </View>
       <Switch
-        aria-label={label}
+        // Unlike View, Switch does not translate `aria-label` to the native prop.
+        accessibilityLabel={label}
         hitSlop={12}
         value={value}
         onValueChange={onChange}
