@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from './api/errors';
 
@@ -12,6 +12,8 @@ export function showToast(message: string, action?: ToastAction): void {
     type: 'message',
     text1: message,
     props: { action },
+    // The library lifts a bottom toast above the keyboard on iOS only.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: action ? 5000 : 3500,
   });
   AccessibilityInfo.announceForAccessibility(message);

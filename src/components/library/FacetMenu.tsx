@@ -9,7 +9,7 @@ import {
 import type { LibrarySummary } from '@plinth/domain/pack/library';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { ChoiceRow, Icon, Sheet, Text } from '@/components/ui';
 
 export interface FacetProps {
@@ -59,10 +59,7 @@ export function FacetMenu(props: FacetProps) {
       <Pressable
         role="button"
         aria-label={`${label}: ${selectedLabel ?? 'any'}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         className={`min-h-11 flex-row items-center gap-1 rounded-full border pl-3.5 pr-2.5 active:opacity-70 ${selectedLabel ? 'border-accent bg-accent' : 'border-line bg-surface'}`}
       >
         <Text variant="label" color={color}>

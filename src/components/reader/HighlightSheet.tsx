@@ -35,8 +35,32 @@ export function HighlightSheet({ blockIndex, isOpen, onClose }: HighlightSheetPr
     });
   }
 
+  const footer = (
+    <View className="flex-row gap-2">
+      {highlight && (
+        <Button
+          variant="danger"
+          label="Remove"
+          onPress={() => {
+            onClose();
+            highlights.removeHighlight(highlight);
+          }}
+        />
+      )}
+      <Button
+        icon={Highlighter}
+        label={highlight ? 'Done' : 'Highlight'}
+        className="flex-1"
+        onPress={() => {
+          saveNote(note);
+          onClose();
+        }}
+      />
+    </View>
+  );
+
   return (
-    <Sheet title="Highlight and note" isOpen={isOpen} onClose={onClose}>
+    <Sheet title="Highlight and note" isOpen={isOpen} onClose={onClose} footer={footer}>
       <View className="rounded-md bg-highlight p-3">
         <Text variant="small" numberOfLines={3}>
           {excerpt}
@@ -55,27 +79,6 @@ export function HighlightSheet({ blockIndex, isOpen, onClose }: HighlightSheetPr
         value={note}
         onChangeText={saveNote}
       />
-      <View className="flex-row gap-2">
-        {highlight && (
-          <Button
-            variant="danger"
-            label="Remove"
-            onPress={() => {
-              onClose();
-              highlights.removeHighlight(highlight);
-            }}
-          />
-        )}
-        <Button
-          icon={Highlighter}
-          label={highlight ? 'Done' : 'Highlight'}
-          className="flex-1"
-          onPress={() => {
-            saveNote(note);
-            onClose();
-          }}
-        />
-      </View>
     </Sheet>
   );
 }

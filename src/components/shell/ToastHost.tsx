@@ -5,6 +5,7 @@ import { Text } from '@/components/ui';
 import { FLOATING_SHADOW } from '@/constants/theme';
 import type { ToastAction } from '@/lib/toast';
 
+const TOP_BAR_CLEARANCE = 64;
 const TAB_BAR_CLEARANCE = 84;
 
 function renderToast({
@@ -26,6 +27,8 @@ function renderToast({
       {action && (
         <Pressable
           role="button"
+          // Otherwise the toast's swipe handler takes over a touch that moves by more than 2 pt.
+          cancelable={false}
           onPress={() => {
             hide();
             action.onPress();
@@ -42,12 +45,12 @@ function renderToast({
 }
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast
       type="message"
       config={{ message: renderToast }}
-      position="bottom"
+      topOffset={top + TOP_BAR_CLEARANCE}
       bottomOffset={bottom + TAB_BAR_CLEARANCE}
     />
   );

@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { Modal } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeScope, useThemeName } from '@/lib/theme/ThemeScope';
 
@@ -12,6 +12,10 @@ interface ModalLayerProps extends PropsWithChildren {
 /** A modal is a separate native root, so it needs its own gesture root and colour variables. */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
   const themeName = useThemeName();
+
+  // A KeyboardAvoidingView in `children` does not detect a keyboard that is already open.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent

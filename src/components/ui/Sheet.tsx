@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,10 +14,12 @@ export interface SheetProps extends PropsWithChildren {
   onClose(): void;
   /** Pass false when the sheet's controls change the page behind it. */
   hasScrim?: boolean;
+  /** Pinned above the keyboard while `children` scroll. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet. iOS presents one modal at a time, so do not open one sheet from another. */
-export function Sheet({ title, isOpen, onClose, hasScrim, children }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, hasScrim, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <SlidePanel
@@ -54,6 +56,7 @@ export function Sheet({ title, isOpen, onClose, hasScrim, children }: SheetProps
           >
             {children}
           </ScrollView>
+          {footer ? <View className="px-5 pb-5">{footer}</View> : null}
         </View>
       )}
     </SlidePanel>

@@ -52,6 +52,11 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // The field grows with its text. iOS scrolls the page to the caret of a multiline input
+          // only when that input cannot scroll.
+          scrollEnabled={false}
+          // The default blurs first, so the keyboard would close and reopen between two fields.
+          submitBehavior={props.returnKeyType === 'next' ? 'submit' : undefined}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={`px-3 py-2.5 ${props.multiline ? 'min-h-28' : 'min-h-11'}`}
           onFocus={() => setIsFocused(true)}

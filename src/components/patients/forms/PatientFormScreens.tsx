@@ -36,7 +36,6 @@ function PatientForm({ initialFields, onSubmit, ...screenProps }: PatientFormPro
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('birthYear')}
         />
         <FormField
