@@ -21,7 +21,7 @@
     - Facilitated diffusion
     - Secondary active transport
   answerIndex: 2
-  explanation: Glucose cannot cross the fatty membrane unaided, so a carrier protein lets it run down its gradient without using ATP. Secondary active transport is how the gut absorbs glucose, using the sodium gradient to move it against its own.
+  explanation: Glucose cannot cross the fatty membrane unaided, so a carrier protein lets it run down its gradient without using ATP. Secondary active transport is how the gut absorbs glucose, using the inward flow of sodium to carry glucose against its gradient.
 - id: dna-copying
   type: mcq
   difficulty: 2
