@@ -13,7 +13,7 @@
   prompt: For which problem is shockwave therapy best supported?
   options: [Persistent plantar heel pain, An acute hamstring tear, Non-calcific rotator cuff pain, A recent ankle sprain]
   answerIndex: 0
-  explanation: Trials show reasonably consistent benefit in plantar heel pain that has persisted despite first-line care. At the shoulder, shockwave therapy is associated with calcific tendinopathy, and it gives no important benefit in rotator cuff pain without a deposit.
+  explanation: Trials show reasonably consistent benefit in plantar heel pain that has persisted despite first-line care. At the shoulder shockwave therapy is used for calcific tendinopathy, where reviews disagree, and it gives no important benefit in rotator cuff pain without a deposit.
 - id: radial-generation
   type: mcq
   difficulty: 3
