@@ -57,7 +57,7 @@
   - A practice effect
   - Observer drift
   answerIndex: 1
-  explanation: She already has the best possible score, so the scale is too easy to show either her deficit or any improvement, which is a ceiling effect. A floor effect is the reverse, when a test is too hard and scores cluster at the bottom.
+  explanation: The athlete already has the best possible score, so the scale is too easy to show either the deficit or any improvement, which is a ceiling effect. A floor effect is the reverse, when a test is too hard and scores cluster at the bottom.
 - id: reliable-not-valid
   type: tf
   difficulty: 1
