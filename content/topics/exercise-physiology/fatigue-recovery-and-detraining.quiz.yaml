@@ -5,7 +5,7 @@
   prompt: When does delayed-onset muscle soreness usually peak after exercise?
   options: [1–2 hours, 6–12 hours, 1–3 days, 7–10 days]
   answerIndex: 2
-  explanation: The response to microscopic damage takes time to sensitise nerve endings, so soreness peaks between 24 and 72 hours and settles within about a week. At 6 to 12 hours it has usually not yet begun.
+  explanation: The response to microscopic damage takes time to sensitise nerve endings, so soreness peaks between 24 and 72 hours and settles within about a week. At 6 to 12 hours it is absent or only just beginning.
 - id: maintenance-variable
   type: mcq
   difficulty: 2
