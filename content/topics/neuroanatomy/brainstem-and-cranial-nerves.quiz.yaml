@@ -45,7 +45,7 @@
     - Hypoglossal
     - Abducens
   answerIndex: 1
-  explanation: The facial nerve takes parasympathetic fibres to the tear and salivary glands; the oculomotor, glossopharyngeal and vagus nerves carry the rest of the cranial outflow. The trochlear nerve only moves the eye, and pupil constriction belongs to the oculomotor nerve.
+  explanation: The facial nerve takes parasympathetic fibres to the lacrimal, submandibular and sublingual glands; the oculomotor, glossopharyngeal and vagus nerves carry the rest of the cranial outflow. The trochlear nerve only moves the eye, and pupil constriction belongs to the oculomotor nerve.
 - id: locked-in-site
   type: mcq
   difficulty: 2
