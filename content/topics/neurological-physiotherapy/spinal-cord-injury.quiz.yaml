@@ -13,7 +13,7 @@
   prompt: A patient with a T4 cord injury develops a pounding headache and a flushed face during mat work. What do you do first?
   options: [Sit the patient upright, Raise the legs in supine, Apply an abdominal binder, Turn the patient prone]
   answerIndex: 0
-  explanation: Headache and flushing with a lesion at T6 or above suggest autonomic dysreflexia, and sitting lowers the pressure while the trigger is found. Raising the legs in supine treats postural hypotension, and here would drive the pressure higher.
+  explanation: Headache and flushing with a lesion at T6 or above suggest autonomic dysreflexia, and sitting lowers the dangerously high blood pressure while help is called and the trigger is found. Raising the legs in supine treats postural hypotension, and here would drive the pressure higher.
 - id: central-cord-pattern
   type: mcq
   difficulty: 2
