@@ -21,7 +21,7 @@
   prompt: Seven weeks after knee replacement, flexion has stayed at 70° for three weeks despite good adherence. What is the best next step?
   options: [Continue and review at six months, Rest the knee in a splint, Force the knee through the pain, Request an early review by the surgeon]
   answerIndex: 3
-  explanation: Flexion stuck below 90° after six weeks needs surgical review, to exclude infection and mechanical causes. Waiting until six months would miss the period, about twelve weeks from surgery, in which manipulation under anaesthesia works best.
+  explanation: Flexion stuck below 90° after six weeks needs surgical review, to exclude infection and mechanical causes. Waiting until six months would miss the first twelve weeks or so after surgery, when manipulation under anaesthesia works best.
 - id: swing-flexion
   type: mcq
   difficulty: 1

@@ -5,7 +5,7 @@
   prompt: About what proportion of low back pain in primary care is classed as non-specific?
   options: [30%, 50%, 70%, 90%]
   answerIndex: 3
-  explanation: Radicular syndromes make up 5 to 10% and serious disease about 1%, leaving roughly nine in ten without an identifiable source. A figure of 70% overestimates how often clinical tests can name the painful structure.
+  explanation: Radicular syndromes make up 5 to 10% and serious disease about 1%, leaving roughly nine in ten without an identifiable source. A figure of 70% would mean finding a specific cause in three patients out of ten, far more than clinical tests achieve.
 - id: malignancy-red-flag
   type: mcq
   difficulty: 2

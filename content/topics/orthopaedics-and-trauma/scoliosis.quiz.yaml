@@ -25,7 +25,7 @@
   prompt: Which curve pattern is typical of adolescent idiopathic scoliosis?
   options: [Right thoracic, Left thoracic, Right cervical, Left cervicothoracic]
   answerIndex: 0
-  explanation: Most adolescent idiopathic curves have a thoracic apex and are convex to the right, the side that gives the curve its name. A left thoracic curve is atypical and prompts a search for a tumour, syrinx or tethered cord.
+  explanation: A curve is named after its convex side, and most adolescent idiopathic curves have a thoracic apex and are convex to the right. A left thoracic curve is atypical and prompts a search for a tumour, syrinx or tethered cord.
 - id: structural-sign
   type: mcq
   difficulty: 2
