@@ -33,7 +33,7 @@
   - Grade 4
   - Grade 5
   answerIndex: 1
-  explanation: A moderate squeeze with a definite lift is grade 3, the first grade at which lift appears. Grade 4 requires that lift to be held against some resistance, while grade 2 is a weak squeeze without lift.
+  explanation: A moderate squeeze with a definite lift is grade 3, although the wording varies between versions of the scale. Grade 4 requires that lift to be held against some resistance, while grade 2 is a weak squeeze without lift.
 - id: anorectal-angle
   type: mcq
   difficulty: 2
