@@ -5,7 +5,7 @@
   prompt: What is the recommended cuff pressure for an adult tracheal tube?
   options: [5–10 cmH₂O, 20–30 cmH₂O, 40–50 cmH₂O, 60–70 cmH₂O]
   answerIndex: 1
-  explanation: A pressure of 20–30 cmH₂O seals the trachea against secretions while preserving blood flow in its lining. Inflating to 40–50 cmH₂O may seem more secure, but makes the mucosa ischaemic, and a softer cuff leaks.
+  explanation: A pressure of 20–30 cmH₂O seals the trachea against secretions while preserving blood flow in its lining. Inflating to 40–50 cmH₂O may seem more secure, but makes the mucosa ischaemic, while below 20 cmH₂O secretions leak past the cuff.
 - id: shallow-breathing-index
   type: mcq
   difficulty: 2

@@ -87,4 +87,4 @@
   difficulty: 1
   section: Oxygen during physiotherapy
   prompt: How do you work out how long an oxygen cylinder will last on a walk?
-  explanation: Divide the litres remaining by the flow in litres per minute. For example, 230 L at 10 L/min lasts only 23 minutes.
+  explanation: Divide the litres remaining by the flow in litres per minute. For example, 230 L at 10 L/min lasts only 23 minutes, so plan to finish well before then.
