@@ -55,7 +55,7 @@ export function TranscriptCard({ draft }: { draft: SessionDraft }) {
           hint="The summary follows your corrections."
           multiline
           maxLength={MAX_TRANSCRIPT_LENGTH}
-          className="h-56 px-3 py-2.5"
+          className="min-h-56 px-3 py-2.5"
           value={transcript}
           onChangeText={(text) => draft.setValues({ transcript: text })}
         />
