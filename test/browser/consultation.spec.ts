@@ -30,7 +30,7 @@ test('leads with a red flag, its urgency and the words that raised it', async ({
   await submitFindings(page, "52F c/o LBP, numb between her legs and can't pass urine");
 
   const redFlag = page.getByTestId('red-flag').first();
-  await expect(redFlag).toContainText(/Emergency.*Cauda equina.*numb between her legs/);
+  await expect(redFlag).toContainText(/Emergency.*Possible cauda equina.*numb between her legs/);
   await expect(redFlag).toBeInViewport();
   await inspectScreen(page, 'consultation-red-flag');
 });

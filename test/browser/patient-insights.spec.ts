@@ -49,7 +49,7 @@ test('withholds exercises while a red flag stands', async ({ page, app }) => {
 
   await page.goto(`${patientPath}/insights`);
 
-  await expect(page.getByTestId('red-flag').first()).toContainText('Deep vein thrombosis');
+  await expect(page.getByTestId('red-flag').first()).toContainText('deep vein thrombosis');
   await expect(page.getByText('Exercises are withheld while a red flag stands.')).toBeVisible();
 });
 

@@ -7,7 +7,7 @@
   isQualifier: true
   concern: alarming
   patterns:
-    - sudden, suddenly, abrupt, abruptly, out nowhere/blue, without/no warning, acute, acutely, instantly, within seconds/minutes, from nowhere, all at once, like switch, on in seconds, in instant
+    - sudden, suddenly, abrupt, abruptly, out nowhere/blue, without/no warning, acute, acutely, instantly, within seconds/minutes, from nowhere, like switch, on in seconds, in instant
 - id: recent
   isQualifier: true
   concern: alarming

@@ -181,7 +181,7 @@
     - unconscious, knocked out, lost/loss consciousness, out cold
 - id: seizure
   patterns:
-    - seizure, convulsion, convulsing, started/first fit, fit lasting, jerking over, started jerking/twitching, fitting now, tonic clonic, eyes rolled
+    - seizure, convulsion, convulsing, started/first fit, fit lasting, jerking over, started jerking/twitching, started fitting, tonic clonic, eyes rolled
 - id: neck-stiffness
   patterns:
     - meningism, nuchal, kernig

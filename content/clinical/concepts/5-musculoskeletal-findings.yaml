@@ -45,6 +45,7 @@
   concern: alarming
   patterns:
     - $pain, wake, woken, awake, worse + night, nocturnal, nightly
+    - interfere, disturb, disrupt + sleep
     - pace, walk floor, sleep in chair + night
     - $pain + wakes, unable sleep, keeps awake/up
 - id: unremitting-pain
@@ -137,7 +138,7 @@
     - deformity, deformed, misshapen, angulated, dinner fork, wrong/odd/funny/strange/weird angle/shape, bone sticking/poking/showing, out shape, looks bent/crooked/wonky, squared off, tented, tenting, through skin, peculiar shape, forearm/arm/wrist bowed/bent, bent in middle
 - id: shortened-leg
   patterns:
-    - short, shorter, shortened + rotated, external rotation, turned/rolled/pointing out/outwards
+    - short, shorter, shortened + rotated, adducted, external rotation, turned/rolled/pointing out/outwards
 - id: unable-to-bear-weight
   concern: alarming
   patterns:

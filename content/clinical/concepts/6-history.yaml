@@ -55,7 +55,7 @@
 - id: infection-risk
   concern: alarming
   patterns:
-    - immunosuppressed, immunocompromised, hiv, methotrexate, biologic, transplant, dialysis, tuberculosis, heroin, inject/iv/intravenous drug, chemotherapy, neutropenic, infection, sepsis, bacteraemia, epidural, raised/high crp, catheterised, cellulitis, pneumonia, bite, bit by
+    - immunosuppressed, immunocompromised, hiv, methotrexate, biologic, transplant, dialysis, tuberculosis, heroin, inject/iv/intravenous drug, chemotherapy, neutropenic, infection, sepsis, bacteraemia, epidural, raised/high crp, catheterised, cellulitis, pneumonia, bite, bitten
 - id: diabetes
   patterns:
     - diabetes, diabetic, insulin, metformin
@@ -177,3 +177,9 @@
 - id: exertional-trigger
   patterns:
     - uphill, up hill, hills, on exertion, exertional, hurrying, brisk/fast walk, walk briskly/fast/quickly, climbing stairs, when/on/with walking, when/on/with stairs, for bus
+- id: bone-pain
+  patterns:
+    - tender, $pain + mid femur, shaft, bone, along femur/humerus
+- id: throat-pressure
+  patterns:
+    - heavy, tight, pressure, ache, choking + throat

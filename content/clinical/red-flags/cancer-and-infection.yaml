@@ -1,7 +1,7 @@
 - id: cancer
-  name: Cancer
+  name: Possible cancer
   urgency: urgent
-  advice: Refer urgently to a doctor for investigation. Avoid manipulation and heavy loading until then.
+  advice: Refer urgently to a doctor for investigation. Avoid manipulation and heavy loading until then. New spinal pain after cancer needs an opinion within 24 hours, and at once with any leg or bladder change.
   pathologyIds: [bone-tumour, metastatic-spinal-cord-compression]
   warningSigns:
     - Losing weight without dieting
@@ -49,6 +49,10 @@
         - [pain]
         - [over-fifty, cardiac-risk, worsening]
       noneOf: [deliberate]
+    - allOf:
+        - [child]
+        - [bone-pain]
+        - [worsening]
 
 - id: unexplained-bleeding
   name: Unexplained bleeding
@@ -62,7 +66,7 @@
         - [over-fifty]
 
 - id: spinal-infection
-  name: Spinal or kidney infection
+  name: Possible spinal or kidney infection
   urgency: emergency
   advice: Send to hospital today for blood tests and imaging. A normal temperature does not exclude infection.
   pathologyIds: [spinal-infection]
@@ -88,7 +92,7 @@
         - [sweating, worsening]
 
 - id: septic-arthritis
-  name: Joint or bone infection
+  name: Possible joint or bone infection
   urgency: emergency
   advice: Send to the emergency department now. A hot joint is infected until shown otherwise.
   pathologyIds: [septic-arthritis]
@@ -120,7 +124,7 @@
         - [worsening, sudden, recent]
 
 - id: soft-tissue-infection
-  name: Wound or skin infection
+  name: Possible wound or skin infection
   urgency: urgent
   advice: Mark the edge of any redness and get a medical review today. Rapid spread or severe pain is an emergency.
   warningSigns:
@@ -146,7 +150,7 @@
         - [fever, malaise, severe, disproportionate-pain, diabetes]
 
 - id: sepsis
-  name: Sepsis
+  name: Possible sepsis
   urgency: emergency
   advice: Call an ambulance or the emergency team and say that you suspect sepsis.
   warningSigns:
@@ -166,7 +170,7 @@
         - [infection-risk, cancer-history]
 
 - id: meningitis
-  name: Meningitis
+  name: Possible meningitis
   urgency: emergency
   advice: Call an ambulance. Do not wait for a rash.
   warningSigns:

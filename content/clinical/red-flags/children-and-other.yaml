@@ -30,7 +30,7 @@
         - [heat, malaise, appetite-loss]
 
 - id: child-hip
-  name: Slipped epiphysis or other serious cause of a limp
+  name: Possible slipped epiphysis or other serious cause of a limp
   urgency: emergency
   advice: Keep the child off the leg and arrange hip X-rays today. Hip disease often presents as knee pain.
   pathologyIds: [slipped-upper-femoral-epiphysis, perthes-disease]
@@ -76,7 +76,7 @@
         - [unable-to-move]
 
 - id: shunt-failure
-  name: Blocked shunt
+  name: Possible blocked shunt
   urgency: emergency
   advice: Contact the neurosurgical team or call an ambulance now.
   warningSigns:
@@ -88,7 +88,7 @@
         - [headache, vomiting, drowsiness, seizure, bulging-fontanelle]
 
 - id: pregnancy-emergency
-  name: Complication of pregnancy
+  name: Possible complication of pregnancy
   urgency: emergency
   advice: Contact the maternity unit now, or call an ambulance for heavy bleeding, collapse or severe pain.
   warningSigns:
@@ -112,7 +112,7 @@
         - [severe, sudden, dizziness, shoulder]
 
 - id: acute-abdomen
-  name: Abdominal or testicular emergency
+  name: Possible abdominal or testicular emergency
   urgency: emergency
   advice: Send to the emergency department now, with nothing to eat or drink.
   warningSigns:

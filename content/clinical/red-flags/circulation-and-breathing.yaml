@@ -1,5 +1,5 @@
 - id: deep-vein-thrombosis
-  name: Deep vein thrombosis
+  name: Possible deep vein thrombosis
   urgency: emergency
   advice: Do not massage or exercise the limb. Arrange assessment today, and call an ambulance for breathlessness or chest pain.
   pathologyIds: [deep-vein-thrombosis]
@@ -35,7 +35,7 @@
         - [clot-risk, cancer-history]
 
 - id: pulmonary-embolism
-  name: Pulmonary embolism
+  name: Possible pulmonary embolism
   urgency: emergency
   advice: Stop activity and call an ambulance or the emergency team.
   pathologyIds: [pulmonary-embolism]
@@ -58,7 +58,7 @@
         - [pleuritic-pain, haemoptysis]
 
 - id: acute-coronary-syndrome
-  name: Heart attack or unstable angina
+  name: Possible heart attack or unstable angina
   urgency: emergency
   advice: Stop activity, sit the person down and call an ambulance. Have a defibrillator brought.
   pathologyIds: [acute-coronary-syndrome]
@@ -103,6 +103,9 @@
         - [exertional-trigger]
         - [pain, chest-pressure]
       noneOf: [leg, knee, hip, foot, known-neurological-condition]
+    - allOf:
+        - [throat-pressure]
+        - [exertion]
 
 - id: arrhythmia
   name: Collapse or abnormal heart rhythm
@@ -124,7 +127,7 @@
         - [dizziness, breathlessness, chest-pressure]
 
 - id: heart-failure
-  name: Worsening heart failure
+  name: Possible worsening heart failure
   urgency: urgent
   advice: Withhold exercise and get a medical review today. Breathlessness at rest needs an ambulance.
   warningSigns:
@@ -142,7 +145,7 @@
         - [breathlessness, swelling]
 
 - id: aortic-emergency
-  name: Aortic aneurysm or dissection
+  name: Possible aortic aneurysm or dissection
   urgency: emergency
   advice: Keep the person still, do not press on the abdomen, and call an ambulance.
   pathologyIds: [abdominal-aortic-aneurysm]
@@ -166,7 +169,7 @@
         - [sudden, severe, unremitting-pain]
 
 - id: limb-ischaemia
-  name: Acute limb ischaemia
+  name: Possible acute limb ischaemia
   urgency: emergency
   advice: Call an ambulance for emergency vascular assessment. Do not warm or raise the limb.
   warningSigns:
@@ -193,7 +196,7 @@
         - [pallor, severe, numbness]
 
 - id: pneumothorax
-  name: Pneumothorax
+  name: Possible pneumothorax
   urgency: emergency
   advice: Stop any positive-pressure treatment, sit the person up and call for emergency help.
   pathologyIds: [pneumothorax]
@@ -246,7 +249,7 @@
         - [sudden, recent]
 
 - id: pneumonia
-  name: Chest infection with systemic illness
+  name: Possible chest infection with systemic illness
   urgency: urgent
   advice: Check the observations and get a medical review today.
   pathologyIds: [pneumonia]
@@ -257,7 +260,7 @@
         - [breathlessness, fast-breathing, pleuritic-pain, hypoxia]
 
 - id: anaphylaxis
-  name: Anaphylaxis
+  name: Possible anaphylaxis
   urgency: emergency
   advice: Use their adrenaline auto-injector if they have one, and call an ambulance.
   warningSigns:

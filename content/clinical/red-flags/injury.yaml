@@ -1,5 +1,5 @@
 - id: spinal-fracture
-  name: Spinal fracture
+  name: Possible spinal fracture
   urgency: urgent
   advice: Avoid loading or mobilising the spine and arrange imaging today. After high-energy trauma, keep the person still and call an ambulance.
   pathologyIds: [vertebral-fracture]
@@ -31,7 +31,7 @@
         - [fall, sudden]
 
 - id: limb-fracture
-  name: Fracture or dislocation
+  name: Possible fracture or dislocation
   urgency: urgent
   advice: Support the limb, check its circulation and sensation, and arrange an X-ray today.
   pathologyIds: [distal-radius-fracture, scaphoid-fracture, proximal-humeral-fracture]
@@ -68,9 +68,13 @@
         - [locked-joint]
         - [trauma]
         - [recent]
+    - allOf:
+        - [major-trauma]
+        - [hip, groin, pelvis, thigh]
+        - [severe]
 
 - id: hip-fracture
-  name: Hip fracture
+  name: Possible hip fracture
   urgency: emergency
   advice: Do not walk the person. Call an ambulance; a normal first X-ray does not exclude a fracture.
   pathologyIds: [hip-fracture]
@@ -93,7 +97,7 @@
         - [fall]
 
 - id: compartment-syndrome
-  name: Acute compartment syndrome
+  name: Possible acute compartment syndrome
   urgency: emergency
   advice: Loosen any dressing, keep the limb level with the heart and get an emergency surgical review. A pulse does not exclude it.
   pathologyIds: [acute-compartment-syndrome]
@@ -127,7 +131,7 @@
         - [recent]
 
 - id: head-injury
-  name: Serious head injury
+  name: Possible serious head injury
   urgency: emergency
   advice: Call an ambulance. Bleeding inside the skull can appear hours or weeks after the injury.
   pathologyIds: [traumatic-brain-injury]
@@ -160,7 +164,7 @@
         - [vomiting, confusion, drowsiness]
 
 - id: tendon-rupture
-  name: Tendon rupture
+  name: Possible tendon rupture
   urgency: urgent
   advice: Protect the limb and arrange an orthopaedic assessment today, since delay limits the options for repair.
   pathologyIds: [achilles-tendon-rupture, distal-biceps-rupture]
@@ -178,7 +182,7 @@
         - [sudden, trauma]
 
 - id: rhabdomyolysis
-  name: Rhabdomyolysis
+  name: Possible rhabdomyolysis
   urgency: emergency
   advice: Stop exercise and send to the emergency department for blood tests and fluids.
   warningSigns:

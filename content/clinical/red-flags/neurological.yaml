@@ -1,5 +1,5 @@
 - id: stroke
-  name: Stroke or transient ischaemic attack
+  name: Possible stroke or transient ischaemic attack
   urgency: emergency
   advice: Note when it began and call an ambulance, even if the signs have cleared.
   pathologyIds: [stroke]
@@ -33,7 +33,7 @@
         - [known-neurological-condition, cardiac-risk]
 
 - id: cervical-artery-dissection
-  name: Cervical artery dissection
+  name: Possible cervical artery dissection
   urgency: emergency
   advice: Do not move or treat the neck. Call an ambulance.
   pathologyIds: [cervical-artery-dissection]
@@ -56,7 +56,7 @@
         - [dizziness, vertigo, unsteadiness]
 
 - id: intracranial-emergency
-  name: Bleeding or raised pressure in the skull
+  name: Possible bleeding or raised pressure in the skull
   urgency: emergency
   advice: Call an ambulance for a sudden severe headache. A progressive one needs medical assessment today.
   warningSigns:
@@ -86,7 +86,7 @@
         - [severe, worsening]
 
 - id: giant-cell-arteritis
-  name: Giant cell arteritis
+  name: Possible giant cell arteritis
   urgency: emergency
   advice: "Get a medical assessment today, and at once for any visual symptom: sight can be lost within hours."
   pathologyIds: [giant-cell-arteritis]
@@ -137,7 +137,7 @@
         - [areflexia]
 
 - id: autonomic-dysreflexia
-  name: Autonomic dysreflexia
+  name: Possible autonomic dysreflexia
   urgency: emergency
   advice: Sit the person upright, loosen clothing, check the catheter and call for emergency help.
   pathologyIds: [autonomic-dysreflexia]

@@ -1,5 +1,5 @@
 - id: cauda-equina
-  name: Cauda equina syndrome
+  name: Possible cauda equina syndrome
   urgency: emergency
   advice: Send to the emergency department now for an MRI. Record when each bladder, bowel or saddle symptom began.
   pathologyIds: [cauda-equina-syndrome]
@@ -43,7 +43,7 @@
       noneOf: [mechanical-pattern, known-neurological-condition]
 
 - id: cord-compression
-  name: Spinal cord compression
+  name: Possible spinal cord compression
   urgency: emergency
   advice: Stop treatment, limit spinal movement and arrange emergency assessment today.
   pathologyIds: [metastatic-spinal-cord-compression, spinal-cord-injury]
@@ -71,9 +71,13 @@
     - allOf:
         - [cancer-history]
         - [leg-weakness, unsteadiness, bilateral-leg-symptoms]
+    - allOf:
+        - [cancer-history]
+        - [spine]
+        - [unable-to-bear-weight, giving-way, upper-motor-neurone-signs]
 
 - id: myelopathy
-  name: Cervical cord compression
+  name: Possible cervical cord compression
   urgency: urgent
   advice: Do not manipulate the neck. Refer urgently for an MRI, and the same day if it is progressing quickly.
   pathologyIds: [cervical-myelopathy]
@@ -93,7 +97,7 @@
         - [upper-motor-neurone-signs]
 
 - id: cervical-instability
-  name: Upper cervical instability
+  name: Possible upper cervical instability
   urgency: emergency
   advice: Support the neck, do not test or mobilise it, and arrange emergency imaging.
   pathologyIds: [upper-cervical-instability]

@@ -6,7 +6,9 @@ import { createWordSet } from './tokenize';
 const UNSTEMMED_WORDS = createWordSet(`positive evening severe several university universal
   generally useless tenderly numbers number organic patient operative effusion mobility passive
   relative active officer backing runner hardly lately spotting unlikely blinding headedness
-  killing crushing tearing sided expecting shocked shunted cleared training productive`);
+  killing crushing tearing sided expecting shocked shunted cleared training productive progressive
+  progressively extreme extremely intense severely unrelenting boring irritable systemically
+  tightenings mechanical hesitancy recession winded`);
 
 /** Patterns ignore these, so "lost control of her bladder" equals "lost control bladder". */
 const FILLER_WORDS = createWordSet(`a an the my his her their our your its i ive im he hes she shes

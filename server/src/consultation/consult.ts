@@ -39,7 +39,7 @@ function suggestTests(library: Library, hypotheses: Hypothesis[]): SuggestedTest
 export function consultLibrary(knowledge: Knowledge, findings: string): Consultation {
   const analysis = knowledge.analyzeText(findings);
   const similarity = measureSimilarity(knowledge, analysis);
-  const ruleFlags = findRedFlags(knowledge.redFlagRules, analysis);
+  const ruleFlags = findRedFlags(knowledge.redFlagRules, analysis, similarity);
   const redFlags =
     ruleFlags.length > 0 ? ruleFlags : findResemblanceFlags(knowledge, analysis, similarity);
   const hypotheses = rankHypotheses(knowledge, similarity, redFlags);

@@ -6,8 +6,9 @@ import type { Similarity } from './similarity';
 
 const FLAGGED_FACTOR = 1.3;
 const UNFLAGGED_EMERGENCY_FACTOR = 0.8;
-/** A hypothesis needs this fraction of the best score. */
-const MIN_RELATIVE_SCORE = 0.5;
+// Fractions of the best score. A listed differential of the best hypothesis needs less.
+const MIN_SCORE_FRACTION = 0.6;
+const MIN_DIFFERENTIAL_FRACTION = 0.2;
 const MIN_WORD_COUNT = 3;
 const MIN_SCORE = 12;
 /** Text in which the lexicon finds nothing clinical can match a few words by chance. */
@@ -35,16 +36,16 @@ export function rankHypotheses(
     const key = `pathology/${pathology.id}`;
     return { pathology, key, score: similarity.getScore(key) * getRedFlagFactor(pathology) };
   });
-  const minScore = Math.max(
-    similarity.hasFindings ? MIN_SCORE : MIN_SCORE_WITHOUT_FINDINGS,
-    ...candidates.map(({ score }) => score * MIN_RELATIVE_SCORE),
-  );
+  const rankedCandidates = orderBy(candidates, ['score'], ['desc']);
+  const best = rankedCandidates[0]!;
+  const minScore = similarity.hasFindings ? MIN_SCORE : MIN_SCORE_WITHOUT_FINDINGS;
 
-  return orderBy(
-    candidates.filter(({ score }) => score >= minScore),
-    ['score'],
-    ['desc'],
-  )
+  return rankedCandidates
+    .filter(({ pathology, score }) => {
+      const isDifferential = best.pathology.differentialIds.includes(pathology.id);
+      const minFraction = isDifferential ? MIN_DIFFERENTIAL_FRACTION : MIN_SCORE_FRACTION;
+      return score >= Math.max(minScore, best.score * minFraction);
+    })
     .slice(0, MAX_HYPOTHESIS_COUNT)
     .map(({ pathology, key }) => ({
       pathologyId: pathology.id,

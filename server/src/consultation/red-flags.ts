@@ -1,8 +1,9 @@
 import type { RedFlag } from '@plinth/domain/ai/consultation';
 import type { Mention, TextAnalysis } from '@plinth/domain/clinical-text/analyzer';
 import type { Criterion, RedFlagRule } from '@plinth/domain/content/clinical-rules';
-import { partition, uniqBy } from 'es-toolkit/array';
+import { orderBy, uniqBy } from 'es-toolkit/array';
 import { quoteSpans } from './evidence';
+import type { Similarity } from './similarity';
 
 /** Returns the mentions that satisfy `criterion`, or none. `mentions` has one per concept. */
 function matchCriterion({ allOf, twoOf, noneOf }: Criterion, mentions: Mention[]): Mention[] {
@@ -15,8 +16,12 @@ function matchCriterion({ allOf, twoOf, noneOf }: Criterion, mentions: Mention[]
   return isSatisfied ? selectMentions([...allOf.flat(), ...(twoOf ?? [])]) : [];
 }
 
-/** Returns the flags whose criteria the affirmed findings meet, emergencies first. */
-export function findRedFlags(rules: RedFlagRule[], analysis: TextAnalysis): RedFlag[] {
+/** Returns the flags whose criteria the affirmed findings meet: emergencies first, then by fit. */
+export function findRedFlags(
+  rules: RedFlagRule[],
+  analysis: TextAnalysis,
+  similarity: Similarity,
+): RedFlag[] {
   const mentions = uniqBy(
     analysis.mentions.filter(({ assertion }) => assertion === 'affirmed'),
     ({ conceptId }) => conceptId,
@@ -27,5 +32,9 @@ export function findRedFlags(rules: RedFlagRule[], analysis: TextAnalysis): RedF
       ? [{ id, name, urgency, advice, evidence: quoteSpans(analysis.text, matches) }]
       : [];
   });
-  return partition(redFlags, ({ urgency }) => urgency === 'emergency').flat();
+  return orderBy(
+    redFlags,
+    [({ urgency }) => urgency === 'emergency', ({ id }) => similarity.getScore(`red-flag/${id}`)],
+    ['desc', 'desc'],
+  );
 }

@@ -8,6 +8,8 @@ import type { Similarity } from './similarity';
 const ALARMING_POINTS = 8;
 const REASSURING_POINTS = -6;
 const DENIED_POINTS = -4;
+/** A long list of normal findings must not outweigh the abnormal ones. */
+const MAX_MITIGATING_COUNT = 3;
 const MIN_MARGIN = 3;
 const MIN_WORD_COUNT = 5;
 
@@ -21,8 +23,8 @@ function computeConcern(
     ).length;
   return (
     ALARMING_POINTS * countConcepts(alarmingIds, 'affirmed') +
-    REASSURING_POINTS * countConcepts(reassuringIds, 'affirmed') +
-    DENIED_POINTS * countConcepts(alarmingIds, 'negated')
+    REASSURING_POINTS * Math.min(countConcepts(reassuringIds, 'affirmed'), MAX_MITIGATING_COUNT) +
+    DENIED_POINTS * Math.min(countConcepts(alarmingIds, 'negated'), MAX_MITIGATING_COUNT)
   );
 }
 

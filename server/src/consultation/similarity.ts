@@ -1,5 +1,6 @@
 import { isAgeInRange } from '@plinth/domain/clinical-text/age';
 import type { TextAnalysis } from '@plinth/domain/clinical-text/analyzer';
+import { createWordSet } from '@plinth/domain/clinical-text/tokenize';
 import { orderBy, uniqBy } from 'es-toolkit/array';
 import { listTerms, type Term } from '../retrieval/terms';
 import { quoteSpans } from './evidence';
@@ -7,7 +8,11 @@ import type { Knowledge } from './knowledge';
 
 const TERM_WEIGHTS = { word: 1, bigram: 0.4, concept: 1 };
 const ATYPICAL_AGE_FACTOR = 0.55;
-const MAX_EVIDENCE_TERM_COUNT = 10;
+const MAX_EVIDENCE_TERM_COUNT = 14;
+/** These words add to a score, but mean nothing when quoted alone. */
+const UNQUOTED_WORDS = createWordSet(
+  'aged worse better eased eases after before over up down off out one two both non',
+);
 
 /** Scores the affirmed findings against every pathology, red flag and benign presentation. */
 export function measureSimilarity(knowledge: Knowledge, analysis: TextAnalysis) {
@@ -37,7 +42,9 @@ export function measureSimilarity(knowledge: Knowledge, analysis: TextAnalysis) 
       [getWeight],
       ['desc'],
     );
-    return quoteSpans(text, matchingTerms.slice(0, MAX_EVIDENCE_TERM_COUNT));
+    return quoteSpans(text, matchingTerms.slice(0, MAX_EVIDENCE_TERM_COUNT)).filter(
+      (quote) => !UNQUOTED_WORDS.has(quote.toLowerCase()),
+    );
   }
 
   return {

@@ -13,8 +13,8 @@ import { loadKnowledge } from '../consultation/knowledge';
 import { suggestExercises } from './suggest-exercises';
 import { summarizeRecord } from './summary';
 
-/** Above the size of the largest record that the app can store. */
-const MAX_BODY_BYTES = 200_000;
+/** Bounds the time that one request spends in text analysis. */
+const MAX_BODY_BYTES = 128_000;
 
 function joinFindings({ ageYears, complaint, history, latestNotes }: InsightsRequest): string {
   return compact([

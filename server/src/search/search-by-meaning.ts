@@ -15,7 +15,7 @@ const REQUESTED_TYPE_FACTOR = 1.25;
 const SECTION_FACTOR = 0.9;
 /** What the first text match adds to a score between 0 and 1. Later matches add less. */
 const TEXT_RANK_WEIGHTS = { name: 1.5, question: 0.4 };
-const MIN_SCORE = 0.25;
+const MIN_SCORE = 0.35;
 
 function selectSnippet(sentences: string[], termWeights: TermWeights): string | undefined {
   return maxBy(sentences, (sentence) =>

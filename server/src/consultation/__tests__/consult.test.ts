@@ -41,6 +41,7 @@ describe('red flags', () => {
       'safety-netting advice',
       'Sciatica, improving. Advised to return if saddle numbness develops.',
     ],
+    ['a warm arthritic knee', 'Knee swelling with mild warmth, eased by ice'],
     ['a stable old stroke', 'Stroke 2 years ago with residual left-sided weakness, stable'],
   ])('raises none for %s', (_title, findings) => {
     expect(listFlagIds(findings)).toEqual([]);
@@ -70,6 +71,11 @@ describe('hypotheses', () => {
     ['bppv', 'The room spins for a few seconds when I roll over in bed'],
   ])('ranks %s first', (expectedId, findings) => {
     expect(getAnswer(findings).hypotheses[0].pathologyId).toBe(expectedId);
+  });
+
+  test('includes a differential of the leading hypothesis', () => {
+    const { hypotheses } = getAnswer(ACL_FINDINGS);
+    expect(hypotheses.map(({ pathologyId }) => pathologyId)).toContain('meniscal-tear');
   });
 
   test('does not count a denied finding as evidence', () => {
