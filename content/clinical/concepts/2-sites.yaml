@@ -8,7 +8,7 @@
     - face, facial, cheek, mouth, lip, smile, tongue
 - id: jaw
   patterns:
-    - jaw, tmj, temporomandibular, teeth
+    - jaw, tmj, temporomandibular, teeth, toothache
 - id: eye
   patterns:
     - eye, eyelid, pupil

@@ -1,7 +1,7 @@
 # General, cardiovascular, respiratory and abdominal findings.
 - id: swelling
   patterns:
-    - swelling, swollen, puffy, puffed up, oedema, oedematous, effusion, ballooned, blew/blown up
+    - swelling, swollen, puffy, puffed up, oedema, oedematous, effusion, ballooned, blew/blown up, twice size, like balloon
 - id: heat
   concern: alarming
   patterns:
@@ -10,7 +10,7 @@
 - id: redness
   concern: alarming
   patterns:
-    - red, reddened, erythema, erythematous, angry, inflamed
+    - red, reddened, erythema, erythematous, angry, inflamed, scarlet, crimson, fiery
   except: red flag
 - id: bruising
   patterns:
@@ -18,7 +18,8 @@
 - id: fever
   concern: alarming
   patterns:
-    - fever, feverish, febrile, pyrexia, pyrexial, rigors, chills, shiver, shivery, burning up, hot and cold, high/raised/running/spiking/got/with/and temperature, hot and shaky/sweaty, teeth chattering, roasting, shaking with cold, sweats and shakes, got/with/and shakes, hot and flushed/miserable/floppy
+    - fever, feverish, febrile, pyrexia, pyrexial, rigors, chills, shiver, shivery, burning up, hot and cold, high/raised/running/spiking/got/with/and temperature, hot and shaky/sweaty, teeth chattering, roasting, shaking with cold, sweats and shakes, got/with/and shakes, hot and flushed/miserable/floppy, shaking chills, sweats and chills, low grade temperature
+    - temperature + sore throat, child, shiver, spiking, up
     - 38.1..38.9, 39.1..39.9, 40.1..40.9
     - temperature, t + 37.8..43, 100..107
     - 37.8..43 c
@@ -95,6 +96,7 @@
   concern: alarming
   patterns:
     - tachycardia, tachycardic, tachy, fast/rapid/racing/thready pulse/heart, pulse/heart racing/fast, hr/pulse 105..260, heart/pulse rate 105..260
+    - heart, pulse + up/at 140..260
 - id: hypotension
   concern: alarming
   patterns:
@@ -117,7 +119,7 @@
 - id: breathlessness
   concern: alarming
   patterns:
-    - breathless, short/out breath/puff, winded, puffed, gasping, air hunger, catch/get breath, enough air, for breath/air, unable fill lungs, unable get air, puffing
+    - breathless, short/out breath/puff, winded, puffed, gasping, air hunger, catch/get breath, enough air, for breath/air, unable fill lungs, unable get air, puffing, small/shallow breaths, unable take proper/full/deep breath
     - $difficulty, laboured + breathe
   except: puffed up
 - id: respiratory-distress
@@ -244,6 +246,7 @@
 - id: wound-infection
   patterns:
     - pus, purulent, cellulitis, abscess, red streak/line, tracking up, spreading redness/erythema, redness/erythema spreading, line going/running/tracking up
+    - pin site, drain, cannula + oozing, weeping, $redness
     - smelly, foul + $foot
     - wound, incision, scar + hot, gaping, opened, damp, wet, yellow, fluid
     - wound, incision, scar, ulcer, stitches, cut, bite, graze + oozing, weeping, leaking, discharge, smelly, foul, infected, $redness

@@ -14,6 +14,7 @@
   concern: alarming
   patterns:
     - $numbness, $tingling, feels odd/strange/different/funny/weird + $saddle-area
+    - $numbness + where/when sit, sit on, willy, balls, bits, buttocks and, gusset, knickers, pants
     - wipe + not feel
     - $numbness + groin, both buttocks
     - lax, $reduced + anal tone
@@ -21,13 +22,14 @@
   concern: alarming
   patterns:
     - retention, hesitancy, not weed/peed/urinated/voided/wee/pee, not pass urine/water, weak/poor stream/flow, palpable/distended bladder, nothing comes out, not for wee/pee, unable go toilet/loo, passing dribble, press on tummy empty, residual 200..2000, bladder scan 200..2000, not gone toilet/loo
+    - unable/not feel/tell/sense + going/go toilet/loo, when need/finished, full
     - $difficulty, strain, incomplete + $bladder
     - unable/not tell/feel/sense/know/aware, no urge/sensation, unaware + $bladder
   except: unable hold
 - id: urinary-incontinence
   concern: alarming
   patterns:
-    - incontinence, wet myself/himself/herself/themselves/bed/pants/self, dribbling urine, overflow, wetting again, damp underwear/pants/knickers, wet underwear/knickers, started wearing pads
+    - incontinence, wet myself/himself/herself/themselves/bed/pants/self, dribbling urine, overflow, wetting again, damp underwear/pants/knickers, wet underwear/knickers, started wearing pads, urinary accidents, wearing pads
     - leak, dribble, accident + $bladder, cough, sneeze, toilet, pad
     - $reduced, no control, unable control/hold + bladder, urine
 - id: bowel-incontinence
@@ -107,7 +109,7 @@
     - $numbness, $tingling + $face, perioral
 - id: speech-difficulty
   patterns:
-    - slur, dysarthria, dysarthric, dysphasia, dysphasic, aphasia, aphasic, garbled, gibberish, word finding, talking nonsense, talking rubbish, unable name, scrambled
+    - slur, dysarthria, dysarthric, dysphasia, dysphasic, aphasia, aphasic, garbled, gibberish, word finding, talking nonsense, talking rubbish, unable name, scrambled, unable understand, repeating one word, words wrong, not get words
     - $difficulty, jumbled, muddled, wrong, mixed up, lost, funny, thick + speech, speak, words
 - id: swallowing-difficulty
   concern: alarming
@@ -181,7 +183,7 @@
     - unconscious, knocked out, lost/loss consciousness, out cold
 - id: seizure
   patterns:
-    - seizure, convulsion, convulsing, started/first fit, fit lasting, jerking over, started jerking/twitching, started fitting, tonic clonic, eyes rolled
+    - seizure, convulsion, convulsing, started/first fit, fit lasting, jerking over, started jerking/twitching, started fitting, tonic clonic, eyes rolled, ever fit, fit in, bitten tongue
 - id: neck-stiffness
   patterns:
     - meningism, nuchal, kernig

@@ -45,6 +45,7 @@
   concern: alarming
   patterns:
     - $pain, wake, woken, awake, worse + night, nocturnal, nightly
+    - hurts/aches in bed
     - interfere, disturb, disrupt + sleep
     - pace, walk floor, sleep in chair + night
     - $pain + wakes, unable sleep, keeps awake/up
@@ -131,11 +132,11 @@
     - give/gave/given way/out, buckle, unstable, instability
 - id: limp
   patterns:
-    - limp, hobble, antalgic
+    - limp, hobble, antalgic, waddle, like duck, walking oddly/funny/strangely
 - id: deformity
   concern: alarming
   patterns:
-    - deformity, deformed, misshapen, angulated, dinner fork, wrong/odd/funny/strange/weird angle/shape, bone sticking/poking/showing, out shape, looks bent/crooked/wonky, squared off, tented, tenting, through skin, peculiar shape, forearm/arm/wrist bowed/bent, bent in middle
+    - deformity, deformed, misshapen, angulated, dinner fork, wrong/odd/funny/strange/weird angle/shape, bone sticking/poking/showing, out shape, looks bent/crooked/wonky, squared off, tented, tenting, through skin, peculiar shape, forearm/arm/wrist bowed/bent, bent in middle, pointing/facing/bent wrong way
 - id: shortened-leg
   patterns:
     - short, shorter, shortened + rotated, adducted, external rotation, turned/rolled/pointing out/outwards

@@ -29,7 +29,7 @@
     - $fall, thrown, came off + ladder, horse, roof, scaffold, height, motorbike, bike, down stairs, downstairs, flight, metres, trampoline, tree
 - id: trauma
   patterns:
-    - trauma, injury, injured, accident, tackle, blow, struck, crushed, trapped under, kicked, assault, landed, whiplash, $fall, $major-trauma, twisted, wrenched, jarred, collided, stamped, smashed, hit by
+    - trauma, injury, injured, accident, tackle, blow, struck, crushed, trapped under, kicked, assault, landed, whiplash, $fall, $major-trauma, twisted, wrenched, jarred, collided, stamped, smashed, hit by, missed step, hit on, went over
   except: crushing chest/central/pain
 - id: head-injury
   concern: alarming
@@ -38,14 +38,14 @@
     - hit, bang, bump, knock, blow, struck, clash, crack, smack, whack, kicked + head, temple
 - id: neck-manipulation
   patterns:
-    - manipulation, chiropractor, chiropractic, hairdresser
+    - manipulation, chiropractor, chiropractic, hairdresser, rollercoaster, roller coaster, neck cracked/adjusted/clicked, osteopath, headlock
 - id: fracture
   patterns:
     - fracture, broke, broken, cast, plaster, orif
 - id: cancer-history
   concern: alarming
   patterns:
-    - cancer, carcinoma, malignancy, metastases, metastatic, myeloma, lymphoma, leukaemia, melanoma, sarcoma, tumour, mastectomy, lumpectomy, chemotherapy, radiotherapy, oncology, tamoxifen, letrozole
+    - cancer, carcinoma, malignancy, metastases, metastatic, myeloma, lymphoma, leukaemia, melanoma, sarcoma, tumour, mastectomy, lumpectomy, chemotherapy, radiotherapy, oncology, tamoxifen, letrozole, psa, prostatectomy, hormone therapy/injections, immunotherapy, secondaries, remission
   except: worried/scared/afraid/fears cancer, about/might/could cancer
 - id: bone-fragility
   concern: alarming
@@ -55,7 +55,7 @@
 - id: infection-risk
   concern: alarming
   patterns:
-    - immunosuppressed, immunocompromised, hiv, methotrexate, biologic, transplant, dialysis, tuberculosis, heroin, inject/iv/intravenous drug, chemotherapy, neutropenic, infection, sepsis, bacteraemia, epidural, raised/high crp, catheterised, cellulitis, pneumonia, bite, bitten
+    - immunosuppressed, immunocompromised, hiv, methotrexate, biologic, transplant, dialysis, tuberculosis, heroin, inject/iv/intravenous drug, chemotherapy, neutropenic, infection, sepsis, bacteraemia, epidural, raised/high crp, catheterised, cellulitis, pneumonia, bite, bitten, infliximab, adalimumab, etanercept, rituximab, anti tnf, azathioprine, weak immune
 - id: diabetes
   patterns:
     - diabetes, diabetic, insulin, metformin
@@ -114,7 +114,7 @@
 - id: inconsistent-history
   concern: alarming
   patterns:
-    - non accidental, safeguarding, cigarette burn, bite/grip/finger/fingertip marks, no explanation, different ages/stages/colours, unable explain
+    - non accidental, safeguarding, cigarette burn, bite/grip/finger/fingertip marks, no explanation, different ages/stages/colours, unable explain, not know how, no history injury/trauma offered/given
     - story, explanation, account + changes, inconsistent, vague, not fit/match/add, differ, conflicting
     - unexplained + bruise, fracture, injury, burn
 - id: minor-collision
@@ -176,10 +176,23 @@
     - gained, gain, up, put on + 2..9 kg/kilos/lb/pounds + days, week
 - id: exertional-trigger
   patterns:
-    - uphill, up hill, hills, on exertion, exertional, hurrying, brisk/fast walk, walk briskly/fast/quickly, climbing stairs, when/on/with walking, when/on/with stairs, for bus
+    - uphill, up hill, hills, on exertion, exertional, hurrying, brisk/fast walk, walk briskly/fast/quickly, climbing stairs, when/on/with walking, when/on/with stairs, for bus, whenever stairs/walk, on treadmill
 - id: bone-pain
   patterns:
     - tender, $pain + mid femur, shaft, bone, along femur/humerus
 - id: throat-pressure
   patterns:
     - heavy, tight, pressure, ache, choking + throat
+- id: pulsatile-tinnitus
+  patterns:
+    - pulsing, pulsatile, whooshing + $ear, tinnitus
+- id: limb-ataxia
+  patterns:
+    - dysmetria, past pointing, unable touch nose, skew, vertical nystagmus, direction changing, hiccups
+- id: finger-tendon-injury
+  patterns:
+    - mallet, jersey finger
+    - fingertip, end joint, dip + unable straighten/bend/flex/extend, droops
+- id: skill-regression
+  patterns:
+    - regression, regressing, losing/lost skills/milestones, stopped sitting/crawling/talking

@@ -122,6 +122,16 @@
         - [heat]
         - [redness]
         - [worsening, sudden, recent]
+    - allOf:
+        - [joint]
+        - [redness, heat]
+        - [swelling]
+        - [bone-fragility, diabetes, child]
+    - allOf:
+        - [joint]
+        - [heat]
+        - [swelling]
+      noneOf: [trauma, recent-surgery, mild, improving, stable, mechanical-pattern]
 
 - id: soft-tissue-infection
   name: Possible wound or skin infection

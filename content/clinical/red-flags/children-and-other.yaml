@@ -28,6 +28,12 @@
         - [child]
         - [unable-to-bear-weight]
         - [heat, malaise, appetite-loss]
+    - allOf:
+        - [skill-regression]
+    - allOf:
+        - [child]
+        - [spine]
+        - [night-pain, unremitting-pain, weight-loss, urinary-incontinence, unsteadiness]
 
 - id: child-hip
   name: Possible slipped epiphysis or other serious cause of a limp
@@ -52,6 +58,10 @@
         - [child]
         - [unable-to-bear-weight]
         - [sudden, recent]
+    - allOf:
+        - [child]
+        - [limp]
+        - [night-pain, malaise, worsening, weight-loss]
 
 - id: safeguarding
   name: Possible non-accidental injury
@@ -74,6 +84,10 @@
         - [infant]
         - [swelling]
         - [unable-to-move]
+    - allOf:
+        - [infant]
+        - [limb]
+        - [swelling]
 
 - id: shunt-failure
   name: Possible blocked shunt

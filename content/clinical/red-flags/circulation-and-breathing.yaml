@@ -56,6 +56,9 @@
     - allOf:
         - [breathlessness]
         - [pleuritic-pain, haemoptysis]
+    - allOf:
+        - [pleuritic-pain]
+        - [tachycardia, hypoxia, fainting, recent-surgery]
 
 - id: acute-coronary-syndrome
   name: Possible heart attack or unstable angina
@@ -106,6 +109,10 @@
     - allOf:
         - [throat-pressure]
         - [exertion]
+    - allOf:
+        - [chest-pressure]
+        - [exertion, sudden, recent, breathlessness]
+      noneOf: [chest-wall-tenderness, airway-disease]
 
 - id: arrhythmia
   name: Collapse or abnormal heart rhythm
@@ -213,6 +220,10 @@
         - [sudden, trauma]
     - allOf:
         - [absent-breath-sounds]
+    - allOf:
+        - [chest]
+        - [pop]
+        - [breathlessness]
 
 - id: respiratory-failure
   name: Severe breathing difficulty

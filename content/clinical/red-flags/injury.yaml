@@ -72,6 +72,16 @@
         - [major-trauma]
         - [hip, groin, pelvis, thigh]
         - [severe]
+    - allOf:
+        - [older-adult, bone-fragility]
+        - [trauma]
+        - [wrist, elbow, shoulder]
+        - [swelling, bruising]
+      noneOf: [improving]
+    - allOf:
+        - [running]
+        - [bone-pain]
+        - [night-pain]
 
 - id: hip-fracture
   name: Possible hip fracture
@@ -180,6 +190,8 @@
         - [posterior-heel]
         - [pop]
         - [sudden, trauma]
+    - allOf:
+        - [finger-tendon-injury]
 
 - id: rhabdomyolysis
   name: Possible rhabdomyolysis

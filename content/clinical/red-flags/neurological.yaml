@@ -31,6 +31,18 @@
         - [arm-weakness]
         - [recent]
         - [known-neurological-condition, cardiac-risk]
+    - allOf:
+        - [vertigo, dizziness]
+        - [limb-ataxia]
+    - allOf:
+        - [vertigo, dizziness]
+        - [sudden, recent]
+        - [unsteadiness, arm-weakness, headache]
+    - allOf:
+        - [sudden]
+        - [arm-weakness, numbness]
+        - [face, over-fifty, cardiac-risk]
+      noneOf: [trauma, spine, neck, pop]
 
 - id: cervical-artery-dissection
   name: Possible cervical artery dissection
@@ -54,6 +66,13 @@
         - [neck]
         - [neck-manipulation, sudden]
         - [dizziness, vertigo, unsteadiness]
+    - allOf:
+        - [neck, headache]
+        - [pulsatile-tinnitus]
+    - allOf:
+        - [neck-manipulation]
+        - [headache, neck-pain]
+        - [severe, unfamiliar-pain]
 
 - id: intracranial-emergency
   name: Possible bleeding or raised pressure in the skull
@@ -107,6 +126,10 @@
         - [over-fifty]
         - [headache]
         - [scalp-tenderness, visual-disturbance]
+    - allOf:
+        - [over-fifty]
+        - [temporal-headache]
+        - [recent, malaise, fatigue]
 
 - id: spreading-weakness
   name: Rapidly spreading weakness
@@ -135,6 +158,10 @@
     - allOf:
         - [leg-weakness]
         - [areflexia]
+    - allOf:
+        - [ascending-symptoms]
+        - [bilateral]
+        - [recent-illness, sudden, recent, worsening]
 
 - id: autonomic-dysreflexia
   name: Possible autonomic dysreflexia

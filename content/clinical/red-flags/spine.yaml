@@ -41,6 +41,10 @@
         - [leg-weakness, foot-drop]
         - [weakness]
       noneOf: [mechanical-pattern, known-neurological-condition]
+    - allOf:
+        - [bowel-incontinence, urinary-incontinence]
+        - [numbness]
+        - [sudden, recent]
 
 - id: cord-compression
   name: Possible spinal cord compression
@@ -95,6 +99,10 @@
     - allOf:
         - [neck]
         - [upper-motor-neurone-signs]
+    - allOf:
+        - [upper-motor-neurone-signs]
+        - [unsteadiness, hand-tingling, leg-weakness]
+      noneOf: [known-neurological-condition]
 
 - id: cervical-instability
   name: Possible upper cervical instability

@@ -7,27 +7,24 @@ const RELATIVES = createWordSet(`mother mum mom father dad parent parents sister
 const HISTORY_VERBS = createWordSet('had has have died diagnosed suffers suffered');
 /** A relative who does one of these is an informant: "mum has noticed a limp". */
 const INFORMANT_VERBS = createWordSet(`noticed found brought seen said reported called worried
-  concerned to been heard told`);
+  concerned to been heard told carried given taken`);
 const PATIENT_WORDS = createWordSet(
   'patient i ive im he hes she shes complains presents reports now today',
 );
 const THIRD_PERSON_PRONOUNS = createWordSet('he hes his him she shes her');
-const FIRST_PERSON_PRONOUNS = createWordSet('i ive im my');
 const ADVICE_WORDS = createWordSet('advised warned counselled educated netted netting instructed');
-const CONDITION_WORDS = createWordSet('if about regarding re for on');
+const SUBJECT_PREPOSITIONS = createWordSet('about regarding re for on');
 
 /** True for "My dad has chest pain and he is sweating", where the relative is the patient. */
 export function isAboutRelative(tokens: Token[]): boolean {
-  const [firstToken, ...otherTokens] = tokens;
-  const opensWithRelative =
-    ['my', 'our'].includes(firstToken?.word ?? '') || RELATIVES.has(firstToken?.word ?? '');
-  if (!opensWithRelative || !tokens.slice(0, 5).some(({ word }) => RELATIVES.has(word)))
-    return false;
-  const countWords = (words: Set<string>) =>
-    otherTokens.filter(({ word }) => words.has(word)).length;
-  const isPastHistory = tokens.slice(0, 4).some(({ word }) => word === 'had' || word === 'died');
-  const pronounBalance = countWords(THIRD_PERSON_PRONOUNS) - countWords(FIRST_PERSON_PRONOUNS);
-  return isPastHistory ? pronounBalance > 0 : pronounBalance >= 0;
+  const words = tokens.map(({ word }) => word);
+  const [firstWord = '', ...otherWords] = words;
+  const isPossessive = firstWord === 'my' || firstWord === 'our';
+  const openingWords = words.slice(0, isPossessive ? 5 : 1);
+  if (!openingWords.some((word) => RELATIVES.has(word))) return false;
+  if (otherWords.some((word) => THIRD_PERSON_PRONOUNS.has(word))) return true;
+  // "My mum has osteoporosis and my back aches" and "Mother had cancer" are family history.
+  return isPossessive ? !otherWords.includes('my') : !['had', 'died'].includes(otherWords[0] ?? '');
 }
 
 function startsRelativeHistory(word: string, nextWords: string[]): boolean {
@@ -57,7 +54,9 @@ export function findRelativeTokens(tokens: Token[]): Set<Token> {
 export function findHypotheticalTokens(tokens: Token[]): Set<Token> {
   const adviceIndex = tokens.findIndex(({ word }) => ADVICE_WORDS.has(word));
   const conditionIndex = tokens.findIndex(
-    ({ word }, index) => index > adviceIndex && CONDITION_WORDS.has(word),
+    ({ word }, index) =>
+      (index > adviceIndex && word === 'if') ||
+      (index === adviceIndex + 1 && SUBJECT_PREPOSITIONS.has(word)),
   );
   if (adviceIndex < 0 || conditionIndex < 0) return new Set();
   return new Set(

@@ -5,8 +5,8 @@ import { createWordSet, isClauseSeparator, type Token } from './tokenize';
 const DENIAL_TRIGGERS = createWordSet('denies denied deny denying negative');
 const FORWARD_TRIGGERS = createWordSet('no nil not never without neither nor');
 /** They negate the finding before them: "Lachman negative", "night pain: no". */
-const BACKWARD_TRIGGERS = createWordSet(`negative denied denies excluded absent resolved normal
-  normally intact fine ok okay unremarkable unchanged none no nil never`);
+const BACKWARD_TRIGGERS = createWordSet(`negative denied denies excluded absent normal
+  normally intact fine ok okay unremarkable none no nil never`);
 /** After a trigger, these make an idiom that negates nothing: "no better", "not sure". */
 const IDIOM_WORDS = createWordSet(`better relief improvement improving improved sure only idea
   reason warning doubt wonder matter settling easing helping helped relieved eased stop stopped
@@ -14,7 +14,8 @@ const IDIOM_WORDS = createWordSet(`better relief improvement improving improved 
 /** "not" reaches the end of its clause only through one of these verbs. */
 const REPORTING_VERBS = createWordSet(`have had has having got get noticed notice noted report
   reported reporting experienced experiencing complain complaining describe show reveal any been`);
-const SCOPE_TERMINATORS = createWordSet(`but however although though except apart aside yet just
+const SCOPE_TERMINATORS =
+  createWordSet(`but however although though except apart aside than besides yet just
   only now then until because so since after when while which who whereas despite with complains
   reports presents presented describes says developed woke i ive im he hes she shes they its`);
 /** A list item with one of these words states a finding of its own. */
@@ -25,6 +26,7 @@ const LINKING_WORDS = createWordSet(
 );
 /** "No trauma" usually introduces the findings that are present. */
 const INJURY_WORDS = createWordSet('trauma injury fall falls');
+const LIST_JOINERS = createWordSet(', / or nor');
 const MAX_BARE_ITEM_LENGTH = 2;
 const MAX_NOT_SCOPE_LENGTH = 3;
 const MAX_LIST_ITEM_LENGTH = 4;
@@ -79,6 +81,9 @@ function findForwardScope(trigger: string, followingTokens: Token[]): Token[] {
   ) {
     return listContentTokens(firstConjunct).slice(0, MAX_NOT_SCOPE_LENGTH);
   }
+  // Without punctuation, "no injury calf swollen" denies only the injury.
+  if (INJURY_WORDS.has(nextWord) && !LIST_JOINERS.has(tokens[1]?.word ?? ''))
+    return tokens.slice(0, 1);
   if (isBareList([firstItem, ...otherItems])) return tokens;
   const lastIndex = listItems.findIndex((item) => item.some(({ word }) => word === 'or'));
   return [...firstConjunct, ...listItems.slice(0, lastIndex + 1).flat()];

@@ -10,7 +10,7 @@ const REASSURING_POINTS = -6;
 const DENIED_POINTS = -4;
 /** A long list of normal findings must not outweigh the abnormal ones. */
 const MAX_MITIGATING_COUNT = 3;
-const MIN_MARGIN = 3;
+const MIN_MARGIN = 2;
 const MIN_WORD_COUNT = 5;
 
 function computeConcern(

@@ -15,6 +15,11 @@ test.each([
   ['a finding after a negated clause', 'no trauma, saddle numbness', 'saddle-numbness'],
   ['a statement after a denied list', 'Denies fever, weight loss, has chest pain', 'chest-pain'],
   ['a finding after an idiom', 'no better and short of breath', 'breathlessness'],
+  ['a finding after an unpunctuated "no injury"', 'no injury calf swollen', 'calf-swelling'],
+  ['an exception to a denial', 'no red flags other than night pain', 'night-pain'],
+  ['a transient finding', 'slurred speech resolved', 'speech-difficulty'],
+  ['a finding after other advice', 'GP advised rest for a week, has a fever', 'fever'],
+  ['what a worried parent describes', 'My son has a fever and I am worried', 'fever'],
   ['what a relative reports', 'Boy, 6. Mum has noticed a limp', 'limp'],
   ['a relative who is the patient', 'My dad has chest pain and he is grey', 'chest-pain'],
 ])('affirms %s', (_title, text, conceptId) => {
