@@ -13,6 +13,7 @@
   ageRange: [65, 120]
   patterns:
     - elderly, frail, pensioner, older/old man/woman/lady/adult/people/person, care/nursing home, gran, nan, grandma, grandad, grandmother, grandfather, geriatric
+  except: year old
 - id: over-fifty
   isQualifier: true
   ageRange: [50, 120]

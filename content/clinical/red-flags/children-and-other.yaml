@@ -84,10 +84,6 @@
         - [infant]
         - [swelling]
         - [unable-to-move]
-    - allOf:
-        - [infant]
-        - [limb]
-        - [swelling]
 
 - id: shunt-failure
   name: Possible blocked shunt

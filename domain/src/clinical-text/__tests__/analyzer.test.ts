@@ -59,6 +59,10 @@ test('does not read "back of the knee" as the back', () => {
   expect(findMention('pain at the back of the knee', 'low-back')).toBeUndefined();
 });
 
+test('does not read "25-year-old woman" as an old woman', () => {
+  expect(findMention('A 25-year-old woman', 'older-adult')).toBeUndefined();
+});
+
 test('leaves a correctly spelt word that resembles a finding', () => {
   expect(findMention('paid a fiver', 'fever')).toBeUndefined();
 });

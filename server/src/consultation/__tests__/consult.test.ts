@@ -41,6 +41,10 @@ describe('red flags', () => {
       'safety-netting advice',
       'Sciatica, improving. Advised to return if saddle numbness develops.',
     ],
+    [
+      'the sore wrist of a new mother',
+      'New mum, baby is 8 weeks old, swelling at the thumb side of my wrist',
+    ],
     ['a warm arthritic knee', 'Knee swelling with mild warmth, eased by ice'],
     ['a stable old stroke', 'Stroke 2 years ago with residual left-sided weakness, stable'],
   ])('raises none for %s', (_title, findings) => {
