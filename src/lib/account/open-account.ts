@@ -15,6 +15,7 @@ import { openPreferencesStore } from '../stores/preferences-store';
 import { openReadingStore } from '../stores/reading-store';
 import { openStudyStores } from '../stores/study-stores';
 import { trackReading } from '../study/track-reading';
+import { createSignOutTasks } from './sign-out-tasks';
 
 interface AccountOptions {
   services: Services;
@@ -73,6 +74,7 @@ export async function openAccount({
     services,
     api,
     queryClient,
+    signOutTasks: createSignOutTasks(),
     offlinePack,
     backgroundSync,
     content,

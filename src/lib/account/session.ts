@@ -39,6 +39,10 @@ export async function openSession(services: Services) {
 
   /** Removes the token only. The account's data stays on the device for its next sign-in. */
   async function clearSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+    const { account } = store.getState();
+    await account?.signOutTasks.runTasks();
+    // A concurrent call may have cleared the session while the tasks ran.
+    if (store.getState().account !== account) return;
     store.setState({ account: null, hasExpired });
     storedSignIn.setState({ profile: null });
     await services.secrets.remove(TOKEN_KEY);

@@ -4,7 +4,9 @@ import { noop } from 'es-toolkit/function';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../account/context';
+import { useBeforeSignOut } from '../account/use-before-sign-out';
 import { useOnBackground } from '../hooks/use-on-background';
+import { waitForAll } from '../wait-for-all';
 import { usePartRecorder } from './audio/use-part-recorder';
 import { createSessionEditor } from './session-editor';
 
@@ -27,10 +29,12 @@ export function useSessionDraft(chart: PatientChart, sessionId: string) {
   /** Pauses the recording, and resolves once the audio and the edits are stored. */
   async function saveWork(): Promise<void> {
     const hasEdits = editor.store.getState().hasUnsavedEdits;
-    await Promise.all([recorder.pause(), hasEdits && editor.saveEdits()]);
+    await waitForAll(hasEdits ? [recorder.pause(), editor.saveEdits()] : [recorder.pause()]);
   }
 
   useOnBackground(() => saveWork().catch(noop));
+  // Unmounting releases the native recorder, and with it the part in progress.
+  useBeforeSignOut(saveWork);
 
   return {
     /** Undefined until the first edit or audio part of a new session is stored. */
