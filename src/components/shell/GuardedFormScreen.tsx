@@ -3,16 +3,18 @@ import { navigateBack } from '@/lib/navigation';
 import { FormScreen, type FormScreenProps } from './FormScreen';
 import { LeaveGuard } from './LeaveGuard';
 
-interface GuardedFormScreenProps extends FormScreenProps {
+export interface GuardedFormScreenProps extends FormScreenProps {
   form: FormScreenProps['form'] & { formState: { isDirty: boolean; isSubmitSuccessful: boolean } };
   /** Defaults to going back. */
   onSaved?(): void;
+  onDiscard?(): void;
 }
 
 /** A `FormScreen` that asks before discarding edits, and closes once the form is saved. */
 export function GuardedFormScreen({
   form,
   onSaved = navigateBack,
+  onDiscard,
   children,
   ...props
 }: GuardedFormScreenProps) {
@@ -32,7 +34,7 @@ export function GuardedFormScreen({
       >
         {children}
       </FormScreen>
-      <LeaveGuard hasUnsavedWork={isDirty && !isSubmitSuccessful} />
+      <LeaveGuard hasUnsavedWork={isDirty && !isSubmitSuccessful} onDiscard={onDiscard} />
     </>
   );
 }

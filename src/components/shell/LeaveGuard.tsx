@@ -7,10 +7,11 @@ interface LeaveGuardProps {
   hasUnsavedWork: boolean;
   /** Tried first. The user is asked only when it is absent or rejects. */
   saveWork?(): Promise<unknown>;
+  onDiscard?(): void;
 }
 
 /** Intercepts the back button, the back gesture and Android's back key while work is unsaved. */
-export function LeaveGuard({ hasUnsavedWork, saveWork }: LeaveGuardProps) {
+export function LeaveGuard({ hasUnsavedWork, saveWork, onDiscard }: LeaveGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -24,6 +25,7 @@ export function LeaveGuard({ hasUnsavedWork, saveWork }: LeaveGuardProps) {
 
   function leaveScreen(): void {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

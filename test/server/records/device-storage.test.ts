@@ -8,8 +8,8 @@ import { createSyncedAccount } from './support';
 
 const server = await startFileServer();
 
-/** Matches text from each record of `createSyncedAccount`, and the unsent note. */
-const PRIVATE_TEXT = /Test Patient|First visit|speech|Bridge|Test scale|Unsent note/;
+/** Matches text from each record of `createSyncedAccount`, the unsent note and the form draft. */
+const PRIVATE_TEXT = /Test Patient|First visit|speech|Bridge|Test scale|Unsent note|Form draft/;
 
 async function readStoredFiles({ files, writtenPaths }: RecordDevice) {
   const storedFiles = await Promise.all(
@@ -31,6 +31,10 @@ async function decryptStoredFiles(device: RecordDevice): Promise<string> {
 async function createAccountWithUnsentNote() {
   const account = await createSyncedAccount(server);
   await account.phone.addSession(account.patient.id, 'Unsent note');
+  await account.phone.records.writeFormDraft(
+    { owner: account.prescription, formName: 'dose' },
+    { note: 'Form draft' },
+  );
   return account;
 }
 
@@ -62,6 +66,14 @@ test('a kill inside the undo window purges the device at the next launch', async
 
   expect(await phone.records.listPatients()).toEqual([]);
   expect(await decryptStoredFiles(phone)).not.toMatch(PRIVATE_TEXT);
+});
+
+test('audio that finishes downloading after its patient was deleted is not stored', async () => {
+  const { tablet, patient, audioPart } = await createSyncedAccount(server);
+
+  await Promise.all([tablet.records.loadAudio(audioPart), tablet.records.deleteRecord(patient)]);
+
+  expect(await decryptStoredFiles(tablet)).not.toContain('speech');
 });
 
 test('after the key is lost, synced records return and unsent writes are reported', async () => {

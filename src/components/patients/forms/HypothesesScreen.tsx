@@ -1,18 +1,18 @@
 import { hypothesesFormSchema } from '@plinth/domain/records/forms';
 import type { RecordOf } from '@plinth/domain/records/record';
-import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { Card, FormField } from '@/components/ui';
-import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { useRecordUpdate } from '@/lib/records/use-record-update';
+import { useRecordForm } from '@/lib/records/use-record-form';
+import { useUpdateTarget } from '@/lib/records/use-update-target';
+import { RecordFormScreen } from './RecordFormScreen';
 
 export function HypothesesScreen({ patient }: { patient: RecordOf<'patient'> }) {
-  const form = useValidatedForm(
+  const form = useRecordForm(
     hypothesesFormSchema,
     { hypotheses: patient.fields.hypotheses.join('\n') },
-    useRecordUpdate(patient),
+    useUpdateTarget(patient, 'hypotheses'),
   );
   return (
-    <GuardedFormScreen title="Hypotheses" submitLabel="Save hypotheses" form={form}>
+    <RecordFormScreen title="Hypotheses" submitLabel="Save hypotheses" form={form}>
       <Card>
         <FormField
           control={form.control}
@@ -23,6 +23,6 @@ export function HypothesesScreen({ patient }: { patient: RecordOf<'patient'> }) 
           autoFocus
         />
       </Card>
-    </GuardedFormScreen>
+    </RecordFormScreen>
   );
 }

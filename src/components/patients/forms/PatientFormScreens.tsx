@@ -7,25 +7,29 @@ import {
 import { FIELD_LABELS } from '@plinth/domain/records/labels';
 import type { RecordOf } from '@plinth/domain/records/record';
 import { useState } from 'react';
-import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { Card, FormField } from '@/components/ui';
 import { useAccount } from '@/lib/account/context';
-import { useValidatedForm } from '@/lib/hooks/use-validated-form';
-import { useRecordUpdate } from '@/lib/records/use-record-update';
+import { useRecordForm, type FormTarget } from '@/lib/records/use-record-form';
+import { useUpdateTarget } from '@/lib/records/use-update-target';
 import { HistoryFields } from './HistoryFields';
+import { RecordFormScreen } from './RecordFormScreen';
 
-interface PatientFormProps {
+interface PatientFormProps<Snapshot> {
   title: string;
   initialFields: FieldsOf<'patient'>;
-  onSubmit(values: PatientFormOutput): Promise<void>;
+  target: FormTarget<PatientFormOutput, Snapshot>;
   onSaved?(): void;
 }
 
-function PatientForm({ initialFields, onSubmit, ...screenProps }: PatientFormProps) {
-  const form = useValidatedForm(patientFormSchema, toPatientFormInput(initialFields), onSubmit);
+function PatientForm<Snapshot>({
+  initialFields,
+  target,
+  ...screenProps
+}: PatientFormProps<Snapshot>) {
+  const form = useRecordForm(patientFormSchema, toPatientFormInput(initialFields), target);
   const { control } = form;
   return (
-    <GuardedFormScreen form={form} submitLabel="Save patient" {...screenProps}>
+    <RecordFormScreen form={form} submitLabel="Save patient" {...screenProps}>
       <Card className="gap-4">
         <FormField
           control={control}
@@ -52,7 +56,7 @@ function PatientForm({ initialFields, onSubmit, ...screenProps }: PatientFormPro
         />
       </Card>
       <HistoryFields control={control} />
-    </GuardedFormScreen>
+    </RecordFormScreen>
   );
 }
 
@@ -69,7 +73,7 @@ export function NewPatientScreen({ onSaved }: { onSaved(patientId: string): void
     <PatientForm
       title="New patient"
       initialFields={BLANK_PATIENT}
-      onSubmit={createPatient}
+      target={{ draftKey: { formName: 'new-patient' }, record: null, saveValues: createPatient }}
       onSaved={() => onSaved(patientId)}
     />
   );
@@ -80,7 +84,7 @@ export function EditPatientScreen({ patient }: { patient: RecordOf<'patient'> })
     <PatientForm
       title="Edit patient"
       initialFields={patient.fields}
-      onSubmit={useRecordUpdate(patient)}
+      target={useUpdateTarget(patient, 'details')}
     />
   );
 }

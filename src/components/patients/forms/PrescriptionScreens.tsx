@@ -4,30 +4,30 @@ import { FIELD_LABELS } from '@plinth/domain/records/labels';
 import { createDefaultPrescription } from '@plinth/domain/records/prescription';
 import type { RecordOf } from '@plinth/domain/records/record';
 import { View } from 'react-native';
-import { GuardedFormScreen } from '@/components/shell/GuardedFormScreen';
 import { NotFoundState } from '@/components/shell/NotFound';
 import { Screen } from '@/components/shell/Screen';
 import { Card, FormField, Heading, QueryState } from '@/components/ui';
 import { useAccount } from '@/lib/account/context';
 import { useCatalogue } from '@/lib/content/queries';
-import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { findSummary } from '@/lib/library/catalogue-lookup';
 import { navigateToPatient } from '@/lib/records/navigation';
-import { useRecordUpdate } from '@/lib/records/use-record-update';
+import { useRecordForm, type FormTarget } from '@/lib/records/use-record-form';
+import { useUpdateTarget } from '@/lib/records/use-update-target';
 import { ExercisePreview } from '../library/ExercisePreview';
+import { RecordFormScreen } from './RecordFormScreen';
 
-interface DoseFormProps {
+interface DoseFormProps<Snapshot> {
   title: string;
   prescription: FieldsOf<'prescription'>;
-  onSubmit(dose: Dose): Promise<void>;
+  target: FormTarget<Dose, Snapshot>;
   onSaved?(): void;
 }
 
-function DoseForm({ prescription, onSubmit, ...screenProps }: DoseFormProps) {
-  const form = useValidatedForm(doseFormSchema, toDoseFormInput(prescription), onSubmit);
+function DoseForm<Snapshot>({ prescription, target, ...screenProps }: DoseFormProps<Snapshot>) {
+  const form = useRecordForm(doseFormSchema, toDoseFormInput(prescription), target);
   const { control } = form;
   return (
-    <GuardedFormScreen submitLabel="Save exercise" form={form} {...screenProps}>
+    <RecordFormScreen submitLabel="Save exercise" form={form} {...screenProps}>
       <Heading variant="title">{prescription.exerciseName}</Heading>
       <Card className="gap-4">
         <View className="flex-row gap-3">
@@ -58,7 +58,7 @@ function DoseForm({ prescription, onSubmit, ...screenProps }: DoseFormProps) {
         />
       </Card>
       <ExercisePreview exerciseId={prescription.exerciseId} />
-    </GuardedFormScreen>
+    </RecordFormScreen>
   );
 }
 
@@ -82,6 +82,7 @@ export function NewPrescriptionScreen({
   }
 
   const prescription = createDefaultPrescription(exercise);
+  const draftKey = { owner: { id: patientId, patientId }, formName: `prescribe-${exercise.id}` };
   async function createPrescription(dose: Dose): Promise<void> {
     await records.createRecord({ kind: 'prescription', patientId }, { ...prescription, ...dose });
   }
@@ -89,7 +90,7 @@ export function NewPrescriptionScreen({
     <DoseForm
       title="Prescribe"
       prescription={prescription}
-      onSubmit={createPrescription}
+      target={{ draftKey, record: null, saveValues: createPrescription }}
       onSaved={() => navigateToPatient(patientId)}
     />
   );
@@ -104,7 +105,7 @@ export function EditPrescriptionScreen({
     <DoseForm
       title="Edit exercise"
       prescription={prescription.fields}
-      onSubmit={useRecordUpdate(prescription)}
+      target={useUpdateTarget(prescription, 'dose')}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { isInSubtree, type RecordKey } from '@plinth/domain/records/record';
 import { compact, uniq } from 'es-toolkit/array';
 import type { Files, Secrets } from '../../services/types';
+import { createFormDrafts } from './form-drafts';
 import { openReplica } from './replica';
 import { createSealedFiles, UNREADABLE, type Bytes, type Cipher } from './sealed-files';
 import { openWriteQueue, type QueueState } from './write-queue';
@@ -41,9 +42,12 @@ export async function openLocalStore(options: LocalStoreOptions) {
     openWriteQueue(files, options.onQueueChange),
   ]);
 
-  /** Removes the confirmed records and the audio of `root` and its descendants. */
+  const formDrafts = createFormDrafts(files);
+
+  /** Removes the confirmed records, audio and form drafts of `root` and its descendants. */
   async function purgeRecords(root: RecordKey): Promise<void> {
     await files.remove(getAudioPath(root));
+    await formDrafts.removeSubtree(root);
     await replica.removeSubtree(root);
   }
 
@@ -68,6 +72,7 @@ export async function openLocalStore(options: LocalStoreOptions) {
   return {
     replica,
     queue,
+    formDrafts,
     /** The ids of the deleted records whose undo window is open. Their deletes are not sent. */
     undoableIds: new Set<string>(),
     purgeRecords,

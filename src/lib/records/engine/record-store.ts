@@ -3,6 +3,7 @@ import { recordIdSchema } from '@plinth/domain/records/operations';
 import { filterByKind, type RecordKey, type RecordOf } from '@plinth/domain/records/record';
 import { createStore } from 'zustand/vanilla';
 import { downloadAudio, type RecordApi } from './audio-transfer';
+import type { FormDraftKey } from './form-drafts';
 import { openLocalStore, type LocalStore, type StorageOptions } from './local-store';
 import { overlayQueue } from './overlay';
 import { createRecordWriter } from './record-writer';
@@ -91,8 +92,18 @@ export function createRecordStore(options: RecordStoreOptions) {
     const storedBytes = await local.readAudio(part);
     if (storedBytes) return storedBytes;
     const bytes = await downloadAudio(api, part);
-    await local.writeAudio(part, bytes);
+    // No later purge would remove the audio of a part that was deleted during the download.
+    const chart = await getChart(part.patientId);
+    if (chart?.audioParts.some(({ id }) => id === part.id)) await local.writeAudio(part, bytes);
     return bytes;
+  }
+
+  async function readFormDraft<Draft>(key: FormDraftKey): Promise<Draft | null> {
+    return (await openLocal()).formDrafts.readDraft<Draft>(key);
+  }
+
+  async function writeFormDraft(key: FormDraftKey, draft: object | null): Promise<void> {
+    await (await openLocal()).formDrafts.writeDraft(key, draft);
   }
 
   async function listUnsentWrites() {
@@ -119,6 +130,8 @@ export function createRecordStore(options: RecordStoreOptions) {
     listPatients,
     getChart,
     loadAudio,
+    readFormDraft,
+    writeFormDraft,
     listUnsentWrites,
     discardUnreadableWrites,
     erase,
