@@ -5,6 +5,8 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
+import { getSharedSession } from '@/lib/account/session';
+import { getRecordsDirectory } from '@/lib/records/account-records';
 import { createAudioBytes } from '../support/record-device';
 import { expectTextOnScreen, renderApp } from './support/render-app';
 
@@ -136,6 +138,44 @@ test('going to the background keeps the recording and removes its unsealed file'
   await expectTextOnScreen('Resume recording');
   await expectTextOnScreen('0:05 of 30:00');
   expect(removeFile).toHaveBeenCalledWith('file:///cache/recording.m4a');
+});
+
+async function renderActiveRecording() {
+  const services = await renderRoute('/patient/[id]/session/[sessionId]');
+  const readRecording = jest
+    .spyOn(services.temporaryFiles, 'readBytes')
+    .mockResolvedValue(createAudioBytes());
+  fireEvent.press(await screen.findByText('Record'));
+  await expectTextOnScreen('Recording now');
+  const session = await getSharedSession(services);
+  return { services, readRecording, session, account: session.getState().account };
+}
+
+test('a sign-out stores the part in progress before unsealed files are removed', async () => {
+  const { services, readRecording, session, account } = await renderActiveRecording();
+  jest.spyOn(services.temporaryFiles, 'removeAll').mockImplementation(async () => {
+    readRecording.mockRejectedValue(new Error('The file was removed'));
+  });
+
+  await act(session.signOut);
+
+  expect((await account.records.getChart(patientId)).audioParts).toHaveLength(1);
+});
+
+test('audio that loads after the player has closed leaves no unsealed file', async () => {
+  const { services, account } = await renderActiveRecording();
+  fireEvent.press(screen.getByText('Pause recording'));
+  let finishDownload;
+  jest
+    .spyOn(account.records, 'loadAudio')
+    .mockReturnValue(new Promise((resolve) => (finishDownload = resolve)));
+  fireEvent.press(await screen.findByLabelText('Play recording'));
+  await waitFor(() => expect(account.records.loadAudio).toHaveBeenCalled());
+  await act(async () => router.replace('/patient/sync'));
+
+  await act(async () => finishDownload(createAudioBytes()));
+
+  expect(await services.files.list(`${getRecordsDirectory(account.id)}/playback`)).toEqual([]);
 });
 
 test('locking unmounts the audio player', async () => {

@@ -89,9 +89,12 @@ export function createSessionEditor({
     store.setState(({ edits }) => ({ edits: omit(edits, fields) }));
   }
 
-  /** Resolves with the session, after creating it if it is new. */
-  async function ensureSession(): Promise<RecordOf<'session'>> {
-    return session ?? saveEdits();
+  /** Creates a new session without its edits, so that invalid notes cannot block its audio. */
+  function ensureSession(): Promise<RecordOf<'session'>> {
+    return runExclusively(async () => {
+      session ??= await writeEdits({});
+      return session;
+    });
   }
 
   return { store, blankFields, setValues, saveEdits, ensureSession, resetField };

@@ -16,7 +16,7 @@ export const fakeRecorder = {
   },
 };
 
-const fakePlayer = { addListener: () => ({ remove() {} }) };
+const fakePlayer = { addListener: () => ({ remove() {} }), pause() {} };
 
 export const useAudioRecorder = () => fakeRecorder;
 export const useAudioPlayer = () => fakePlayer;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_NOTES_LENGTH } from '@plinth/domain/records/fields';
 import { expect, test } from 'vitest';
 import { createSessionEditor } from '@/lib/records/session-editor';
 import { startFileServer } from '../../support/file-server';
@@ -62,4 +63,18 @@ test('a first note and a first audio part saved together create one session', as
   expect(phone.listQueue()).toMatchObject([
     { operation: { type: 'create', fields: { notes: 'Second visit' } } },
   ]);
+});
+
+test('notes over the length limit do not prevent creating the session for its audio', async () => {
+  const { phone, patient } = await createSyncedAccount(server);
+  const sessionId = randomUUID();
+  const editor = createSessionEditor({
+    records: phone.records,
+    patientId: patient.id,
+    sessionId,
+    storedSession: undefined,
+  });
+  editor.setValues({ notes: 'x'.repeat(MAX_NOTES_LENGTH + 1) }, editor.blankFields);
+
+  await expect(editor.ensureSession()).resolves.toMatchObject({ id: sessionId });
 });

@@ -38,7 +38,7 @@ function DeleteRecordingButton({ parts }: RecordingProps) {
       />
       <ConfirmSheet
         title="Delete the recording?"
-        message="The audio is removed from all your devices and from the server. Your notes stay."
+        message="The audio is removed from all your devices and from the server. Your notes stay, and so do any transcript and summary."
         confirmLabel="Delete audio"
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

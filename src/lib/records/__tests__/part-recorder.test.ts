@@ -1,5 +1,6 @@
 import { MAX_RECORDING_MS } from '@plinth/domain/records/audio';
 import { sum } from 'es-toolkit/math';
+import { AppError } from '../../api/errors';
 import { createPartRecorder, PART_DURATION_MS } from '../audio/part-recorder';
 
 function createTestRecorder() {
@@ -82,6 +83,23 @@ test('a part that failed to save is saved by the next attempt', async () => {
     () => expect(recorder.pause()).rejects.toThrow('Disk is full'),
   );
 
+  await recorder.pause();
+
+  expect(savedDurations).toEqual([5000]);
+});
+
+test('a part that is not audio does not block later parts', async () => {
+  const { recorder, savePart, savedDurations } = createTestRecorder();
+  savePart.mockImplementation(async ({ durationMs }) => {
+    if (durationMs === 1000) throw new AppError('audio_unsupported', 'Not audio');
+    savedDurations.push(durationMs);
+  });
+  await recorder.start(0);
+  await jest.advanceTimersByTimeAsync(1000);
+  await expect(recorder.pause()).rejects.toThrow('Not audio');
+
+  await recorder.start(0);
+  await jest.advanceTimersByTimeAsync(5000);
   await recorder.pause();
 
   expect(savedDurations).toEqual([5000]);

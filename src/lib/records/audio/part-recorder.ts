@@ -2,6 +2,7 @@ import { MAX_RECORDING_MS } from '@plinth/domain/records/audio';
 import { noop } from 'es-toolkit/function';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../api/errors';
 
 /** An unfinished m4a is unplayable. This leaves time to seal each part within two minutes. */
 export const PART_DURATION_MS = 110_000;
@@ -68,10 +69,20 @@ export function createPartRecorder(
     store.setState(({ unsavedParts }) => ({ unsavedParts: [...unsavedParts, part] }));
   }
 
+  function dequeuePart(): void {
+    store.setState(({ unsavedParts }) => ({ unsavedParts: unsavedParts.slice(1) }));
+  }
+
   async function saveParts(): Promise<void> {
     for (const part of store.getState().unsavedParts) {
-      await savePart(part);
-      store.setState(({ unsavedParts }) => ({ unsavedParts: unsavedParts.slice(1) }));
+      try {
+        await savePart(part);
+      } catch (error) {
+        // A file that is not audio can never be saved, and would block every later part.
+        if (error instanceof AppError && error.code === 'audio_unsupported') dequeuePart();
+        throw error;
+      }
+      dequeuePart();
     }
   }
 

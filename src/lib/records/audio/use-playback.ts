@@ -32,6 +32,7 @@ export function usePlayback(parts: RecordOf<'audioPart'>[]) {
     // Otherwise iOS deactivates the session 100 ms after a pause, as the next part is starting.
     keepAudioSessionActive: true,
   });
+  const isMounted = useRef(false);
   const loadedPart = useRef<ReturnType<typeof findPartAt>>(null);
   const [{ isPlaying, positionMs }, setProgress] = useState({ isPlaying: false, positionMs: 0 });
 
@@ -43,6 +44,8 @@ export function usePlayback(parts: RecordOf<'audioPart'>[]) {
     if (!target) return removePlaybackFile(account);
 
     const uri = await writePlaybackFile(account, target.part);
+    // The player was unmounted during the download, after its cleanup had run.
+    if (!isMounted.current) return removePlaybackFile(account);
     await withTimeout(() => loadSource(player, uri), LOAD_TIMEOUT_MS);
     if (targetMs > target.startMs) await player.seekTo((targetMs - target.startMs) / 1000);
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
@@ -62,7 +65,13 @@ export function usePlayback(parts: RecordOf<'audioPart'>[]) {
     }
   });
 
-  useEffect(() => () => void removePlaybackFile(account), [account]);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      void removePlaybackFile(account);
+    };
+  }, [account]);
 
   return {
     isPlaying,

@@ -1,4 +1,4 @@
-import { AUDIO_UNSUPPORTED_MESSAGE, detectAudioType } from '@plinth/domain/records/audio';
+import { detectAudioType } from '@plinth/domain/records/audio';
 import { FIELD_SCHEMAS, type FieldsOf, type RecordKind } from '@plinth/domain/records/fields';
 import { buildUpdate } from '@plinth/domain/records/merge';
 import type { Operation } from '@plinth/domain/records/operations';
@@ -74,7 +74,12 @@ export function createRecordWriter({ openLocal, generateId, onWrite }: RecordWri
 
   async function addAudioPart(session: RecordKey, bytes: Bytes, durationMs: number) {
     const mimeType = detectAudioType(bytes);
-    if (!mimeType) throw new AppError('audio_unsupported', AUDIO_UNSUPPORTED_MESSAGE);
+    if (!mimeType) {
+      throw new AppError(
+        'audio_unsupported',
+        'Your phone could not record the latest part. Earlier audio is saved.',
+      );
+    }
     const key = {
       kind: 'audioPart',
       id: generateId(),
