@@ -148,6 +148,15 @@ test('links a test and its pathology both ways', async ({ page, app }) => {
   await expect(getHeading(page, 'Lachman test')).toBeVisible();
 });
 
+test("says that a pathology's exercises follow diagnosis and clearance", async ({ page }) => {
+  await page.goto('/library/pathology/acl-rupture');
+
+  const caption = page.getByText('after diagnosis, and after medical clearance');
+  await expect(caption).toBeVisible();
+  await caption.scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'pathology-exercises');
+});
+
 test('leads from a symptom to the other pathologies that share it', async ({ page, app }) => {
   await page.goto('/library/pathology/acl-rupture');
 

@@ -3,7 +3,7 @@ import type { Catalogue } from '@plinth/domain/pack/catalogue';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TopicRow } from '@/components/summaries/TopicRow';
-import { Button, Card, Section } from '@/components/ui';
+import { Button, Card, Section, Text } from '@/components/ui';
 import { useCatalogue } from '@/lib/content/queries';
 import { findSummary } from '@/lib/library/catalogue-lookup';
 import { EntryRow } from './EntryRow';
@@ -25,13 +25,14 @@ function ItemRow({ catalogue, item, hasDivider }: ItemRowProps) {
 
 interface ItemLinksProps {
   title: string;
+  caption?: string;
   items: ItemReference[];
   /** The number of rows shown before "Show all" is pressed. */
   collapsedCount?: number;
 }
 
 /** A section of links to topics and Library entries. It renders nothing without `items`. */
-export function ItemLinks({ title, items, collapsedCount = 4 }: ItemLinksProps) {
+export function ItemLinks({ title, caption, items, collapsedCount = 4 }: ItemLinksProps) {
   const catalogue = useCatalogue().data;
   const [isExpanded, setIsExpanded] = useState(false);
   if (!catalogue || items.length === 0) return null;
@@ -39,6 +40,11 @@ export function ItemLinks({ title, items, collapsedCount = 4 }: ItemLinksProps) 
   const visibleItems = isExpanded ? items : items.slice(0, collapsedCount);
   return (
     <Section title={title}>
+      {caption ? (
+        <Text variant="small" color="muted">
+          {caption}
+        </Text>
+      ) : null}
       <Card isFlush>
         {visibleItems.map((item, index) => (
           <ItemRow

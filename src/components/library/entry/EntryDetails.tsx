@@ -43,6 +43,9 @@ const RELATED_TITLES: Record<ItemType, string> = {
   topic: 'In the Summaries',
 };
 
+const PATHOLOGY_EXERCISES_CAPTION =
+  'For use after diagnosis, and after medical clearance where that is needed.';
+
 interface EntryDetailsProps<Type> {
   type: Type;
   id: string;
@@ -74,6 +77,11 @@ export function EntryDetails<Type extends LibraryType>({
                 <ItemLinks
                   key={relatedType}
                   title={title}
+                  caption={
+                    type === 'pathology' && relatedType === 'exercise'
+                      ? PATHOLOGY_EXERCISES_CAPTION
+                      : undefined
+                  }
                   items={entry.related.filter((item) => item.type === relatedType)}
                 />
               ))}

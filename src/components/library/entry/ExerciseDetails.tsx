@@ -6,7 +6,7 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Target from 'lucide-react-native/icons/target';
 import { View } from 'react-native';
 import { PackImage } from '@/components/shell/PackImage';
-import { Badge, Card, Text } from '@/components/ui';
+import { Card, Text } from '@/components/ui';
 import { DetailCard, StatRow } from './DetailParts';
 
 export function ExerciseDetails({ entry }: { entry: ExerciseEntry }) {
@@ -18,19 +18,19 @@ export function ExerciseDetails({ entry }: { entry: ExerciseEntry }) {
   ]);
   return (
     <>
-      <Card className="flex-row flex-wrap gap-2">
+      <Card className="flex-row flex-wrap gap-3">
         {entry.photos.map((path, index) => {
           const phaseLabel = index === 0 ? 'Start' : 'End';
           return (
-            <View key={path} className="grow basis-56">
+            <View key={path} className="grow basis-56 gap-1.5">
+              <Text aria-hidden variant="overline" color="muted">
+                {phaseLabel}
+              </Text>
               <PackImage
                 path={path}
                 aspectRatio={PICTURE_ASPECT_RATIO}
                 label={`${phaseLabel} position`}
               />
-              <View aria-hidden className="absolute left-2 top-2">
-                <Badge label={phaseLabel} />
-              </View>
             </View>
           );
         })}
