@@ -56,6 +56,18 @@ test('a result from the Scorer attaches to a patient with its side', async ({ pa
     .toMatchObject({ scaleResults: [{ side: 'left', answers: [3], total: 3, band }] });
 });
 
+test("leaving a patient's completed but unsaved scale asks first", async ({ page, app }) => {
+  const { patientPath } = await signInWithPatient(app);
+  await page.goto(`${patientPath}/scales`);
+  await page.getByRole('searchbox').fill('Ashworth Scale');
+  await app.tapButton(/^Ashworth Scale/);
+  await page.getByTestId('scale-item-0').getByRole('radio').first().click();
+
+  await app.tapButton('Back');
+
+  await expect(page.getByText('Leave without saving?')).toBeVisible();
+});
+
 test('a repeated scale is charted with left and right apart', async ({ page, app }) => {
   const { patientPath } = await signInWithPatient(app);
   await page.goto(patientPath);

@@ -25,7 +25,9 @@ export function PatientRow({ patient, onPress }: PatientRowProps) {
     >
       <Avatar name={name} size={44} />
       <View className="flex-1 gap-0.5">
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong" numberOfLines={3}>
+          {name}
+        </Text>
         {detail !== '' && (
           <Text variant="small" color="muted" numberOfLines={2}>
             {detail}

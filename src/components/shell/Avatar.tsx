@@ -3,8 +3,8 @@ import { Text } from '@/components/ui';
 
 function getInitials(name: string): string {
   // Array.from keeps a surrogate pair together.
-  const firstCharacters = name.split(' ').map((word) => Array.from(word)[0]);
-  return firstCharacters.slice(0, 2).join('').toUpperCase();
+  const [firstInitial, ...otherInitials] = name.split(' ').map((word) => Array.from(word)[0]);
+  return [firstInitial, otherInitials.at(-1)].join('').toUpperCase();
 }
 
 export function Avatar({ name, size }: { name: string; size: number }) {

@@ -8,7 +8,7 @@ import { router } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
-import { Button, ErrorNotice, ListRow } from '@/components/ui';
+import { Button, ErrorNotice, ListRow, Text } from '@/components/ui';
 import { useAccount } from '@/lib/account/context';
 import { buildExerciseSheet } from '@/lib/records/exercise-sheet';
 import { ConflictCards } from '../sync/ConflictCards';
@@ -31,6 +31,9 @@ function SheetButtons({ chart }: { chart: PatientChart }) {
   });
   return (
     <>
+      <Text variant="small" color="muted" className="px-1">
+        Home-exercise sheet, with pictures
+      </Text>
       <View className="flex-row gap-2">
         {SHEET_ACTIONS.map(({ action, label, icon }) => (
           <Button

@@ -17,7 +17,7 @@ export type AttachResultParams = {
 };
 
 export function AttachResultScreen({ scaleId, answers, side }: AttachResultParams) {
-  const attachResult = useAttachResult();
+  const { attachResult } = useAttachResult();
   const optionIndexes = answers?.split('-').map(Number) ?? [];
   const validSide = SIDES.find((option) => option === side) ?? null;
   return (

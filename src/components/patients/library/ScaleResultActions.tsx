@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { LeaveGuard } from '@/components/shell/LeaveGuard';
 import { Button, Card, Chip, Text } from '@/components/ui';
 import { useAttachResult } from '@/lib/records/use-attach-result';
 
@@ -18,7 +19,7 @@ interface ScaleResultActionsProps {
 
 export function ScaleResultActions({ scale, score, patientId }: ScaleResultActionsProps) {
   const [side, setSide] = useState<Side | null>(null);
-  const attachResult = useAttachResult();
+  const { attachResult, isSaved } = useAttachResult();
 
   function submitResult(): void {
     if (patientId) return attachResult(patientId, buildScaleResult(scale, score, side));
@@ -52,6 +53,7 @@ export function ScaleResultActions({ scale, score, patientId }: ScaleResultActio
         disabled={scale.isSided && side === null}
         onPress={submitResult}
       />
+      {patientId ? <LeaveGuard hasUnsavedWork={!isSaved} /> : null}
     </Card>
   );
 }

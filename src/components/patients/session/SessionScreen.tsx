@@ -69,7 +69,7 @@ export function SessionScreen({ chart, sessionId }: { chart: PatientChart; sessi
     <Screen title="Session" actions={saveState} footer={footer}>
       <ScreenScroll>
         <View>
-          <Heading variant="title">{chart.patient.fields.name}</Heading>
+          <Heading>{chart.patient.fields.name}</Heading>
           <Text variant="small" color="muted">
             {formatRecordDateTime(draft.fields.date)}
           </Text>
