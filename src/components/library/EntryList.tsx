@@ -1,3 +1,4 @@
+import { getItemKey } from '@plinth/domain/content/vocabulary';
 import {
   filterEntries,
   insertSectionTitles,
@@ -22,6 +23,7 @@ import { ResultList } from './ResultList';
 type Row = string | LibrarySummary;
 
 const getRowType = (row: Row) => typeof row;
+const getRowKey = (row: Row) => (typeof row === 'string' ? row : getItemKey(row));
 
 function renderRow({ item: row }: ListRenderItemInfo<Row>) {
   return typeof row === 'string' ? (
@@ -114,6 +116,7 @@ export function EntryList({
       criteriaKey={JSON.stringify([query, filters])}
       data={rows}
       renderItem={renderRow}
+      keyExtractor={getRowKey}
       getItemType={getRowType}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { useAccount } from '@/lib/account/context';
 
-const SIZE = { width: 84, height: 84 / PICTURE_ASPECT_RATIO };
+const styles = StyleSheet.create({ frame: { width: 84, height: 84 / PICTURE_ASPECT_RATIO } });
 /** A row that is recycled within this time, as during a fling, never requests its picture. */
 const LOAD_DELAY_MS = 80;
 
@@ -23,7 +23,7 @@ export function Thumbnail({ path }: { path: string }) {
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-sm bg-surface-muted"
-      style={SIZE}
+      style={styles.frame}
     >
       {uri ? (
         <Image source={{ uri }} recyclingKey={path} style={StyleSheet.absoluteFill} />

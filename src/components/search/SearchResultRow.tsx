@@ -1,6 +1,7 @@
 import { ITEM_TYPE_LABELS } from '@plinth/domain/content/vocabulary';
 import { getTypeLabel } from '@plinth/domain/library/labels';
 import { canOpenTopic } from '@plinth/domain/pack/access';
+import type { Catalogue } from '@plinth/domain/pack/catalogue';
 import type { SearchResult } from '@plinth/domain/search/documents';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
@@ -9,14 +10,20 @@ import { View } from 'react-native';
 import { ReferralBadge } from '@/components/library/Referral';
 import { Thumbnail } from '@/components/library/Thumbnail';
 import { Badge, Card, Text } from '@/components/ui';
-import { useProfile } from '@/lib/account/context';
-import { useCatalogue } from '@/lib/content/queries';
 import { findSummary } from '@/lib/library/catalogue-lookup';
 import { getItemHref, getTopicHref } from '@/lib/navigation';
 
-export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
-  const catalogue = useCatalogue().data;
-  const { isPro } = useProfile();
+interface SearchResultRowProps {
+  result: SearchResult;
+  catalogue: Catalogue | undefined;
+  isPro: boolean;
+}
+
+export const SearchResultRow = memo(function SearchResultRow({
+  result,
+  catalogue,
+  isPro,
+}: SearchResultRowProps) {
   const entry = catalogue && findSummary(catalogue, result);
   const topic = result.type === 'topic' && catalogue?.topics.find(({ id }) => id === result.id);
   const href = result.headingId

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName, Tone } from '@/constants/theme';
 import { usePalette } from '@/lib/theme/ThemeScope';
@@ -12,14 +13,20 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'ink', size = 20, isFilled }: IconProps) {
+/** Memoized, because an SVG costs more to render than the control around it. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'ink',
+  size = 20,
+  isFilled,
+}: IconProps) {
   const colorValue = usePalette()[color];
   return (
     <View aria-hidden>
       <Glyph color={colorValue} size={size} fill={isFilled ? colorValue : 'none'} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: IconComponent;

@@ -1,16 +1,28 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { TYPE_SCALE, type ColorName } from '@/constants/theme';
-import { usePalette } from '@/lib/theme/ThemeScope';
+import { mapValues } from 'es-toolkit/object';
+import { memo } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { PALETTES, TYPE_SCALE, type ColorName } from '@/constants/theme';
+import { useThemeName } from '@/lib/theme/ThemeScope';
+
+const VARIANT_STYLES = StyleSheet.create(TYPE_SCALE);
+const COLOR_STYLES = mapValues(PALETTES, (palette) =>
+  StyleSheet.create(mapValues(palette, (color) => ({ color }))),
+);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE_SCALE;
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'ink', style, ...props }: TextProps) {
-  const palette = usePalette();
-  return <NativeText style={[TYPE_SCALE[variant], { color: palette[color] }, style]} {...props} />;
-}
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'ink',
+  style,
+  ...props
+}: TextProps) {
+  const colorStyle = COLOR_STYLES[useThemeName()][color];
+  return <NativeText style={[VARIANT_STYLES[variant], colorStyle, style]} {...props} />;
+});
 
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
   return <Text variant="heading" role="heading" aria-level={level} {...props} />;
