@@ -11,9 +11,9 @@ export function ExportDataScreen() {
   const form = useValidatedForm(
     passwordConfirmationSchema,
     { password: '' },
-    async ({ password }): Promise<void> => {
+    async ({ password }, { resetField }) => {
       await exportAccountData(account, password);
-      form.resetField('password');
+      resetField('password');
     },
   );
 

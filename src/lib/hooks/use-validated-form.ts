@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { getErrorMessage } from '../api/errors';
 
@@ -7,13 +7,13 @@ import { getErrorMessage } from '../api/errors';
 export function useValidatedForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
-  onSubmit: (values: Output) => Promise<void>,
+  onSubmit: (values: Output, form: UseFormReturn<Input, unknown, Output>) => Promise<void>,
 ) {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting } = form.formState;
 
   const handleSubmit = form.handleSubmit((values) =>
-    onSubmit(values).catch((error: unknown) =>
+    onSubmit(values, form).catch((error: unknown) =>
       form.setError('root', { message: getErrorMessage(error) }),
     ),
   );
