@@ -11,8 +11,22 @@ export const emailSchema = z
   .max(254, 'That email address is too long')
   .regex(z.regexes.email, 'Enter an email address like name@example.com');
 
-// NFKC, because keyboards encode the same accented character in different ways.
-const passwordSchema = z.string().normalize('NFKC').max(200, 'Use 200 characters or fewer');
+/** Unicode normalisation takes quadratic time in the length of a run of combining marks. */
+const MAX_NORMALIZED_INPUT_LENGTH = 1000;
+
+/** NFKC, because keyboards encode the same character in different ways. */
+function createNormalizedSchema(tooLongMessage: string) {
+  return z
+    .string()
+    .max(MAX_NORMALIZED_INPUT_LENGTH, { error: tooLongMessage, abort: true })
+    .normalize('NFKC');
+}
+
+const LONG_PASSWORD_MESSAGE = 'Use 200 characters or fewer';
+const passwordSchema = createNormalizedSchema(LONG_PASSWORD_MESSAGE).max(
+  200,
+  LONG_PASSWORD_MESSAGE,
+);
 export const currentPasswordSchema = passwordSchema.min(1, 'Enter your password');
 export const newPasswordSchema = passwordSchema.min(8, 'Use at least 8 characters');
 
@@ -28,12 +42,12 @@ export const codeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code`);
 
+const PHONE_NUMBER_MESSAGE = 'Enter the number with its country code, like +44 7700 900123';
+
 /** Normalises to E.164. "(0)" is a trunk prefix, and a leading "00" stands for "+". */
-export const phoneNumberSchema = z
-  .string()
-  .normalize('NFKC')
+export const phoneNumberSchema = createNormalizedSchema(PHONE_NUMBER_MESSAGE)
   .overwrite((number) => number.replace(/\(0\)|[\s().\p{Pd}\p{Cf}]/gu, '').replace(/^00/, '+'))
-  .regex(/^\+[1-9]\d{6,14}$/, 'Enter the number with its country code, like +44 7700 900123');
+  .regex(/^\+[1-9]\d{6,14}$/, PHONE_NUMBER_MESSAGE);
 
 export const codeChannelSchema = z.enum(['email', 'sms']);
 export type CodeChannel = z.infer<typeof codeChannelSchema>;
