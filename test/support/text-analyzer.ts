@@ -2,4 +2,4 @@ import { loadTextAnalyzer } from '../../server/src/ai/server-files';
 import { CONTENT_OUTPUT_DIRECTORY } from '../../tools/directories';
 
 /** The analyzer with the real lexicon, from the built pack. */
-export const analyzeText = await loadTextAnalyzer(CONTENT_OUTPUT_DIRECTORY);
+export const { analyzeText, analyzeTextAsync } = await loadTextAnalyzer(CONTENT_OUTPUT_DIRECTORY);

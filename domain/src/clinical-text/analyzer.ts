@@ -36,9 +36,10 @@ export interface TextAnalysis {
 }
 
 export type AnalyzeText = (text: string) => TextAnalysis;
+export type AnalyzeTextAsync = (text: string) => Promise<TextAnalysis>;
 
-/** Compiles `lexicon` once, and returns the function that analyses clinical free text. */
-export function createTextAnalyzer(lexicon: Lexicon): AnalyzeText {
+/** Compiles `lexicon` once, and returns the functions that analyse clinical free text. */
+export function createTextAnalyzer(lexicon: Lexicon) {
   const expandShorthand = createShorthandExpander(lexicon.shorthand);
   const correctSpelling = createSpellingCorrector(lexicon);
   const concepts = lexicon.concepts.map(({ id, patterns, except }) => ({
@@ -91,24 +92,41 @@ export function createTextAnalyzer(lexicon: Lexicon): AnalyzeText {
       .map(({ id }) => ({ conceptId: id, assertion: 'affirmed', start: age.start, end: age.end }));
   }
 
-  return function analyzeText(text) {
+  function* iterateSentences(text: string): Generator<Sentence> {
     const isRelativeThePatient = isAboutRelative(splitTokens(text));
-    const sentences = splitSentences(text).map((span): Sentence => {
+    for (const span of splitSentences(text)) {
       const tokens = expandShorthand(splitTokens(text, span)).map((token) => ({
         ...token,
         word: correctSpelling(token.word),
       }));
-      return {
+      yield {
         ...span,
         text: text.slice(span.start, span.end),
         ...analyzeSentence(tokens, isRelativeThePatient),
       };
-    });
+    }
+  }
+
+  function buildAnalysis(text: string, sentences: Sentence[]): TextAnalysis {
     const age = findAge(text);
     const mentions = [
       ...sentences.flatMap((sentence) => sentence.mentions),
       ...(age ? listAgeMentions(age) : []),
     ];
     return { text, age, sentences, mentions };
+  }
+
+  return {
+    analyzeText: (text: string) => buildAnalysis(text, [...iterateSentences(text)]),
+
+    /** Returns the same result as `analyzeText`, awaiting `yieldControl` after each sentence. */
+    async analyzeTextAsync(text: string, yieldControl: () => Promise<void>) {
+      const sentences: Sentence[] = [];
+      for (const sentence of iterateSentences(text)) {
+        sentences.push(sentence);
+        await yieldControl();
+      }
+      return buildAnalysis(text, sentences);
+    },
   };
 }

@@ -15,7 +15,8 @@ export interface Token extends Span {
 // The length is capped because matching is quadratic in it.
 const SENTENCE =
   /(?:\d\.\d|\b(?:dr|mrs?|ms|approx|vs|e\.g|i\.e|y\.o)\.|[^.!?\n]){1,800}\w{0,30}[.!?]*/gi;
-const TOKEN = /[+-]ve\b|\d+(?:\.\d+)?|[\p{L}\p{M}]+(?:['’]\p{L}+)*|\s-\s|[,;:()/&+#°–—]/giu;
+// A word's length is capped because `foldText` is quadratic in a run of combining marks.
+const TOKEN = /[+-]ve\b|\d+(?:\.\d+)?|[\p{L}\p{M}]{1,100}(?:['’]\p{L}+)*|\s-\s|[,;:()/&+#°–—]/giu;
 const CLAUSE_SEPARATORS = new Set([',', ';', ':', '(', ')', '-']);
 
 export function splitSentences(text: string): Span[] {

@@ -1,6 +1,6 @@
 import { compact, difference, maxBy, sortBy, union, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import type { TextAnalysis } from '../clinical-text/analyzer';
+import type { AnalyzeTextAsync } from '../clinical-text/analyzer';
 import { splitPassages } from './passages';
 
 // Both limits apply to each source, so a summary stays within the field's 8000 characters.
@@ -22,9 +22,6 @@ const TOPIC_PATTERNS = {
   referral:
     /\b(?:refer\w*|(?:to|see|your) (?:gp|doctor)|hospital|urgent\w*|emergency|scan|x-?ray|mri)\b/i,
 };
-
-/** Asynchronous, so that a server can handle requests between the passages of a long text. */
-type AnalyzeTextAsync = (text: string) => Promise<TextAnalysis>;
 
 interface Passage {
   index: number;

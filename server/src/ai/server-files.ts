@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { createTextAnalyzer } from '@plinth/domain/clinical-text/analyzer';
 import { SERVER_LEXICON_PATH, type Lexicon } from '@plinth/domain/content/lexicon';
 import type { Library } from '@plinth/domain/pack/library';
@@ -15,6 +16,12 @@ export const loadLibrary = memoize((contentDirectory: string) =>
   readServerFile<Library>(contentDirectory, SERVER_LIBRARY_PATH),
 );
 
-export const loadTextAnalyzer = memoize(async (contentDirectory: string) =>
-  createTextAnalyzer(await readServerFile<Lexicon>(contentDirectory, SERVER_LEXICON_PATH)),
-);
+export const loadTextAnalyzer = memoize(async (contentDirectory: string) => {
+  const lexicon = await readServerFile<Lexicon>(contentDirectory, SERVER_LEXICON_PATH);
+  const { analyzeText, analyzeTextAsync } = createTextAnalyzer(lexicon);
+  return {
+    /** Blocks the event loop, so it is only for a search query or a chat message. */
+    analyzeText,
+    analyzeTextAsync: (text: string) => analyzeTextAsync(text, setImmediate),
+  };
+});

@@ -9,7 +9,7 @@ import { loadLibrary, loadTextAnalyzer, readServerFile } from '../ai/server-file
 
 /** Loads on first use, once per `contentDirectory`. */
 export const loadCaseAnswerer = memoize(async (contentDirectory: string) => {
-  const [library, model, analyzeText] = await Promise.all([
+  const [library, model, { analyzeText }] = await Promise.all([
     loadLibrary(contentDirectory),
     readServerFile<IntentModel<CaseChatIntent>>(contentDirectory, SERVER_CASE_CHAT_MODEL_PATH),
     loadTextAnalyzer(contentDirectory),

@@ -5,6 +5,7 @@ import {
   type SuggestedTest,
 } from '@plinth/domain/ai/consultation';
 import { AI_NOTICE } from '@plinth/domain/ai/notice';
+import type { TextAnalysis } from '@plinth/domain/clinical-text/analyzer';
 import type { Library } from '@plinth/domain/pack/library';
 import { sortBy, uniq } from 'es-toolkit/array';
 import { rankHypotheses } from './hypotheses';
@@ -36,8 +37,7 @@ function suggestTests(library: Library, hypotheses: Hypothesis[]): SuggestedTest
 }
 
 /** Answers from the rules and the Library alone. */
-export function consultLibrary(knowledge: Knowledge, findings: string): Consultation {
-  const analysis = knowledge.analyzeText(findings);
+export function consultLibrary(knowledge: Knowledge, analysis: TextAnalysis): Consultation {
   const similarity = measureSimilarity(knowledge, analysis);
   const ruleFlags = findRedFlags(knowledge.redFlagRules, analysis, similarity);
   const redFlags =

@@ -18,12 +18,12 @@ export interface ConsultationIndex {
 }
 
 export const loadKnowledge = memoize(async (contentDirectory: string) => {
-  const [{ matrix, ...index }, library, analyzeText] = await Promise.all([
+  const [{ matrix, ...index }, library, { analyzeTextAsync }] = await Promise.all([
     readServerFile<ConsultationIndex>(contentDirectory, CONSULTATION_INDEX_PATH),
     loadLibrary(contentDirectory),
     loadTextAnalyzer(contentDirectory),
   ]);
-  return { ...index, library, analyzeText, scorer: createScorer(matrix) };
+  return { ...index, library, analyzeTextAsync, scorer: createScorer(matrix) };
 });
 
 export type Knowledge = Awaited<ReturnType<typeof loadKnowledge>>;

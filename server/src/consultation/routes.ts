@@ -18,7 +18,8 @@ export const consultationRoutes: FastifyPluginAsyncZod = async (server) => {
     { schema: { body: consultRequestSchema }, preHandler: createAiRateLimitHook(database) },
     async ({ body: { findings } }) => {
       const knowledge = await loadKnowledge(services.contentDirectory);
-      return addReasoning(server, knowledge.library, findings, consultLibrary(knowledge, findings));
+      const consultation = consultLibrary(knowledge, await knowledge.analyzeTextAsync(findings));
+      return addReasoning(server, knowledge.library, findings, consultation);
     },
   );
 

@@ -55,7 +55,7 @@ export const insightsRoutes: FastifyPluginAsyncZod = async (server) => {
     const knowledge = await loadKnowledge(server.services.contentDirectory);
     const { library } = knowledge;
     const findings = joinFindings(record);
-    const consultation = consultLibrary(knowledge, findings);
+    const consultation = consultLibrary(knowledge, await knowledge.analyzeTextAsync(findings));
     const redFlags = [...consultation.redFlags, ...listRecordedFlags(record)];
 
     return {

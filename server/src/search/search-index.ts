@@ -28,7 +28,7 @@ export interface SearchIndexFile {
 }
 
 export const loadSearchIndex = memoize(async (contentDirectory: string) => {
-  const [{ documents, matrix, layTerms }, analyzeText] = await Promise.all([
+  const [{ documents, matrix, layTerms }, { analyzeText }] = await Promise.all([
     readServerFile<SearchIndexFile>(contentDirectory, SEARCH_INDEX_PATH),
     loadTextAnalyzer(contentDirectory),
   ]);

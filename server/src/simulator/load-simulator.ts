@@ -5,7 +5,7 @@ import { loadTextAnalyzer, readServerFile } from '../ai/server-files';
 
 /** Loads on first use, once per `contentDirectory`. */
 export const loadSimulator = memoize(async (contentDirectory: string) => {
-  const [{ scenarios, model }, analyzeText] = await Promise.all([
+  const [{ scenarios, model }, { analyzeText }] = await Promise.all([
     readServerFile<SimulatorContent>(contentDirectory, SERVER_SIMULATOR_PATH),
     loadTextAnalyzer(contentDirectory),
   ]);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { maskName } from '@plinth/domain/ai/mask-name';
 import type { AudioType } from '@plinth/domain/records/audio';
 import { summarizeSession } from '@plinth/domain/session-summary/summarize';
@@ -66,7 +65,7 @@ async function transcribeSession(context: JobContext): Promise<TranscriptionErro
 export async function processSession(context: JobContext): Promise<void> {
   const { database, services, job } = context;
   const failure = await transcribeSession(context);
-  const analyzeText = await loadTextAnalyzer(services.contentDirectory);
+  const { analyzeTextAsync } = await loadTextAnalyzer(services.contentDirectory);
 
   await runInTransaction(database, async (transaction) => {
     const session = await lockSession(transaction, job);
@@ -79,9 +78,7 @@ export async function processSession(context: JobContext): Promise<void> {
     const notes = maskName(session.fields.notes, name);
     const transcript = maskName(session.fields.transcript ?? '', name);
     await updateRecord(transaction, job.userId, session, {
-      summary: await summarizeSession({ notes, transcript }, (text) =>
-        setImmediate(text).then(analyzeText),
-      ),
+      summary: await summarizeSession({ notes, transcript }, analyzeTextAsync),
       summaryStatus: failure ? 'failed' : 'done',
       summaryError: failure?.message ?? null,
     });

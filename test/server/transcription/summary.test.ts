@@ -2,13 +2,11 @@ import { sessionFieldsSchema } from '@plinth/domain/records/fields';
 import { splitPassages } from '@plinth/domain/session-summary/passages';
 import { summarizeSession } from '@plinth/domain/session-summary/summarize';
 import { expect, test } from 'vitest';
-import { loadTextAnalyzer } from '../../../server/src/ai/server-files';
-import { CONTENT_OUTPUT_DIRECTORY } from '../../../tools/directories';
 import { ROTATION } from '../../support/daily-case';
+import { analyzeTextAsync } from '../../support/text-analyzer';
 
-const analyzeText = await loadTextAnalyzer(CONTENT_OUTPUT_DIRECTORY);
-const summarize = (sources) =>
-  summarizeSession({ notes: '', transcript: '', ...sources }, analyzeText);
+const summarizeSources = (sources) =>
+  summarizeSession({ notes: '', transcript: '', ...sources }, analyzeTextAsync);
 
 test.each([
   ['a question and its answer', 'Any numbness in the foot? Never.'],
@@ -25,7 +23,7 @@ test.each([
 test('quotes only text that is in the source', async () => {
   for (const { history, management } of ROTATION) {
     const notes = `${history} ${management}`;
-    const quotes = (await summarize({ notes })).split('\n• ').slice(1);
+    const quotes = (await summarizeSources({ notes })).split('\n• ').slice(1);
 
     expect(quotes.filter((quote) => !notes.includes(quote))).toEqual([]);
   }
@@ -35,7 +33,7 @@ test('omits small talk from a recording', async () => {
   const transcript =
     'Good morning. The bus was late again. My left knee has not given way. Lovely weather.';
 
-  expect(await summarize({ transcript })).toBe(
+  expect(await summarizeSources({ transcript })).toBe(
     'From the recording:\n• My left knee has not given way.',
   );
 });
@@ -45,13 +43,15 @@ test('keeps the sentence that sets the side of a selected finding', async () => 
     Feels dizzy on standing. Moving on to the right side. Knee swelling and locking persist.
     Taught quadriceps exercises. Review next week. Letter sent to GP.`;
 
-  expect(await summarize({ notes })).toContain('• Moving on to the right side.\n• Knee swelling');
+  expect(await summarizeSources({ notes })).toContain(
+    '• Moving on to the right side.\n• Knee swelling',
+  );
 });
 
 test('fits the summary field for sources of the maximum length', async () => {
   const text = ROTATION.map(({ history }) => history).join(' ');
 
-  const summary = await summarize({
+  const summary = await summarizeSources({
     notes: text.slice(0, 20_000),
     transcript: text.slice(0, 60_000),
   });
@@ -60,5 +60,5 @@ test('fits the summary field for sources of the maximum length', async () => {
 });
 
 test('returns null for blank sources', async () => {
-  expect(await summarize({ notes: ' \n' })).toBeNull();
+  expect(await summarizeSources({ notes: ' \n' })).toBeNull();
 });

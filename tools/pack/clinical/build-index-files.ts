@@ -40,7 +40,7 @@ export function buildIndexFiles(sources: ClinicalSources, lexicon: Lexicon): Out
   const cacheFile = path.join(INDEX_CACHE_DIRECTORY, `${cacheKey}.json`);
   if (!existsSync(cacheFile)) {
     const indexes = {
-      consultation: buildConsultationIndex(sources, createTextAnalyzer(lexicon)),
+      consultation: buildConsultationIndex(sources, createTextAnalyzer(lexicon).analyzeText),
       search: buildSearchIndex(sources, lexicon),
     };
     rmSync(INDEX_CACHE_DIRECTORY, { recursive: true, force: true });

@@ -11,7 +11,7 @@ const listEntries = <Entry>(collection: Sourced<Entry>[]) => collection.map(({ e
 
 /** Trains the question classifiers. Scenarios hold hidden profiles, so both files are `server`. */
 export function buildIntentFiles(content: Content, lexicon: Lexicon): OutputFile[] {
-  const analyzeText = createTextAnalyzer(lexicon);
+  const { analyzeText } = createTextAnalyzer(lexicon);
   const simulator: SimulatorContent = {
     scenarios: listEntries(content.scenarios),
     model: trainIntentModel(listEntries(content.simulatorQuestions), analyzeText),

@@ -8,8 +8,8 @@ import { listDocumentSources } from './search-documents';
 import type { ClinicalSources } from './sources';
 
 export function buildSearchIndex(sources: ClinicalSources, lexicon: Lexicon): SearchIndexFile {
-  const analyzeText = createTextAnalyzer(lexicon);
-  const analyzeWords = createTextAnalyzer({ ...lexicon, concepts: [] });
+  const { analyzeText } = createTextAnalyzer(lexicon);
+  const { analyzeText: analyzeWords } = createTextAnalyzer({ ...lexicon, concepts: [] });
 
   // Long text is indexed by word only, which keeps the build fast and the index small.
   function extractTerms(text: string, { isLongText }: Field): Term[] {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { analyzeText } from '../../../../test/support/text-analyzer';
+import { analyzeText, analyzeTextAsync } from '../../../../test/support/text-analyzer';
 
 function findMention(text: string, conceptId: string) {
   return analyzeText(text).mentions.find((mention) => mention.conceptId === conceptId);
@@ -90,4 +90,21 @@ test('keeps every token inside any text', () => {
         .every(({ start, end }) => start >= 0 && end <= text.length),
     ),
   );
+});
+
+test('limits a word token to 100 characters', () => {
+  const [sentence] = analyzeText('a' + '\u0301\u0323'.repeat(200)).sentences;
+  expect(sentence.tokens[0].end).toBe(100);
+});
+
+test('analyzeTextAsync returns the same result as analyzeText', async () => {
+  const text = '52F, LBP 3/12. Denies night pain. Her mother had cancer.';
+  expect(await analyzeTextAsync(text)).toEqual(analyzeText(text));
+});
+
+test('analyzeTextAsync lets a later short text finish before a long one', async () => {
+  const longAnalysis = analyzeTextAsync('Knee pain. '.repeat(50));
+  const shortAnalysis = analyzeTextAsync('Hip pain.');
+
+  expect((await Promise.race([longAnalysis, shortAnalysis])).text).toBe('Hip pain.');
 });

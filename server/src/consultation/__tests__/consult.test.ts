@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { analyzeText } from '../../../../test/support/text-analyzer';
 import { CONTENT_OUTPUT_DIRECTORY } from '../../../../tools/directories';
 import { consultLibrary } from '../consult';
 import { loadKnowledge } from '../knowledge';
 
 const knowledge = await loadKnowledge(CONTENT_OUTPUT_DIRECTORY);
-const getAnswer = (findings: string) => consultLibrary(knowledge, findings);
+const getAnswer = (findings: string) => consultLibrary(knowledge, analyzeText(findings));
 const listFlagIds = (findings: string) => getAnswer(findings).redFlags.map(({ id }) => id);
 
 const ACL_FINDINGS = 'Twisted my knee at netball last month, heard a pop, and it keeps giving way';
