@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { RECEIPT_RATE_LIMIT } from '../../server/src/billing/routes';
 import { startFileServer } from '../support/file-server';
+import { exhaustRateLimit } from '../support/rate-limits';
 import { createReceipt } from '../support/test-server';
 
 const server = await startFileServer();
@@ -76,4 +78,11 @@ test('a server without a receipt verifier refuses every receipt', async () => {
   const user = await serverWithoutReceipts.createUser();
 
   expect((await submitReceipt(user, createReceipt())).body.code).toBe('invalid_receipt');
+});
+
+test('receipt verification is rate limited', async () => {
+  const user = await server.createUser();
+  await exhaustRateLimit(server, RECEIPT_RATE_LIMIT, user.id);
+
+  expect((await submitReceipt(user, createReceipt())).status).toBe(429);
 });

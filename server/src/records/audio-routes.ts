@@ -12,9 +12,13 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { runInTransaction, type Queryable } from '../database/pool';
 import { HttpError } from '../http/errors';
+import { createRateLimit } from '../http/rate-limit';
 import { requestSessionProcessing } from '../transcription/request-processing';
 import { applyOperation } from './apply-operation';
 import { createNotFoundError, getRecord, readAudio } from './queries';
+
+/** A working day of two-minute parts, recorded offline, fits in one window. */
+export const UPLOAD_RATE_LIMIT = { name: 'audio-upload', maxCount: 300, windowMinutes: 60 };
 
 const uploadSchema = {
   params: z.object({ id: recordIdSchema }),
@@ -56,6 +60,7 @@ async function insertAudioPart(
 
 export const audioRoutes: FastifyPluginAsyncZod = async (server) => {
   const { database } = server;
+  const uploadLimit = createRateLimit(database, UPLOAD_RATE_LIMIT);
 
   server.addContentTypeParser(
     [...AUDIO_TYPES, 'application/octet-stream'],
@@ -69,7 +74,8 @@ export const audioRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.post(
     '/sessions/:id/audio',
-    { schema: uploadSchema },
+    // `onRequest` runs before the body is buffered.
+    { schema: uploadSchema, onRequest: (request) => uploadLimit.consume(request.userId) },
     async ({ userId, params, query, body }) => {
       const session = await getRecord(database, userId, 'session', params.id);
       const content = Buffer.isBuffer(body) ? body : Buffer.alloc(0);

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { AUDIO_TOO_LARGE_MESSAGE, MAX_AUDIO_BYTES } from '@plinth/domain/records/audio';
 import { expect, test } from 'vitest';
+import { UPLOAD_RATE_LIMIT } from '../../../server/src/records/audio-routes';
 import { startFileServer } from '../../support/file-server';
+import { exhaustRateLimit } from '../../support/rate-limits';
 import { createAudioBytes } from '../../support/record-device';
 import { createSyncedAccount, postAudio } from './support';
 
@@ -124,4 +126,13 @@ test('an upload that is not audio is refused', async () => {
   const response = await postAudio(server, user.token, session.id, Buffer.from('<html>'));
 
   expect(response).toMatchObject({ status: 415, body: { code: 'audio_unsupported' } });
+});
+
+test('uploads are rate limited', async () => {
+  const user = await server.createUser();
+  await exhaustRateLimit(server, UPLOAD_RATE_LIMIT, user.id);
+
+  const response = await postAudio(server, user.token, randomUUID(), createAudioBytes());
+
+  expect(response.status).toBe(429);
 });
