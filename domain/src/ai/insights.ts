@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { PatientChart } from '../records/chart';
-import { MAX_NOTES_LENGTH, PAIN_RANGE } from '../records/fields';
+import { historySchema, MAX_NOTES_LENGTH } from '../records/fields';
 import type { Consultation } from './consultation';
 import { maskName } from './mask-name';
 
@@ -8,7 +8,7 @@ const MAX_SCALE_RESULT_COUNT = 100;
 
 const textSchema = z.string().max(MAX_NOTES_LENGTH);
 const listSchema = z.array(z.string().max(1000)).max(80);
-const painSchema = z.int().min(PAIN_RANGE.min).max(PAIN_RANGE.max).nullable();
+const painSchema = historySchema.shape.pain;
 
 /** Strict, so a request that carries a name, an id or any other field is refused. */
 export const insightsRequestSchema = z.strictObject({
@@ -45,6 +45,11 @@ export interface Insights extends Consultation {
   exercises: SuggestedExercise[];
 }
 
+/** Never splits a surrogate pair, because the server refuses an unpaired surrogate. */
+function truncateText(text: string): string {
+  return text.slice(0, MAX_NOTES_LENGTH).replace(/[\ud800-\udbff]$/, '');
+}
+
 /** Selects the clinical fields of `chart`, with the patient's name masked in all free text. */
 export function buildInsightsRequest({
   patient,
@@ -52,7 +57,7 @@ export function buildInsightsRequest({
   scaleResults,
 }: PatientChart): InsightsRequest {
   const { fields } = patient;
-  const maskText = (text: string) => maskName(text, fields.name).slice(0, MAX_NOTES_LENGTH);
+  const maskText = (text: string) => truncateText(maskName(text, fields.name));
   // The summary stands in for the transcript, in which a screening question reads as a finding.
   const sessionTexts = sessions.map((session) =>
     `${session.fields.notes}\n${session.fields.summary ?? ''}`.trim(),
