@@ -22,7 +22,11 @@ const INDEX_CACHE_DIRECTORY = path.join(CACHE_DIRECTORY, 'clinical');
 /** The code in these directories determines the output, so it is part of the cache key. */
 const CODE_DIRECTORIES = [
   'domain/src/clinical-text',
+  'domain/src/content',
+  'domain/src/library',
+  'domain/src/reader',
   'domain/src/search',
+  'domain/src/text',
   'server/src/retrieval',
   'tools/content',
   'tools/pack/clinical',
