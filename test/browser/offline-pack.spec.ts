@@ -60,6 +60,8 @@ test('acceptance check 9: offline pack', async ({ page, app }) => {
     await expect(offlineMessage).toBeVisible();
     await app.relaunch('/simulator');
     await expect(offlineMessage).toBeVisible();
+    await app.relaunch('/consultation');
+    await expect(offlineMessage).toBeVisible();
   });
 });
 
