@@ -1,4 +1,4 @@
-import { loadTextAnalyzer } from '../../server/src/ai/server-files';
+import { loadTextAnalyzer } from '../../server/src/pack/server-files';
 import { CONTENT_OUTPUT_DIRECTORY } from '../../tools/directories';
 
 /** The analyzer with the real lexicon, from the built pack. */

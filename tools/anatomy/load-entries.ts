@@ -1,12 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { anatomyItemSchema, type AnatomyItem } from '@plinth/domain/content/anatomy';
-import { parse } from 'yaml';
-import { ENTRY_DIRECTORY } from './output/paths';
+import { assertValidContent, listEntries, SourceReader } from '../content/source-reader';
+import { CONTENT_SOURCE_DIRECTORY } from '../directories';
 
 export function loadEntries(): AnatomyItem[] {
-  return readdirSync(ENTRY_DIRECTORY)
-    .filter((fileName) => fileName.endsWith('.yaml'))
-    .map((fileName) => readFileSync(path.join(ENTRY_DIRECTORY, fileName), 'utf8'))
-    .flatMap((source) => anatomyItemSchema.array().parse(parse(source)));
+  const reader = new SourceReader(CONTENT_SOURCE_DIRECTORY);
+  const collection = reader.readDirectory('anatomy', anatomyItemSchema);
+  assertValidContent(reader.errors);
+  return listEntries(collection);
 }

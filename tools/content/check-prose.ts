@@ -11,10 +11,9 @@ export interface ProseSample {
 const SHINGLE_LENGTH = 8;
 
 function listShingles(words: string[]): string[] {
-  const shingles = words
+  return words
     .slice(SHINGLE_LENGTH - 1)
     .map((_, index) => words.slice(index, index + SHINGLE_LENGTH).join(' '));
-  return shingles;
 }
 
 /**

@@ -15,8 +15,18 @@ export interface Sourced<Entry> {
   entry: Entry;
 }
 
+export function listEntries<Entry>(collection: Sourced<Entry>[]): Entry[] {
+  return collection.map(({ entry }) => entry);
+}
+
 export function formatContentError({ file, field, message }: ContentError): string {
   return `${path.relative('.', file)}: ${field}: ${message}`;
+}
+
+export function assertValidContent(errors: ContentError[]): void {
+  if (errors.length > 0) {
+    throw new Error(`Invalid content:\n${errors.map(formatContentError).join('\n')}`);
+  }
 }
 
 /** Reads files below `contentDirectory` and collects validation errors instead of throwing. */

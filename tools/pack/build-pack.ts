@@ -4,7 +4,7 @@ import type { Manifest } from '@plinth/domain/pack/manifest';
 import { CATALOGUE_PATH } from '@plinth/domain/pack/paths';
 import { checkReferences } from '../content/check-references';
 import { loadContent } from '../content/load-content';
-import { formatContentError } from '../content/source-reader';
+import { assertValidContent, listEntries } from '../content/source-reader';
 import { CACHE_DIRECTORY } from '../directories';
 import { buildCases } from './build-cases';
 import { buildCurriculum } from './build-curriculum';
@@ -20,10 +20,7 @@ export async function buildPack(
   outputDirectory: string,
 ): Promise<Manifest> {
   const { content, errors: schemaErrors } = loadContent(sourceDirectory);
-  const errors = [...schemaErrors, ...checkReferences(content)];
-  if (errors.length > 0) {
-    throw new Error(`Invalid content:\n${errors.map(formatContentError).join('\n')}`);
-  }
+  assertValidContent([...schemaErrors, ...checkReferences(content)]);
 
   const figures = await buildFigures(content, path.join(CACHE_DIRECTORY, 'figures'));
   const library = await buildLibrary(content, path.join(CACHE_DIRECTORY, 'exercises'));
@@ -43,7 +40,7 @@ export async function buildPack(
     [
       createJsonFile(CATALOGUE_PATH, catalogue, 'free'),
       ...curriculum.files,
-      ...buildCases(content.cases.map(({ entry }) => entry)),
+      ...buildCases(listEntries(content.cases)),
       ...buildClinicalFiles(content, library.entries, catalogue),
       ...figures.values(),
       ...library.files,

@@ -1,8 +1,9 @@
+import { createWordSet } from '../clinical-text/tokenize';
 import { foldText } from '../text/normalize';
 
-const STOP_WORDS = new Set(
+const STOP_WORDS = createWordSet(
   `a about an and are as at be by do does for from how i in is it its me my of on or should that
-  the this to what when where which who why with`.split(/\s+/),
+  the this to what when where which who why with`,
 );
 
 /** Applied in order. A result need not be a word, only equal for all spellings of one. */

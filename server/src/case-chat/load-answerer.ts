@@ -5,7 +5,7 @@ import {
 } from '@plinth/domain/case-chat/case-chat';
 import { createClassifier, type IntentModel } from '@plinth/domain/intents/classifier';
 import { memoize } from 'es-toolkit/function';
-import { loadLibrary, loadTextAnalyzer, readServerFile } from '../ai/server-files';
+import { loadLibrary, loadTextAnalyzer, readServerFile } from '../pack/server-files';
 
 /** Loads on first use, once per `contentDirectory`. */
 export const loadCaseAnswerer = memoize(async (contentDirectory: string) => {

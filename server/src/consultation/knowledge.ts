@@ -1,6 +1,6 @@
 import type { RedFlagRule } from '@plinth/domain/content/clinical-rules';
 import { memoize } from 'es-toolkit/function';
-import { loadLibrary, loadTextAnalyzer, readServerFile } from '../ai/server-files';
+import { loadLibrary, loadTextAnalyzer, readServerFile } from '../pack/server-files';
 import { createScorer, type TermMatrix } from '../retrieval/term-matrix';
 
 export const CONSULTATION_INDEX_PATH = 'consultation.v1.json';

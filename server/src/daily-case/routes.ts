@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import {
   caseAnswerSchema,
   gradeAnswer,
@@ -14,6 +12,7 @@ import { getCurrentStreak, type StreakState } from '@plinth/domain/daily-case/st
 import { CASES_PATH } from '@plinth/domain/pack/paths';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { HttpError } from '../http/errors';
+import { readServerFile } from '../pack/server-files';
 import { getProfile } from '../profile/queries';
 import { assertDeviceDate, deviceDateQuerySchema, getDateRange } from './device-date';
 import { findAnsweredCase, getStreakState, recordAnswer } from './queries';
@@ -29,8 +28,7 @@ function createResponse(dailyCase: DailyCase, streakState: StreakState): DailyCa
 
 export const dailyCaseRoutes: FastifyPluginAsyncZod = async (server) => {
   const { database, services } = server;
-  const casesFile = path.join(services.contentDirectory, 'server', CASES_PATH);
-  const rotation: CaseVersion[] = JSON.parse(await readFile(casesFile, 'utf8'));
+  const rotation = await readServerFile<CaseVersion[]>(services.contentDirectory, CASES_PATH);
   await insertCaseVersions(database, rotation);
 
   // A date's case never changes, so the cache needs no invalidation.

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { hashSecret } from '../auth/hash-secret';
 import { HttpError } from './errors';
 
 interface RateLimitOptions {
@@ -10,7 +10,7 @@ interface RateLimitOptions {
 }
 
 // Keys contain email and IP addresses, which must not outlive a deleted account.
-const hashKey = (key: string) => createHash('sha256').update(key).digest('base64url');
+const hashKey = (key: string) => hashSecret(key).toString('base64url');
 
 /** Counts in PostgreSQL, so all instances on one database share the limit. */
 export function createRateLimit(pool: pg.Pool, options: RateLimitOptions) {

@@ -8,7 +8,7 @@ import { CATALOGUE_PATH } from '@plinth/domain/pack/paths';
 import { listSearchDocuments } from '@plinth/domain/search/documents';
 import { buildTextIndex } from '@plinth/domain/search/text-index';
 import { memoize } from 'es-toolkit/function';
-import { loadTextAnalyzer, readServerFile } from '../ai/server-files';
+import { loadTextAnalyzer, readServerFile } from '../pack/server-files';
 import { createScorer, type TermMatrix } from '../retrieval/term-matrix';
 
 export const SEARCH_INDEX_PATH = 'search.v1.json';

@@ -3,7 +3,7 @@ import type { AudioType } from '@plinth/domain/records/audio';
 import { summarizeSession } from '@plinth/domain/session-summary/summarize';
 import { compact } from 'es-toolkit/array';
 import type { FastifyInstance } from 'fastify';
-import { loadTextAnalyzer } from '../ai/server-files';
+import { loadTextAnalyzer } from '../pack/server-files';
 import { runInTransaction } from '../database/pool';
 import { updateRecord } from '../records/apply-operation';
 import { getRecord, readAudio } from '../records/queries';

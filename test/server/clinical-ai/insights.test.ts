@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { loadLibrary } from '../../../server/src/ai/server-files';
+import { loadLibrary } from '../../../server/src/pack/server-files';
 import { CONTENT_OUTPUT_DIRECTORY } from '../../../tools/directories';
 import { startFileServer } from '../../support/file-server';
 

@@ -4,10 +4,8 @@ import type { Lexicon } from '@plinth/domain/content/lexicon';
 import { trainIntentModel } from '@plinth/domain/intents/train';
 import { SERVER_SIMULATOR_PATH, type SimulatorContent } from '@plinth/domain/simulator/session';
 import type { Content } from '../../content/load-content';
-import type { Sourced } from '../../content/source-reader';
+import { listEntries } from '../../content/source-reader';
 import { createJsonFile, type OutputFile } from '../output-file';
-
-const listEntries = <Entry>(collection: Sourced<Entry>[]) => collection.map(({ entry }) => entry);
 
 /** Trains the question classifiers. Scenarios hold hidden profiles, so both files are `server`. */
 export function buildIntentFiles(content: Content, lexicon: Lexicon): OutputFile[] {

@@ -1,9 +1,7 @@
 import type { Catalogue } from '@plinth/domain/pack/catalogue';
 import type { Library } from '@plinth/domain/pack/library';
 import type { Content } from '../../content/load-content';
-import type { Sourced } from '../../content/source-reader';
-
-const listEntries = <Entry>(sources: Sourced<Entry>[]) => sources.map(({ entry }) => entry);
+import { listEntries } from '../../content/source-reader';
 
 /** Everything that the clinical files are built from. Cases and scenarios are never indexed. */
 export function selectClinicalSources(content: Content, library: Library, catalogue: Catalogue) {
