@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { readBuiltCatalogue } from '../support/built-catalogue';
+import { readBuiltCatalogue } from '../support/built-pack';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspect-screen';
 import { expectSamePosition, waitForStablePosition } from './support/reader';

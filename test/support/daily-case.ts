@@ -1,13 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { addDays, getUtcDate } from '@plinth/domain/calendar/dates';
 import type { CaseVersion } from '@plinth/domain/daily-case/daily-case';
 import { CASES_PATH } from '@plinth/domain/pack/paths';
-import { CONTENT_OUTPUT_DIRECTORY } from '../../tools/directories';
+import { readPackJson } from './built-pack';
 
-export const ROTATION: CaseVersion[] = JSON.parse(
-  readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'server', CASES_PATH), 'utf8'),
-);
+export const ROTATION: CaseVersion[] = readPackJson(CASES_PATH);
 
 /** Returns the date `dayOffset` days after the server's date. */
 export const getDate = (dayOffset = 0) => addDays(getUtcDate(new Date()), dayOffset);

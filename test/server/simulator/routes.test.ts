@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { MAX_USER_MESSAGES } from '@plinth/domain/simulator/session';
 import { afterAll, expect, test } from 'vitest';
 import { createChatCompletionsClient } from '../../../server/src/ai/chat-completions-client';
 import { AI_RATE_LIMIT } from '../../../server/src/ai/rate-limit';
 import { loadSimulator } from '../../../server/src/simulator/load-simulator';
 import { CONTENT_OUTPUT_DIRECTORY } from '../../../tools/directories';
+import { readPackJson, readPackText } from '../../support/built-pack';
 import { startFileServer } from '../../support/file-server';
 import { startMockChatServer } from '../../support/mock-chat-server';
 
@@ -71,14 +70,12 @@ test('a finished session omits the hidden profile', async () => {
 });
 
 test('no pack file holds a hidden profile', () => {
-  const readPackFile = (file: string) =>
-    readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'pack', file), 'utf8');
-  const jsonFiles = JSON.parse(readPackFile('manifest.json')).files.filter((file) =>
+  const jsonFiles = readPackJson('manifest.json').files.filter((file) =>
     file.path.endsWith('.json'),
   );
 
   expect(
-    jsonFiles.filter((file) => readPackFile(file.path).includes(scenario.hiddenProfile)),
+    jsonFiles.filter((file) => readPackText(file.path).includes(scenario.hiddenProfile)),
   ).toEqual([]);
 });
 

@@ -91,7 +91,7 @@ describe('with ffmpeg', () => {
   });
 
   test('a failed session succeeds on retry', async () => {
-    speechServer.setResponse({ status: 500, body: {} });
+    speechServer.setResponse(500, {});
     const session = await saveSession('', [speech]);
     expect((await session.waitForResult()).summaryStatus).toBe('failed');
     speechServer.setText('It aches.');

@@ -7,7 +7,7 @@ const WAV = Buffer.from('RIFF');
 const speechServer = await startMockSpeechServer();
 afterAll(speechServer.close);
 
-function transcribe(options = {}) {
+function transcribeWav(options = {}) {
   const client = createSpeechServerClient({ baseUrl: speechServer.baseUrl, ...options });
   return client.transcribe(WAV, new AbortController().signal);
 }
@@ -15,7 +15,7 @@ function transcribe(options = {}) {
 test('sends the audio, the model and the key, and nothing about the patient', async () => {
   speechServer.setText('');
 
-  await transcribe({ model: 'speech-model', apiKey: 'test-key' });
+  await transcribeWav({ model: 'speech-model', apiKey: 'test-key' });
 
   expect(speechServer.requests).toEqual([
     {
@@ -36,9 +36,9 @@ test.each([
   ['a whisper.cpp non-speech marker', { text: ' [BLANK_AUDIO]\n' }, ''],
   ['a vLLM reply', { text: 'It hurts.', usage: { type: 'duration', seconds: 2 } }, 'It hurts.'],
 ])('reads %s', async (_name, body, expectedText) => {
-  speechServer.setResponse({ status: 200, body });
+  speechServer.setResponse(200, body);
 
-  expect(await transcribe()).toBe(expectedText);
+  expect(await transcribeWav()).toBe(expectedText);
 });
 
 test.each([
@@ -59,22 +59,22 @@ test.each([
   ],
   ['a web page', 200, '<html></html>', 'invalid_reply'],
 ])('names the cause of %s', async (_name, status, body, code) => {
-  speechServer.setResponse({ status, body });
+  speechServer.setResponse(status, body);
 
-  await expect(transcribe()).rejects.toMatchObject({ code });
+  await expect(transcribeWav()).rejects.toMatchObject({ code });
 });
 
 test('times out when the server does not respond', async () => {
-  speechServer.setResponse(null);
+  speechServer.stopResponding();
 
-  await expect(transcribe({ timeoutMs: 50 })).rejects.toMatchObject({ code: 'timeout' });
+  await expect(transcribeWav({ timeoutMs: 50 })).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test('reports a stopped server as unreachable', async () => {
   const stoppedServer = await startMockSpeechServer();
   await stoppedServer.close();
 
-  await expect(transcribe({ baseUrl: stoppedServer.baseUrl })).rejects.toMatchObject({
+  await expect(transcribeWav({ baseUrl: stoppedServer.baseUrl })).rejects.toMatchObject({
     code: 'unreachable',
   });
 });

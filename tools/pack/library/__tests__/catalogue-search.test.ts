@@ -4,7 +4,7 @@ import { extractTerms } from '@plinth/domain/search/terms';
 import { buildTextIndex } from '@plinth/domain/search/text-index';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { readBuiltCatalogue } from '../../../../test/support/built-catalogue';
+import { readBuiltCatalogue } from '../../../../test/support/built-pack';
 
 const documents = listSearchDocuments(readBuiltCatalogue());
 const { searchText, matchAllWords } = await buildTextIndex(documents);

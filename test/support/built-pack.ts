@@ -4,8 +4,14 @@ import type { Catalogue } from '@plinth/domain/pack/catalogue';
 import { CATALOGUE_PATH } from '@plinth/domain/pack/paths';
 import { CONTENT_OUTPUT_DIRECTORY } from '../../tools/directories';
 
+export function readPackText(packPath: string): string {
+  return readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'pack', packPath), 'utf8');
+}
+
+export function readPackJson(packPath: string) {
+  return JSON.parse(readPackText(packPath));
+}
+
 export function readBuiltCatalogue(): Catalogue {
-  return JSON.parse(
-    readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'pack', CATALOGUE_PATH), 'utf8'),
-  );
+  return readPackJson(CATALOGUE_PATH);
 }
