@@ -5,7 +5,7 @@ export interface KeyedQuestion {
   answerIndex: number;
 }
 
-/** Below this count a share says nothing about bias. */
+/** A smaller sample is too noisy to show bias. */
 const MIN_QUESTION_COUNT = 20;
 /** How far above chance a strategy that ignores the question may score. */
 const MAX_ADVANTAGE = 0.15;

@@ -17,10 +17,10 @@ function listShingles(words: string[]): string[] {
 }
 
 /**
- * Rejects a sample below its `minWordCount`, or one in which more than `maxRepeatedShare` of the
+ * Rejects a sample below its `minWordCount`, or one in which more than `maxRepeatedFraction` of the
  * eight-word shingles occur again, in the sample itself or in another of `samples`.
  */
-export function checkProse(samples: ProseSample[], maxRepeatedShare: number): ContentError[] {
+export function checkProse(samples: ProseSample[], maxRepeatedFraction: number): ContentError[] {
   const occurrenceCounts = new Map<string, number>();
   const measuredSamples = samples.map((sample) => {
     const words = splitWords(sample.text.replace(/\]\([^)]*\)/g, '').toLowerCase());
@@ -36,7 +36,7 @@ export function checkProse(samples: ProseSample[], maxRepeatedShare: number): Co
       return { file, field, message: `Expected ${minWordCount} words or more, found ${wordCount}` };
     }
     const repeated = shingles.filter((shingle) => (occurrenceCounts.get(shingle) ?? 0) > 1);
-    if (repeated.length <= shingles.length * maxRepeatedShare) return [];
+    if (repeated.length <= shingles.length * maxRepeatedFraction) return [];
     const percent = Math.round((100 * repeated.length) / shingles.length);
     return { file, field, message: `${percent}% of the text is repeated, e.g. "${repeated[0]}"` };
   });

@@ -2,14 +2,14 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 /** Leaves time for the library's answer to reach the app within its 15-second timeout. */
-export const LANGUAGE_MODEL_TIMEOUT_MS = 12_000;
+const LANGUAGE_MODEL_TIMEOUT_MS = 12_000;
 
 export interface ChatMessage {
   role: 'system' | 'user' | 'assistant';
   content: string;
 }
 
-export interface CompletionRequest {
+interface CompletionRequest {
   messages: ChatMessage[];
   /** The JSON Schema of the expected reply. */
   jsonSchema: object;

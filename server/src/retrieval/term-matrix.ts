@@ -60,5 +60,3 @@ export function createScorer({ documentCount, rows }: TermMatrix) {
     },
   };
 }
-
-export type Scorer = ReturnType<typeof createScorer>;

@@ -13,7 +13,7 @@ function findAffectedSessionId(operation: Operation): string | undefined {
   return isRetry || changesSource ? operation.id : undefined;
 }
 
-/** Enqueues transcription and a summary when `operation` has made a saved session's out of date. */
+/** Enqueues a job when `operation` invalidates a saved session's transcript or summary. */
 export async function requestSessionProcessing(
   transaction: Queryable,
   userId: string,

@@ -45,7 +45,7 @@ function findCutIndex(frames: Frame[]): number {
 
 /** Keeps the audio around sounds that rise above the background. Steady noise counts as silence. */
 function removeSilence(frames: Frame[]): Buffer {
-  // Digital silence, such as an encoder's padding, says nothing about the background.
+  // Digital silence, such as an encoder's padding, is excluded from the noise estimate.
   const levels = frames.map(({ level }) => level).filter((level) => level >= 1);
   const noiseLevel = levels.sort((a, b) => a - b)[Math.floor(levels.length * NOISE_QUANTILE)] ?? 0;
   const threshold = Math.max(MIN_SPEECH_LEVEL, noiseLevel * MIN_SPEECH_TO_NOISE_RATIO);

@@ -9,7 +9,7 @@ import {
   type Point,
 } from './point';
 
-export interface Primitive {
+interface Primitive {
   bounds: Bounds;
   /** Approximate signed distance in centimetres; negative inside. */
   getDistance(x: number, y: number, z: number): number;

@@ -14,7 +14,7 @@ const OUTLINE_BRIGHTNESS = 0.66;
 
 const FIBROUS_MATERIALS = new Set<Material>(['muscle', 'tendon', 'ligament']);
 
-/** Replaces `vec3.dot`, which was a hot spot in the per-pixel loop. */
+/** Faster than `vec3.dot` in the per-pixel loop. */
 function getDotProduct(a: Point, b: Point): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }

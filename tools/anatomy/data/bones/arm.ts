@@ -76,7 +76,7 @@ const humeralShaft = new Envelope([
   [127, 21, -2.3, 1.1, 1.1],
   [141, 18.7, -1.7, 1.5, 1.5],
 ]);
-export const ulnarShaft = new Envelope([
+const ulnarShaft = new Envelope([
   [87.8, 28.6, 0.3, 0.5, 0.5],
   [99, 25.7, -1.7, 0.65, 0.65],
   [109.5, 23.4, -3.5, 1, 1],
