@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { listExamPoints, listSections } from '@plinth/domain/reader/document';
+import { foldText } from '@plinth/domain/text/normalize';
 import { checkAnswerKey } from './check-answer-key';
 import { checkProse } from './check-prose';
 import { checkSimulator } from './check-simulator';
@@ -44,6 +45,18 @@ function checkSubjectAnswerKey(content: Content, subjectId: string): ContentErro
   ];
 }
 
+/** Games mix the items of all topics, so a prompt must be unique across them. */
+function findDuplicatePrompts(content: Content): ContentError[] {
+  const locationByPrompt = new Map<string, string>();
+  const items = content.topics.flatMap(({ entry }) => entry.quiz);
+  return items.flatMap(({ file, entry: { id, prompt } }) => {
+    const normalizedPrompt = foldText(prompt).replace(/\s+/g, ' ').trim();
+    const previousLocation = locationByPrompt.get(normalizedPrompt);
+    locationByPrompt.set(normalizedPrompt, `"${id}" in ${path.relative(content.directory, file)}`);
+    return previousLocation ? [{ file, field: `${id}.prompt`, message: `Duplicates the prompt of ${previousLocation}` }] : [];
+  });
+}
+
 function checkFields<Entry extends { id: string }>(
   collection: Sourced<Entry>[],
   fields: (keyof Entry & string)[],
@@ -74,6 +87,7 @@ export function checkQuality(content: Content): ContentError[] {
   return [
     ...checkProse(topicSamples, 0.05),
     ...content.topics.flatMap(checkTopicStructure),
+    ...findDuplicatePrompts(content),
     ...content.subjects.flatMap(({ entry }) => checkSubjectAnswerKey(content, entry.id)),
     ...checkFields(content.tests, ['steps', 'positiveCriteria', 'interpretation'], 55),
     ...checkFields(content.pathologies, ['signs', 'symptoms', 'causes', 'riskFactors', 'treatment'], 90),

@@ -16,12 +16,10 @@ export const QUIZ_ITEMS: QuizItem[] = CATALOGUE.subjects.flatMap(({ id }) =>
   readPackFile(getQuizPath(id)),
 );
 
-/** Returns the item on screen. A prompt is unique only within its topic. */
+/** Returns the item on screen. */
 export async function getShownItem(page: Page): Promise<QuizItem> {
-  const caption = await page.getByTestId('topic-caption').filter({ hasText: '·' }).textContent();
-  const topic = CATALOGUE.topics.find(({ title }) => caption.startsWith(`${title} ·`));
   const prompt = await page.getByTestId('question-prompt').textContent();
-  return QUIZ_ITEMS.find((item) => item.topicId === topic.id && item.prompt === prompt);
+  return QUIZ_ITEMS.find((item) => item.prompt === prompt);
 }
 
 /** Answers the item on screen, continues to the next one, and returns the answered item. */

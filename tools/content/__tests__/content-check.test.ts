@@ -44,6 +44,14 @@ test.each([
   expect(listErrorsAfterEdit(file, editSource)).toContainEqual(expect.stringContaining(`${file}: ${expectedError}`));
 });
 
+test('rejects a quiz prompt that occurs twice, ignoring case', () => {
+  const errors = listErrorsAfterEdit(QUIZ_FILE, (source) =>
+    source.replace('How does the patella increase knee extension torque?', 'WHICH of these is a third-class lever?'),
+  );
+
+  expect(errors).toEqual([expect.stringContaining('prompt: Duplicates the prompt of "biceps-lever-class"')]);
+});
+
 const createQuestions = (createQuestion) => Array.from({ length: 20 }, (_, index) => createQuestion(index % 4));
 
 test('rejects a key whose answers share one index', () => {
