@@ -1,7 +1,12 @@
 import sharp from 'sharp';
 import { createSections, FIXTURE_TOPIC_PATH, publishFixtureTopic } from './support/fixture-topic';
 import { expect, test } from './support/fixtures';
-import { getReaderList, scrollToEnd, waitForStablePosition } from './support/reader';
+import {
+  getReaderList,
+  scrollToEnd,
+  setLargestText,
+  waitForStablePosition,
+} from './support/reader';
 
 const FIGURE = '![Levers](figures/lever-classes.svg)';
 
@@ -12,10 +17,28 @@ async function openFixture(page, body: string) {
   await page.goto(FIXTURE_TOPIC_PATH);
 }
 
-async function setLargestText(app) {
-  await app.tapButton('Text settings');
-  for (let step = 0; step < 3; step += 1) await app.tapButton('Larger text');
-  await app.tapButton('Close');
+for (const [name, topicPath] of Object.entries({
+  Photobiomodulation: '/topic/photobiomodulation',
+  bronchoconstriction: '/topic/asthma?heading=exercise-induced-bronchoconstriction',
+})) {
+  test(`"${name}" stays on one line of its heading at 320 px and 24 pt`, async ({ page, app }) => {
+    await app.signIn({ isPro: true });
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.goto(topicPath);
+    await setLargestText(app);
+
+    const lineCount = await getReaderList(page)
+      .getByRole('heading', { name })
+      .evaluate((heading, word) => {
+        const startIndex = heading.textContent.indexOf(word);
+        const range = document.createRange();
+        range.setStart(heading.firstChild, startIndex);
+        range.setEnd(heading.firstChild, startIndex + word.length);
+        return range.getClientRects().length;
+      }, name);
+
+    expect(lineCount).toBe(1);
+  });
 }
 
 test('ten columns at 320 px and 24 pt stay aligned and reachable', async ({ page, app }) => {

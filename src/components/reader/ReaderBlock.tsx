@@ -1,5 +1,5 @@
 import type { Block } from '@plinth/domain/reader/document';
-import { memo, useMemo } from 'react';
+import { memo, useLayoutEffect, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -43,7 +43,7 @@ function BlockContent({ block, blockIndex, onAnnotate }: ReaderBlockProps) {
         <Text
           role="heading"
           aria-level={block.level}
-          style={typography.styles[`heading${block.level}`]}
+          style={typography.getHeadingStyle(`heading${block.level}`, block.text)}
         >
           {markText()}
         </Text>
@@ -66,9 +66,12 @@ function BlockContent({ block, blockIndex, onAnnotate }: ReaderBlockProps) {
 }
 
 export const ReaderBlock = memo(function ReaderBlock(props: ReaderBlockProps) {
+  const { blockIndex } = props;
+  const { scrollController } = useReader();
   const { styles } = useTypography();
+  useLayoutEffect(() => scrollController.registerBlock(blockIndex), [scrollController, blockIndex]);
   return (
-    <View testID={`reader-block-${props.blockIndex}`} style={styles.block}>
+    <View testID={`reader-block-${blockIndex}`} style={styles.block}>
       <BlockContent {...props} />
     </View>
   );

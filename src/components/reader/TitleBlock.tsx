@@ -9,14 +9,14 @@ import { useReader } from '@/lib/reader/reader-session';
 import { useTypography } from './markdown/typography';
 
 export function TitleBlock({ children }: PropsWithChildren) {
-  const { subjectName, blocks } = useReader().document;
-  const { styles } = useTypography();
+  const { title, subjectName, blocks } = useReader().document;
+  const { getHeadingStyle } = useTypography();
   return (
     <View className="gap-2.5 border-b border-line pb-5 pt-4">
       <Text variant="overline" color="info">
         {subjectName}
       </Text>
-      <Heading level={1} style={styles.title}>
+      <Heading level={1} style={getHeadingStyle('title', title)}>
         {children}
       </Heading>
       <View className="flex-row flex-wrap gap-2 pt-1">

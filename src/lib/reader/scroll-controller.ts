@@ -30,6 +30,7 @@ export class ScrollController {
   private list: List | null = null;
   private scrollOffset = 0;
   private layoutKey?: string;
+  private readonly mountedBlockIndices = new Set<number>();
   private idleTimer?: ReturnType<typeof setTimeout>;
   /** Non-null while the list is being moved to `position`. */
   private restore: { requestedOffsets: number[]; reachedOffset?: number } | null = {
@@ -45,6 +46,12 @@ export class ScrollController {
   attachList = (list: List | null): void => {
     this.list = list;
   };
+
+  /** Call when the block `blockIndex` mounts. Returns the function to call when it unmounts. */
+  registerBlock(blockIndex: number): () => void {
+    this.mountedBlockIndices.add(blockIndex);
+    return () => this.mountedBlockIndices.delete(blockIndex);
+  }
 
   /** Returns the distance from the top of the block `blockIndex` to the current position. */
   getViewOffset(blockIndex: number): number {
@@ -69,7 +76,8 @@ export class ScrollController {
   handleLayout(textSize: number): void {
     const previousKey = this.layoutKey;
     this.layoutKey = `${textSize}:${this.list?.getWindowSize().width}`;
-    if (previousKey && previousKey !== this.layoutKey) void this.restorePosition();
+    const hasResized = previousKey !== undefined && previousKey !== this.layoutKey;
+    if (hasResized || this.hasMissedOffsetCorrection()) void this.restorePosition();
 
     if (!this.restore) return;
     this.restore.requestedOffsets.push(this.getTargetOffset());
@@ -107,6 +115,18 @@ export class ScrollController {
   }
 
   /**
+   * FlashList corrects the offset when rows above the viewport replace their estimated heights, but
+   * only while the top block stays mounted. Tall rows can push that block out of the render window.
+   */
+  private hasMissedOffsetCorrection(): boolean {
+    return (
+      !this.restore &&
+      !this.mountedBlockIndices.has(this.position.blockIndex) &&
+      this.getTargetOffset() > this.scrollOffset + TOLERANCE_PX
+    );
+  }
+
+  /**
    * Screen readers, keyboards and wheels scroll without a drag event. During a restore, an event is
    * the user's only when the list had reached the current target and no restore asked for it.
    */
@@ -133,6 +153,7 @@ export class ScrollController {
     const restore = { requestedOffsets: [] };
     this.restore = restore;
     clearTimeout(this.idleTimer);
+    this.listener.onScrollIdle();
 
     for (let attempt = 0; attempt < MAX_RESTORE_ATTEMPTS && this.list; attempt += 1) {
       const { blockIndex, blockFraction } = this.position;

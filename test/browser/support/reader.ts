@@ -58,3 +58,14 @@ export async function expectSamePosition(page: Page, expected) {
   expect(actual.text).toBe(expected.text);
   expect(Math.abs(actual.hiddenPx - expected.hiddenPx)).toBeLessThan(LINE_HEIGHT_PX);
 }
+
+export async function setLargestText(app) {
+  await app.tapButton('Text settings');
+  for (let step = 0; step < 3; step += 1) await app.tapButton('Larger text');
+  await app.tapButton('Close');
+}
+
+export async function scrollByDistance(page: Page, distancePx: number) {
+  await getReaderList(page).evaluate((list, value) => (list.scrollTop += value), distancePx);
+  return waitForStablePosition(page);
+}

@@ -1,24 +1,14 @@
 import { sumBy } from 'es-toolkit/math';
+import { estimateLongestWordEm, estimateWidthEm } from './text-width';
 
 export const CELL_PADDING = 9;
 const MAX_COLUMN_WIDTH_EM = 15;
-
-/** Slightly overestimates the width of `word` in the table typeface. */
-function estimateWidthEm(word: string): number {
-  return sumBy([...word], (character) => {
-    if (/[Iijl.,:;'’]/.test(character)) return 0.32;
-    if (/[frt()]/.test(character)) return 0.43;
-    if (/[MWmw%+–]/.test(character)) return 0.98;
-    return /[A-Z0]/.test(character) ? 0.76 : 0.64;
-  });
-}
 
 /** Returns the width at which no word of `cells` breaks, and the width at which they read well. */
 function estimateColumn(cells: string[], fontSize: number) {
   const toWidth = (widthEm: number) =>
     Math.min(MAX_COLUMN_WIDTH_EM, widthEm) * fontSize + 2 * CELL_PADDING;
-  const words = cells.flatMap((text) => text.match(/[^\s-]+-?/g) ?? '');
-  const minWidth = toWidth(Math.max(...words.map(estimateWidthEm)));
+  const minWidth = toWidth(Math.max(...cells.map(estimateLongestWordEm)));
   // The square root keeps a cell's shape constant as its text grows.
   const readableWidth = toWidth(Math.sqrt(Math.max(...cells.map(estimateWidthEm)) * 2.4));
   return { minWidth, preferredWidth: Math.max(minWidth, readableWidth) };

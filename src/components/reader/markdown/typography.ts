@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 import { FONTS, RADII, type Palette } from '@/constants/theme';
 import { createRequiredContext } from '@/lib/create-required-context';
+import { estimateLongestWordEm } from './text-width';
 
 const PAGE_MARGIN = 20;
 /** About 70 characters of the reading typeface. */
@@ -86,7 +87,19 @@ export function createTypography({ palette, fontSize, fontScale, pageWidth }: Ty
     tableStrong: { fontFamily: FONTS.bold },
   } satisfies Record<string, TextStyle>;
 
-  return { styles, columnWidth, fontScale, textSize: fontSize * fontScale };
+  /** Returns the style `name`, scaled down if the longest word of `text` would break across lines. */
+  function getHeadingStyle(name: 'title' | 'heading2' | 'heading3', text: string): TextStyle {
+    const style = styles[name];
+    const wordWidth = estimateLongestWordEm(text) * style.fontSize * fontScale;
+    const scale = Math.min(1, columnWidth / wordWidth);
+    return {
+      ...style,
+      fontSize: Math.floor(style.fontSize * scale),
+      lineHeight: Math.round(style.lineHeight * scale),
+    };
+  }
+
+  return { styles, getHeadingStyle, columnWidth, fontScale, textSize: fontSize * fontScale };
 }
 
 export type Typography = ReturnType<typeof createTypography>;
