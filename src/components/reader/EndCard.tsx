@@ -36,13 +36,13 @@ export function EndCard() {
         <Button label="Take the topic quiz" onPress={() => router.push(`/quiz/${document.id}`)} />
       </View>
       <NextTopicCard topicId={document.id} />
-      <TopicLibraryLinks topicId={document.id} />
       <Button
         variant="plain"
         icon={ArrowUp}
         label="Read from the start"
         onPress={() => jumpToPosition(getBlockStart(0))}
       />
+      <TopicLibraryLinks topicId={document.id} />
     </View>
   );
 }

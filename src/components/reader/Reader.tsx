@@ -34,6 +34,7 @@ export function Reader({ document, target }: { document: TopicDocument; target: 
   const { top, left, right } = useSafeAreaInsets();
   const [openPanel, setOpenPanel] = useState<'index' | 'text' | 'highlight' | null>(null);
   const [annotatedBlockIndex, setAnnotatedBlockIndex] = useState(0);
+  const isOpenedByLink = Boolean(target.from ?? target.heading ?? target.block ?? target.highlight);
 
   const closePanel = () => setOpenPanel(null);
   const annotateBlock = useCallback((blockIndex: number) => {
@@ -66,7 +67,7 @@ export function Reader({ document, target }: { document: TopicDocument; target: 
               </View>
             </GestureDetector>
           </ReadingEnvironment>
-          <ReturnControl isOpenedByLink={Boolean(target.from)} />
+          <ReturnControl isOpenedByLink={isOpenedByLink} />
         </View>
         <IndexDrawer isOpen={openPanel === 'index'} onClose={closePanel} />
         <TextSettingsSheet

@@ -9,7 +9,7 @@ import { FLOATING_SHADOW } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigation';
 import { useReader } from '@/lib/reader/reader-session';
 
-/** Undoes a jump within the topic, or else returns to the topic whose link opened this one. */
+/** Undoes a jump within the topic, or else returns to the screen whose link opened it. */
 export function ReturnControl({ isOpenedByLink }: { isOpenedByLink: boolean }) {
   const { store, undoJump, clearReturnPosition } = useReader();
   const hasJumped = useStore(store, (state) => state.returnPosition !== null);

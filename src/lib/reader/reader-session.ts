@@ -1,5 +1,5 @@
-import type { Position } from '@plinth/domain/reader/anchor';
-import type { TopicDocument } from '@plinth/domain/reader/document';
+import { computeOffset, type Position } from '@plinth/domain/reader/anchor';
+import { countWords, type TopicDocument } from '@plinth/domain/reader/document';
 import {
   createProgress,
   listCompletedHeadingIds,
@@ -12,9 +12,14 @@ import { createRequiredContext } from '../create-required-context';
 import { createFindStore } from './find-store';
 import { ScrollController } from './scroll-controller';
 
+/** Scrolling this many words from a linked passage ends a preview. It exceeds a long section. */
+const MAX_PREVIEW_WORD_COUNT = 400;
+
 export interface ReaderState extends ReadingState {
   /** The position before the latest run of jumps. */
   returnPosition: Position | null;
+  /** True while the user only views a linked passage. No progress is saved during a preview. */
+  isPreview: boolean;
 }
 
 /** The state of one open topic. It lives outside React, so scrolling re-renders no text. */
@@ -29,21 +34,31 @@ export function createReaderSession(
   let scrollStartIndex = initialState.position.blockIndex;
   let hasUnsavedScroll = false;
   let hasScrolledSinceJump = false;
+  let wasAtEndBeforeJump = false;
+  /** The initial position, or the target of the latest jump. */
+  let jumpTarget = initialState.position;
 
   function saveProgress(): void {
-    onProgress(createProgress(document, store.getState(), new Date()));
+    const state = store.getState();
+    if (!state.isPreview) onProgress(createProgress(document, state, new Date()));
+  }
+
+  function isNearJumpTarget(position: Position): boolean {
+    const distance = Math.abs(computeOffset(blocks, position) - computeOffset(blocks, jumpTarget));
+    return distance * countWords(blocks) < MAX_PREVIEW_WORD_COUNT;
   }
 
   /** Marks the sections scrolled through as read and saves. Does nothing without new scrolling. */
   function flushScroll(): void {
     if (!hasUnsavedScroll) return;
-    const { position, isAtEnd, readHeadingIds } = store.getState();
+    const { position, isAtEnd, readHeadingIds, isPreview } = store.getState();
     const endIndex = isAtEnd ? blocks.length : position.blockIndex;
     store.setState({
       readHeadingIds: union(
         readHeadingIds,
         listCompletedHeadingIds(blocks, scrollStartIndex, endIndex),
       ),
+      isPreview: isPreview && isNearJumpTarget(position),
     });
     scrollStartIndex = position.blockIndex;
     hasUnsavedScroll = false;
@@ -59,19 +74,26 @@ export function createReaderSession(
     onScrollIdle: flushScroll,
   });
 
-  function moveToPosition(position: Position, returnPosition: Position | null): void {
+  function applyJump(jump: Pick<ReaderState, 'position' | 'returnPosition' | 'isAtEnd'>): void {
     flushScroll();
-    scrollStartIndex = position.blockIndex;
+    jumpTarget = jump.position;
+    scrollStartIndex = jump.position.blockIndex;
     hasScrolledSinceJump = false;
-    store.setState({ position, returnPosition, isAtEnd: false });
-    scrollController.scrollToPosition(position);
+    store.setState(jump);
+    scrollController.scrollToPosition(jump.position);
     saveProgress();
   }
 
   /** Consecutive jumps, such as stepping through matches, share one return position. */
   function jumpToPosition(target: Position): void {
-    const { position, returnPosition } = store.getState();
-    moveToPosition(target, hasScrolledSinceJump ? position : (returnPosition ?? position));
+    const { position, returnPosition, isAtEnd } = store.getState();
+    const isFirstJump = hasScrolledSinceJump || !returnPosition;
+    if (isFirstJump) wasAtEndBeforeJump = isAtEnd;
+    applyJump({
+      position: target,
+      returnPosition: isFirstJump ? position : returnPosition,
+      isAtEnd: false,
+    });
   }
 
   return {
@@ -85,7 +107,11 @@ export function createReaderSession(
     jumpToPosition,
     undoJump() {
       const { returnPosition } = store.getState();
-      if (returnPosition) moveToPosition(returnPosition, null);
+      if (!returnPosition) return;
+      applyJump({ position: returnPosition, returnPosition: null, isAtEnd: wasAtEndBeforeJump });
+    },
+    addReadHeadingIds(headingIds: string[]) {
+      store.setState({ readHeadingIds: union(store.getState().readHeadingIds, headingIds) });
     },
     clearReturnPosition: () => store.setState({ returnPosition: null }),
   };

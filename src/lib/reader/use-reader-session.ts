@@ -11,6 +11,10 @@ import { createReaderSession, type ReaderSession } from './reader-session';
 
 const SAVE_INTERVAL_MS = 5000;
 
+function getSavedProgress(account: Account, document: TopicDocument) {
+  return account.reading.getState().progressByTopicId[document.id];
+}
+
 function resolveTarget(
   account: Account,
   document: TopicDocument,
@@ -20,6 +24,8 @@ function resolveTarget(
     .getState()
     .highlights.find(({ id }) => id === target.highlight);
   if (highlight) return resolveAnchor(document, highlight.anchor);
+  // The saved position of a finished topic is its end, which is not what a link refers to.
+  if (target.from && getSavedProgress(account, document)?.isAtEnd) return getBlockStart(0);
   const blockIndex = target.heading
     ? findHeadingIndex(document.blocks, target.heading)
     : Number(target.block);
@@ -27,16 +33,35 @@ function resolveTarget(
 }
 
 function openReaderSession(account: Account, document: TopicDocument, target: TopicTarget) {
-  const progress = account.reading.getState().progressByTopicId[document.id];
+  const progress = getSavedProgress(account, document);
   const savedPosition = progress ? resolveAnchor(document, progress.anchor) : null;
   const targetPosition = resolveTarget(account, document, target);
+  const hasReadingHistory = account.reading.getState().lastTopicId !== null;
   const initialState = {
     position: targetPosition ?? savedPosition ?? getBlockStart(0),
-    returnPosition: targetPosition ? savedPosition : null,
+    returnPosition: null,
     readHeadingIds: progress?.readHeadingIds ?? [],
     isAtEnd: !targetPosition && (progress?.isAtEnd ?? false),
+    isPreview: targetPosition !== null && hasReadingHistory,
   };
   return createReaderSession(document, initialState, account.reading.saveProgress);
+}
+
+/** Makes the topic and position of `session` the ones that Home continues. */
+function recordOpening(account: Account, session: ReaderSession): void {
+  // A second Reader for the same topic, opened above this one, may have saved more sections.
+  session.addReadHeadingIds(getSavedProgress(account, session.document)?.readHeadingIds ?? []);
+  session.saveProgress();
+  account.reading.setState({ lastTopicId: session.document.id });
+}
+
+/** The saved position is about to be overwritten, so it becomes the return position. */
+function handlePreviewEnd(account: Account, session: ReaderSession): void {
+  const progress = getSavedProgress(account, session.document);
+  if (progress && !progress.isAtEnd) {
+    session.store.setState({ returnPosition: resolveAnchor(session.document, progress.anchor) });
+  }
+  recordOpening(account, session);
 }
 
 /** Opens `document` once: a content update applies at the next opening, not during reading. */
@@ -46,14 +71,17 @@ export function useReaderSession(document: TopicDocument, target: TopicTarget): 
 
   useFocusEffect(
     useCallback(() => {
-      session.saveProgress();
-      account.reading.setState({ lastTopicId: session.document.id });
+      if (!session.store.getState().isPreview) recordOpening(account, session);
+      const unsubscribe = session.store.subscribe((state, previousState) => {
+        if (previousState.isPreview && !state.isPreview) handlePreviewEnd(account, session);
+      });
       const timer = setInterval(session.flushScroll, SAVE_INTERVAL_MS);
       const subscription = AppState.addEventListener('change', session.flushScroll);
       return () => {
         clearInterval(timer);
         subscription.remove();
         session.flushScroll();
+        unsubscribe();
       };
     }, [account, session]),
   );
