@@ -13,3 +13,7 @@ export function formatMegabytes(byteCount: number): string {
 export function formatQuotes(quotes: string[]): string {
   return quotes.map((quote) => `“${quote}”`).join(', ');
 }
+
+export function formatStreak(dayCount: number): string {
+  return dayCount === 0 ? 'No streak' : `${dayCount}-day streak`;
+}

@@ -66,7 +66,7 @@ test('Home shows a lapsed streak as 0 while offline', async ({ page, app }) => {
   await setDeviceDate(page, 2);
   await app.relaunch();
 
-  await expect(page.getByTestId('daily-case-card')).toContainText('0-day streak');
+  await expect(page.getByTestId('daily-case-card')).toContainText('Start a streak');
 });
 
 test('a wrong device date is reported', async ({ page, app }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspect-screen';
-import { scrollToEnd, scrollToFraction } from './support/reader';
+import { scrollToEnd, scrollToFraction, waitForStablePosition } from './support/reader';
+import { answerItems } from './support/study';
 
 const LEVERS_PATH = '/topic/forces-torque-and-levers';
 
@@ -11,6 +12,40 @@ test('Home offers a new user a first topic from their interests', async ({ page 
 
   await expect(page.getByTestId('start-reading')).toContainText('Forces, torque and levers');
   await inspectScreen(page, 'home-new');
+});
+
+for (const name of ['Simulator', 'Consultation']) {
+  test(`Home shows ${name} without scrolling on a small phone`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.goto('/');
+    await page.getByTestId('start-reading').waitFor();
+
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('a double tap on the Home card opens one Reader', async ({ page }) => {
+  await page.goto('/');
+
+  // Both taps arrive before the Reader covers Home, as they can during a phone's transition.
+  await page.getByTestId('start-reading').evaluate((card: HTMLElement) => {
+    card.click();
+    card.click();
+  });
+  await waitForStablePosition(page);
+
+  await expect(page.getByTestId('reader-list')).toHaveCount(1);
+});
+
+test('Home offers a retake after the quiz of a finished topic', async ({ page, app }) => {
+  await page.goto(LEVERS_PATH);
+  await scrollToEnd(page);
+  await app.tapButton('Take the topic quiz');
+  await answerItems(page, 9);
+
+  await app.relaunch();
+
+  await expect(page.getByRole('button', { name: 'Retake quiz' })).toBeVisible();
 });
 
 test('the Home card names the section and the passage', async ({ page, app }) => {

@@ -26,7 +26,7 @@ test('Home shows the daily case and the path while every request is pending', as
 
   // The timeout is shorter than the request timeout.
   await expect(page.getByTestId('study-path')).toBeVisible({ timeout: 12_000 });
-  await expect(page.getByTestId('daily-case-card')).toContainText('0-day streak');
+  await expect(page.getByTestId('daily-case-card')).toContainText('Start a streak');
 });
 
 test('finishing the topic completes its step', async ({ page, app }) => {

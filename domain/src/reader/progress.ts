@@ -38,7 +38,7 @@ export function createExcerpt(text: string): string {
   const line = text.replace(/\s+/g, ' ');
   return line.length <= EXCERPT_LENGTH
     ? line
-    : line.slice(0, EXCERPT_LENGTH).replace(/\s\S*$/, '…');
+    : line.slice(0, EXCERPT_LENGTH).replace(/[,.;:]?\s\S*$/, '…');
 }
 
 export function estimateMinutesLeft(blocks: Block[], offset: number): number {

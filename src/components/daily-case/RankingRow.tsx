@@ -1,14 +1,14 @@
 import type { RankingEntry } from '@plinth/domain/daily-case/ranking';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
-import { formatCount } from '@/lib/format';
+import { formatCount, formatStreak } from '@/lib/format';
 
 const HIGHLIGHTED_POSITION_COUNT = 3;
 
 export function RankingRow({ entry }: { entry: RankingEntry }) {
   const { position, displayName, streak, score, isMe } = entry;
   const isHighlighted = position <= HIGHLIGHTED_POSITION_COUNT;
-  const detail = isMe ? `You · ${streak}-day streak` : `${streak}-day streak`;
+  const detail = isMe ? `You · ${formatStreak(streak)}` : formatStreak(streak);
   return (
     <View
       testID="ranking-row"

@@ -1,10 +1,10 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { Badge } from '@/components/ui';
 import { useStreak } from '@/lib/daily-case/queries';
+import { formatStreak } from '@/lib/format';
 
 export function StreakBadge({ today }: { today: string }) {
   const { streak } = useStreak(today);
-  return (
-    <Badge icon={Flame} tone={streak > 0 ? 'warning' : 'accent'} label={`${streak}-day streak`} />
-  );
+  if (streak === 0) return <Badge icon={Flame} label="Start a streak" />;
+  return <Badge icon={Flame} tone="warning" label={formatStreak(streak)} />;
 }

@@ -4,10 +4,9 @@ import { ScreenScroll } from '@/components/shell/Screen';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Heading } from '@/components/ui';
 import { useProfile } from '@/lib/account/context';
-import { ConsultationCard } from './ConsultationCard';
 import { DailyCaseCard } from './DailyCaseCard';
 import { ReadingCard } from './ReadingCard';
-import { SimulatorCard } from './SimulatorCard';
+import { Shortcuts } from './Shortcuts';
 import { StudyPathCard } from './StudyPathCard';
 
 function getGreeting(hour: number): string {
@@ -25,10 +24,9 @@ export function HomeScreen() {
         </Heading>
         <ReadingCard />
         <SearchLauncher />
+        <Shortcuts />
         <DailyCaseCard />
         <StudyPathCard />
-        <SimulatorCard />
-        <ConsultationCard />
       </ScreenScroll>
     </TabScreen>
   );

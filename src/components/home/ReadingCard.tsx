@@ -2,6 +2,7 @@ import { canOpenTopic } from '@plinth/domain/pack/access';
 import type { Catalogue } from '@plinth/domain/pack/catalogue';
 import type { ReadingProgress } from '@plinth/domain/reader/progress';
 import { findNextTopic, rankTopicsByInterest } from '@plinth/domain/reader/suggestions';
+import { getActivityKey } from '@plinth/domain/study/study-path';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -51,6 +52,9 @@ function FinishedTopicCard({ progress: { topicId, preview } }: { progress: Readi
   const { isPro } = useProfile();
   const openTopics = useCatalogue().data?.topics.filter((topic) => canOpenTopic(topic, isPro));
   const nextTopic = findNextTopic(openTopics ?? [], topicId);
+  const isQuizComplete = useStore(useAccount().study.path, ({ completedKeys }) =>
+    completedKeys.includes(getActivityKey({ kind: 'topic-quiz', topicId })),
+  );
   return (
     <HeroCard>
       <HeroHeader
@@ -65,11 +69,15 @@ function FinishedTopicCard({ progress: { topicId, preview } }: { progress: Readi
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <HeroButton label="Take the quiz" onPress={() => router.push(`/quiz/${topicId}`)} />
+        <HeroButton
+          label={isQuizComplete ? 'Retake quiz' : 'Take the quiz'}
+          isSecondary={isQuizComplete}
+          onPress={() => router.push(`/quiz/${topicId}`)}
+        />
         {nextTopic && (
           <HeroButton
             label="Next topic"
-            isSecondary
+            isSecondary={!isQuizComplete}
             onPress={() => router.push(getTopicHref(nextTopic.id))}
           />
         )}

@@ -92,7 +92,7 @@ export function SavedScreen() {
 
   return (
     <Screen title="Saved">
-      <View className="px-gutter">
+      <View className="px-gutter pt-2">
         <SegmentedControl label="Saved items" options={TABS} value={tab} onChange={setTab} />
       </View>
       <FlashList<Favourite | Highlight>

@@ -23,7 +23,7 @@ import {
 } from '@/components/ui';
 import { useAccount } from '@/lib/account/context';
 import { useStreak } from '@/lib/daily-case/queries';
-import { formatCount, formatPercent } from '@/lib/format';
+import { formatCount, formatPercent, formatStreak } from '@/lib/format';
 import { useToday } from '@/lib/hooks/use-today';
 import { AccuracyChart } from './AccuracyChart';
 
@@ -51,7 +51,11 @@ function RankingLink({ today }: { today: string }) {
     <Card isFlush>
       <ListRow
         title="Daily case ranking"
-        detail={`${streak}-day streak · best ${bestStreak}`}
+        detail={
+          bestStreak === 0
+            ? 'Answer a case to join'
+            : `${formatStreak(streak)} · best ${bestStreak}`
+        }
         leading={<IconTile icon={Trophy} tone="warning" />}
         onPress={() => router.push('/daily-case?tab=ranking')}
       />

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { getBlockStart } from '../anchor';
-import { createProgress, listCompletedHeadingIds } from '../progress';
+import { createExcerpt, createProgress, listCompletedHeadingIds } from '../progress';
 import { createDocument } from './create-document';
 
 const document = createDocument(['#hip', 'One', 'Two', '#knee', 'Three']);
@@ -22,4 +22,8 @@ test('readFraction ignores headings that no longer exist', () => {
 
 test('the excerpt at a heading is the passage below it', () => {
   expect(createProgressAt(4).preview.excerpt).toBe('Three');
+});
+
+test('a truncated excerpt has no punctuation before its ellipsis', () => {
+  expect(createExcerpt('tendon, '.repeat(40))).toMatch(/tendon…$/);
 });
