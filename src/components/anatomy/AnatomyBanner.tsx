@@ -9,7 +9,7 @@ export function AnatomyBanner() {
         leading={<IconTile icon={Rotate3d} tone="info" />}
         title="Anatomy 3D"
         detail="Turn the body and tap a structure"
-        onPress={() => router.push('/anatomy')}
+        onPress={() => router.navigate('/anatomy')}
       />
     </Card>
   );

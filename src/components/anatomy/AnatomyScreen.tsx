@@ -31,7 +31,7 @@ export function AnatomyScreen() {
           layer={layer}
           frameIndex={frameIndex}
           onRotate={setFrameIndex}
-          onSelect={(id) => router.push(getItemHref({ type: 'anatomy', id }))}
+          onSelect={(id) => router.navigate(getItemHref({ type: 'anatomy', id }))}
         />
         <View role="radiogroup" aria-label="View" className="flex-row justify-center gap-2">
           {Object.entries(FRAME_INDEX_BY_VIEW).map(([view, index]) => (

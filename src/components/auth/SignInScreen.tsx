@@ -28,12 +28,12 @@ export function SignInScreen() {
           <Button
             variant="plain"
             label="Use a one-time code"
-            onPress={() => router.push('/sign-in-code')}
+            onPress={() => router.navigate('/sign-in-code')}
           />
           <Button
             variant="plain"
             label="Forgot your password?"
-            onPress={() => router.push('/reset-password')}
+            onPress={() => router.navigate('/reset-password')}
           />
         </>
       }

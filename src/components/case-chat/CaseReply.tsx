@@ -18,7 +18,7 @@ export function CaseReply({ reply: { text, links, source } }: { reply: CaseChatR
           <Pressable
             key={getItemKey(link)}
             role="link"
-            onPress={() => router.push(getItemHref(link))}
+            onPress={() => router.navigate(getItemHref(link))}
             className="mt-1 min-h-11 flex-row items-center justify-between gap-2 rounded-md bg-accent-soft px-3 py-1.5 active:opacity-70"
           >
             <Text variant="label" color="accent" className="shrink">

@@ -36,7 +36,7 @@ function SuggestedTests({ result: { tests, redFlags } }: { result: Consultation 
             title={name}
             detail={hypothesisNames.join(' · ')}
             hasDivider={index > 0}
-            onPress={() => router.push(getItemHref({ type: 'test', id: testId }))}
+            onPress={() => router.navigate(getItemHref({ type: 'test', id: testId }))}
           />
         ))}
       </Card>

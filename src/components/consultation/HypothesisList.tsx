@@ -23,7 +23,7 @@ export function HypothesisList({ hypotheses, renderAction }: HypothesisListProps
           <ListRow
             title={`${index + 1}. ${hypothesis.name}`}
             onPress={() =>
-              router.push(getItemHref({ type: 'pathology', id: hypothesis.pathologyId }))
+              router.navigate(getItemHref({ type: 'pathology', id: hypothesis.pathologyId }))
             }
           />
           <View className="gap-2.5 px-gutter pb-gutter">

@@ -18,7 +18,7 @@ export function SavedConsultationList() {
                 testID="saved-consultation"
                 title={formatRecordDateTime(createdAt)}
                 detail={findings}
-                onPress={() => router.push(`/consultation/${id}`)}
+                onPress={() => router.navigate(`/consultation/${id}`)}
               />
             )}
           />

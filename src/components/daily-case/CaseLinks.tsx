@@ -39,7 +39,7 @@ export function CaseLinks({ clinicalCase }: { clinicalCase: ClinicalCase }) {
                 title={entry.title}
                 detail={ITEM_TYPE_LABELS[entry.type]}
                 hasDivider={index > 0}
-                onPress={() => router.push(getItemHref(entry))}
+                onPress={() => router.navigate(getItemHref(entry))}
               />
             ))}
           </Card>

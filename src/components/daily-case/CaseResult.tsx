@@ -37,7 +37,11 @@ export function CaseResult({ dailyCase }: { dailyCase: AnsweredCase }) {
         <Text variant="strong">Answer: {options[correctIndex]}</Text>
         <CasePassage title="Clinical reasoning" text={reasoning} />
         <CasePassage title="Management" text={management} />
-        <Button icon={Sparkles} label="Ask AI" onPress={() => router.push(`/case-chat/${date}`)} />
+        <Button
+          icon={Sparkles}
+          label="Ask AI"
+          onPress={() => router.navigate(`/case-chat/${date}`)}
+        />
       </Card>
       <Section title="Why not the others">
         <Card className="gap-3">

@@ -25,7 +25,7 @@ export function ContinueReadingCard({
     <Pressable
       testID="continue-reading"
       role="button"
-      onPress={() => router.push(getTopicHref(topicId))}
+      onPress={() => router.navigate(getTopicHref(topicId))}
       className="active:opacity-90"
     >
       <HeroCard>

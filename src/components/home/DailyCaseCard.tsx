@@ -20,7 +20,11 @@ export function DailyCaseCard() {
   const dailyCase = useDailyCase(today).data;
   const isComplete = dailyCase !== undefined && isAnswered(dailyCase);
   return (
-    <Card testID="daily-case-card" className="gap-2.5" onPress={() => router.push('/daily-case')}>
+    <Card
+      testID="daily-case-card"
+      className="gap-2.5"
+      onPress={() => router.navigate('/daily-case')}
+    >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="overline" color="info">
           Daily case

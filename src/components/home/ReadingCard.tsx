@@ -24,7 +24,7 @@ function FirstTopicCard({ catalogue }: { catalogue: Catalogue }) {
     <Pressable
       testID="start-reading"
       role="button"
-      onPress={() => router.push(getTopicHref(topic.id))}
+      onPress={() => router.navigate(getTopicHref(topic.id))}
       className="active:opacity-90"
     >
       <HeroCard>
@@ -72,13 +72,13 @@ function FinishedTopicCard({ progress: { topicId, preview } }: { progress: Readi
         <HeroButton
           label={isQuizComplete ? 'Retake quiz' : 'Take the quiz'}
           isSecondary={isQuizComplete}
-          onPress={() => router.push(`/quiz/${topicId}`)}
+          onPress={() => router.navigate(`/quiz/${topicId}`)}
         />
         {nextTopic && (
           <HeroButton
             label="Next topic"
             isSecondary={!isQuizComplete}
-            onPress={() => router.push(getTopicHref(nextTopic.id))}
+            onPress={() => router.navigate(getTopicHref(nextTopic.id))}
           />
         )}
       </View>

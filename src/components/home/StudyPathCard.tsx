@@ -77,7 +77,7 @@ export function StudyPathCard() {
             aria-label={`${title}, ${detail}${isComplete ? ', done' : ''}`}
             leading={<StepMarker number={index + 1} isComplete={isComplete} />}
             hasDivider
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         );
       })}

@@ -105,7 +105,7 @@ export function EntryList({
       description="It may be in another part of Plinth."
       action={{
         label: 'Search everything',
-        onPress: () => router.push({ pathname: '/search', params: { q: query } }),
+        onPress: () => router.navigate({ pathname: '/search', params: { q: query } }),
       }}
     />
   );

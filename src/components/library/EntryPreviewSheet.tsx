@@ -41,7 +41,7 @@ export function EntryPreviewSheet({ item, isOpen, onClose }: EntryPreviewSheetPr
 
   function openEntry(): void {
     onClose();
-    router.push(getItemHref(item));
+    router.navigate(getItemHref(item));
   }
 
   return (

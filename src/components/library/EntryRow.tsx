@@ -45,7 +45,7 @@ export const EntryRow = memo(function EntryRow({ entry, hasDivider }: EntryRowPr
     <Pressable
       testID="entry-row"
       role="button"
-      onPress={() => router.push(getItemHref(entry))}
+      onPress={() => router.navigate(getItemHref(entry))}
       className={`min-h-14 flex-row items-center gap-3 border-line px-gutter py-3 active:bg-surface-muted ${hasDivider ? 'border-t' : ''}`}
     >
       {entry.thumbnail ? <Thumbnail path={entry.thumbnail} /> : null}

@@ -51,7 +51,7 @@ function TabContent({ tab }: { tab: LibraryTab }) {
 export function LibraryScreen({ tab }: { tab: LibraryTab }) {
   const actions = (
     <>
-      <IconButton icon={Search} label="Search Plinth" onPress={() => router.push('/search')} />
+      <IconButton icon={Search} label="Search Plinth" onPress={() => router.navigate('/search')} />
       <SavedButton />
     </>
   );

@@ -45,7 +45,7 @@ export function OfflineSettingsScreen() {
             tone="warning"
             title="The full download is part of Pro"
             description="The free topics you have opened already work without a connection."
-            action={{ label: 'See Plinth Pro', onPress: () => router.push('/paywall') }}
+            action={{ label: 'See Plinth Pro', onPress: () => router.navigate('/paywall') }}
           />
         )}
         <RemoveDownloadButton />

@@ -16,14 +16,14 @@ export function PatientsScreen() {
         <IconButton
           icon={ShieldCheck}
           label="Sync and privacy"
-          onPress={() => router.push('/patient/sync')}
+          onPress={() => router.navigate('/patient/sync')}
         />
       }
     >
       <LockGate fallback={<LockedState />}>
         <PatientList
-          onCreate={() => router.push('/patient/new')}
-          onSelect={(patient) => router.push(`/patient/${patient.id}`)}
+          onCreate={() => router.navigate('/patient/new')}
+          onSelect={(patient) => router.navigate(`/patient/${patient.id}`)}
         />
       </LockGate>
     </TabScreen>

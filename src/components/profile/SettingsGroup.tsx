@@ -22,7 +22,7 @@ export function SettingsGroup({ links }: { links: SettingsLink[] }) {
           detail={detail}
           leading={<IconTile icon={icon} tone={tone} size={36} />}
           hasDivider={index > 0}
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
         />
       ))}
     </Card>

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui';
 import { getTopicHref } from '@/lib/navigation';
 
 export function openPassage({ topicId, headingId }: QuizItem): void {
-  router.push(getTopicHref(topicId, { heading: headingId }));
+  router.navigate(getTopicHref(topicId, { heading: headingId }));
 }
 
 export function PassageLink({ item }: { item: QuizItem }) {

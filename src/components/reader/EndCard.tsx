@@ -33,7 +33,10 @@ export function EndCard() {
             </Text>
           </View>
         </View>
-        <Button label="Take the topic quiz" onPress={() => router.push(`/quiz/${document.id}`)} />
+        <Button
+          label="Take the topic quiz"
+          onPress={() => router.navigate(`/quiz/${document.id}`)}
+        />
       </View>
       <NextTopicCard topicId={document.id} />
       <Button

@@ -32,7 +32,9 @@ function TopicExamPoints({ topic }: { topic: TopicSummary }) {
             <Callout key={blockIndex} block={block}>
               <Pressable
                 role="link"
-                onPress={() => router.push(getTopicHref(topic.id, { block: String(blockIndex) }))}
+                onPress={() =>
+                  router.navigate(getTopicHref(topic.id, { block: String(blockIndex) }))
+                }
                 className="-my-2 min-h-11 flex-row items-center gap-2 active:opacity-70"
               >
                 <Text variant="label" color="accent" className="shrink">
@@ -54,7 +56,7 @@ function LockedExamPoints({ topics }: { topics: TopicSummary[] }) {
       icon={Lock}
       title={`${sumBy(topics, (topic) => topic.examPointCount)} more exam points`}
       description={`They are in ${formatCount(topics.length, 'topic')} that Plinth Pro opens.`}
-      action={{ label: 'See plans', onPress: () => router.push('/paywall') }}
+      action={{ label: 'See plans', onPress: () => router.navigate('/paywall') }}
     />
   );
 }

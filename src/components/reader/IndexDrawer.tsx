@@ -27,7 +27,7 @@ export function IndexDrawer({ isOpen, onClose }: { isOpen: boolean; onClose(): v
 
   function openExamPoints(): void {
     onClose();
-    router.push(`/exam-points/${document.subjectId}?topic=${document.id}`);
+    router.navigate(`/exam-points/${document.subjectId}?topic=${document.id}`);
   }
 
   return (

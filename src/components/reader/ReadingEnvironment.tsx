@@ -39,7 +39,7 @@ export function ReadingEnvironment({
   const handleLinkPress = useCallback(
     (href: string) => {
       const item = parseItemLink(href);
-      if (item?.type === 'topic') router.push(getTopicHref(item.id, { from: topicId }));
+      if (item?.type === 'topic') router.navigate(getTopicHref(item.id, { from: topicId }));
       else if (item) setPreview({ item, isOpen: true });
       else if (href.startsWith('https:')) void Linking.openURL(href);
     },

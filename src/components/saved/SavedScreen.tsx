@@ -30,7 +30,7 @@ function FavouriteCard({ favourite: { itemType, itemId, title } }: { favourite: 
         detail={ITEM_TYPE_LABELS[itemType]}
         trailing={null}
         className="flex-1"
-        onPress={() => router.push(getItemHref(item))}
+        onPress={() => router.navigate(getItemHref(item))}
       />
       <FavouriteButton item={item} title={title} />
     </Card>
@@ -55,7 +55,7 @@ function HighlightCard({ highlight }: { highlight: Highlight }) {
       </View>
       <Pressable
         role="button"
-        onPress={() => router.push(getTopicHref(topicId, { highlight: id }))}
+        onPress={() => router.navigate(getTopicHref(topicId, { highlight: id }))}
         className="gap-2.5 px-gutter pb-gutter active:opacity-70"
       >
         <View className="rounded-md bg-highlight p-3">

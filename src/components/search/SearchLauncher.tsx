@@ -8,7 +8,7 @@ export function SearchLauncher() {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push('/search')}
+      onPress={() => router.navigate('/search')}
       className="min-h-12 flex-row items-center gap-2 rounded-md border border-line-strong bg-surface px-3 active:opacity-70"
     >
       <Icon icon={Search} color="muted" size={18} />

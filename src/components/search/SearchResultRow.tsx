@@ -33,7 +33,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   return (
     <Card
       testID="search-result"
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       className="mx-gutter mb-2 flex-row items-center gap-3"
     >
       <View className="flex-1 gap-0.5">

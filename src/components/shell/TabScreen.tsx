@@ -24,7 +24,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps) {
       <Pressable
         role="button"
         aria-label="Profile"
-        onPress={() => router.push('/profile')}
+        onPress={() => router.navigate('/profile')}
         className="p-1 active:opacity-70"
       >
         <Avatar name={displayName} size={36} />

@@ -18,7 +18,7 @@ function PathologyLinks({ pathologyIds }: { pathologyIds: string[] }) {
         hasDivider
         title={entry.title}
         detail="Read about it in the Library"
-        onPress={() => router.push(getItemHref(entry))}
+        onPress={() => router.navigate(getItemHref(entry))}
       />
     ));
 }

@@ -28,7 +28,7 @@ function ScenarioList({ scenarios }: { scenarios: ScenarioListItem[] }) {
   const [sheet, setSheet] = useState<{ scenario: ScenarioListItem; isOpen: boolean } | null>(null);
 
   function openScenario(scenario: ScenarioListItem): void {
-    if (scenario.activeSessionId) router.push(`/simulator/${scenario.activeSessionId}`);
+    if (scenario.activeSessionId) router.navigate(`/simulator/${scenario.activeSessionId}`);
     else setSheet({ scenario, isOpen: true });
   }
 

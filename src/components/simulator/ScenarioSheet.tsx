@@ -15,7 +15,7 @@ export function ScenarioSheet({ scenario, isOpen, onClose }: ScenarioSheetProps)
 
   function openSession(sessionId: string): void {
     onClose();
-    router.push(`/simulator/${sessionId}`);
+    router.navigate(`/simulator/${sessionId}`);
   }
 
   return (

@@ -15,7 +15,7 @@ function AccuracyBar({ stat, subjectName }: { stat: CategoryStat; subjectName: s
       testID="accuracy-bar"
       role="button"
       aria-label={`${subjectName}, ${formatPercent(accuracy)}, ${detail}`}
-      onPress={() => router.push(getGameHref({ mode: 'quiz', category: stat.category }))}
+      onPress={() => router.navigate(getGameHref({ mode: 'quiz', category: stat.category }))}
       className="flex-row items-center gap-3 px-gutter py-3 active:bg-surface-muted"
     >
       <View className="flex-1 gap-1.5">

@@ -18,7 +18,7 @@ export function DueReviewCard({ today }: { today: string }) {
           What you missed comes back just before you would forget it.
         </Text>
       </View>
-      <HeroButton label="Start review" onPress={() => router.push('/review')} />
+      <HeroButton label="Start review" onPress={() => router.navigate('/review')} />
     </HeroCard>
   );
 }

@@ -57,7 +57,7 @@ function RankingLink({ today }: { today: string }) {
             : `${formatStreak(streak)} · best ${bestStreak}`
         }
         leading={<IconTile icon={Trophy} tone="warning" />}
-        onPress={() => router.push('/daily-case?tab=ranking')}
+        onPress={() => router.navigate('/daily-case?tab=ranking')}
       />
     </Card>
   );

@@ -39,7 +39,7 @@ function GameList() {
           detail={GAME_ROWS[mode].detail}
           leading={<IconTile icon={GAME_ROWS[mode].icon} tone={GAME_ROWS[mode].tone} />}
           hasDivider={index > 0}
-          onPress={() => router.push(getGameHref({ mode, ...filters }))}
+          onPress={() => router.navigate(getGameHref({ mode, ...filters }))}
         />
       ))}
     </Card>
@@ -59,7 +59,7 @@ function StatisticsLink({ today }: { today: string }) {
         title="Statistics"
         detail={detail}
         leading={<IconTile icon={ChartColumn} />}
-        onPress={() => router.push('/statistics')}
+        onPress={() => router.navigate('/statistics')}
       />
     </Card>
   );

@@ -42,7 +42,7 @@ export function SummariesScreen() {
               variant="plain"
               icon={GraduationCap}
               label="Exam points only"
-              onPress={() => router.push(`/exam-points/${row.subjectId}`)}
+              onPress={() => router.navigate(`/exam-points/${row.subjectId}`)}
             />
           </View>
         );

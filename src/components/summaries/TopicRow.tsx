@@ -27,10 +27,10 @@ interface TopicRowProps {
   topic: TopicSummary;
   hasDivider?: boolean;
   /** `replace` keeps a run of consecutive topics out of the back stack. */
-  navigation?: 'push' | 'replace';
+  navigation?: 'navigate' | 'replace';
 }
 
-export function TopicRow({ topic, hasDivider, navigation = 'push' }: TopicRowProps) {
+export function TopicRow({ topic, hasDivider, navigation = 'navigate' }: TopicRowProps) {
   const { isPro } = useProfile();
   const readFraction = useStore(
     useAccount().reading,

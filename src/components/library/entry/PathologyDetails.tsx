@@ -23,7 +23,7 @@ function Differentials({ entry }: { entry: PathologyEntry }) {
               {id ? (
                 <ListRow
                   title={name}
-                  onPress={() => router.push(getItemHref({ type: 'pathology', id }))}
+                  onPress={() => router.navigate(getItemHref({ type: 'pathology', id }))}
                 />
               ) : (
                 <Text className="p-gutter">{name}</Text>
@@ -51,7 +51,7 @@ function SharedSymptoms({ symptomIds }: { symptomIds: string[] }) {
             title={name}
             detail={`Also in ${formatCount(pathologyIds.length - 1, 'other pathology', 'other pathologies')}`}
             hasDivider={index > 0}
-            onPress={() => router.push(`/symptom/${id}`)}
+            onPress={() => router.navigate(`/symptom/${id}`)}
           />
         ))}
       </Card>

@@ -38,7 +38,7 @@ export function ScaleDetails({ entry: scale }: { entry: ScaleEntry }) {
       <Button
         icon={Calculator}
         label="Score this scale"
-        onPress={() => router.push(`/scorer/${scale.id}`)}
+        onPress={() => router.navigate(`/scorer/${scale.id}`)}
       />
       <DetailCard title="How to use it" icon={ClipboardList}>
         <Text>{scale.instructions}</Text>

@@ -22,7 +22,7 @@ export function DetailSection({ title, action, children }: DetailSectionProps) {
             variant="plain"
             label={action.verb}
             aria-label={`${action.verb} ${action.noun}`}
-            onPress={() => router.push(action.href)}
+            onPress={() => router.navigate(action.href)}
           />
         )}
       </View>

@@ -26,14 +26,14 @@ export function PatientDetailScreen({ chart }: { chart: PatientChart }) {
     <IconButton
       icon={Pencil}
       label="Edit patient"
-      onPress={() => router.push(`/patient/${patient.id}/edit`)}
+      onPress={() => router.navigate(`/patient/${patient.id}/edit`)}
     />
   );
   const footer = (
     <Button
       icon={NotebookPen}
       label="New session"
-      onPress={() => router.push(`/patient/${patient.id}/session/${randomUUID()}`)}
+      onPress={() => router.navigate(`/patient/${patient.id}/session/${randomUUID()}`)}
     />
   );
 

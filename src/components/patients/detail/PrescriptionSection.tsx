@@ -64,7 +64,7 @@ function PrescriptionRow({ prescription }: { prescription: RecordOf<'prescriptio
           detail={compact([formatDose(fields), fields.note]).join('\n')}
           trailing={null}
           className="flex-1"
-          onPress={() => router.push(`/patient/${patientId}/prescription/${id}`)}
+          onPress={() => router.navigate(`/patient/${patientId}/prescription/${id}`)}
         />
         <DeleteRecordButton record={prescription} name={fields.exerciseName} />
       </View>

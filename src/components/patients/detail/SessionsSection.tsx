@@ -16,7 +16,7 @@ function SessionRow({ session, recordedMs }: { session: RecordOf<'session'>; rec
     <Pressable
       testID="session-row"
       role="button"
-      onPress={() => router.push(`/patient/${session.patientId}/session/${session.id}`)}
+      onPress={() => router.navigate(`/patient/${session.patientId}/session/${session.id}`)}
       className="flex-row items-center gap-3 px-gutter py-3 active:bg-surface-muted"
     >
       <View className="flex-1 gap-1">

@@ -31,7 +31,7 @@ function SuggestionCard({
         title={exercise.title}
         detail={formatDose(prescription)}
         leading={exercise.thumbnail ? <Thumbnail path={exercise.thumbnail} /> : null}
-        onPress={() => router.push(getItemHref(exercise))}
+        onPress={() => router.navigate(getItemHref(exercise))}
       />
       <View className="gap-2.5 px-gutter pb-gutter">
         <Text variant="small" color="muted">

@@ -9,7 +9,7 @@ export function InsightsCard({ patientId }: { patientId: string }) {
         title="AI insights"
         detail="Hypotheses, exercises and a summary"
         leading={<IconTile icon={Sparkles} tone="info" />}
-        onPress={() => router.push(`/patient/${patientId}/insights`)}
+        onPress={() => router.navigate(`/patient/${patientId}/insights`)}
       />
     </Card>
   );

@@ -28,7 +28,7 @@ export function AttachResultScreen({ scaleId, answers, side }: AttachResultParam
           if (!score) return <NotFoundState />;
           return (
             <PatientList
-              onCreate={() => router.push('/patient/new?from=attach')}
+              onCreate={() => router.navigate('/patient/new?from=attach')}
               onSelect={(patient) =>
                 attachResult(patient.id, buildScaleResult(scale, score, validSide))
               }

@@ -23,7 +23,7 @@ export function ScaleResultActions({ scale, score, patientId }: ScaleResultActio
 
   function submitResult(): void {
     if (patientId) return attachResult(patientId, buildScaleResult(scale, score, side));
-    router.push({
+    router.navigate({
       pathname: '/patient/attach',
       params: { scaleId: scale.id, answers: score.optionIndexes.join('-'), side: side ?? '' },
     });

@@ -58,7 +58,7 @@ export function SyncStatusButton() {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push('/patient/sync')}
+      onPress={() => router.navigate('/patient/sync')}
       className="min-h-11 justify-center px-1 active:opacity-70"
     >
       <SyncStatusLine />

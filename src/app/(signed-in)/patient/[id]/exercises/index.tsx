@@ -7,7 +7,7 @@ export default function ExercisePickerRoute() {
     <EntryPickerScreen
       title="Choose an exercise"
       tabs={['exercises', 'stretches']}
-      onSelect={(exerciseId) => router.push(`/patient/${id}/exercises/${exerciseId}`)}
+      onSelect={(exerciseId) => router.navigate(`/patient/${id}/exercises/${exerciseId}`)}
     />
   );
 }

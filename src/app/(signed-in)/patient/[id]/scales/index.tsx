@@ -7,7 +7,7 @@ export default function ScalePickerRoute() {
     <EntryPickerScreen
       title="Choose a scale"
       tabs={['scales']}
-      onSelect={(scaleId) => router.push(`/patient/${id}/scales/${scaleId}`)}
+      onSelect={(scaleId) => router.navigate(`/patient/${id}/scales/${scaleId}`)}
     />
   );
 }
