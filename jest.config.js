@@ -26,6 +26,16 @@ const createProject = (platform) => {
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '\\.css$': '<rootDir>/test/native/support/empty-module.ts',
     },
+    transform: {
+      // The preset's options, plus a plugin for `import()`, which Jest's CommonJS runtime lacks.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
