@@ -17,25 +17,29 @@ async function openFixture(page, body: string) {
   await page.goto(FIXTURE_TOPIC_PATH);
 }
 
-for (const [name, topicPath] of Object.entries({
+for (const [word, topicPath] of Object.entries({
   Photobiomodulation: '/topic/photobiomodulation',
   bronchoconstriction: '/topic/asthma?heading=exercise-induced-bronchoconstriction',
+  metacarpophalangeal: '/topic/osteoarthritis?block=13',
 })) {
-  test(`"${name}" stays on one line of its heading at 320 px and 24 pt`, async ({ page, app }) => {
+  test(`"${word}" stays on one line at 320 px and 24 pt`, async ({ page, app }) => {
     await app.signIn({ isPro: true });
     await page.setViewportSize({ width: 320, height: 640 });
     await page.goto(topicPath);
     await setLargestText(app);
+    const { index } = await waitForStablePosition(page);
 
-    const lineCount = await getReaderList(page)
-      .getByRole('heading', { name })
-      .evaluate((heading, word) => {
-        const startIndex = heading.textContent.indexOf(word);
+    const lineCount = await page
+      .getByTestId(`reader-block-${index}`)
+      .getByText(word)
+      .first()
+      .evaluate((element, text) => {
+        const startIndex = element.textContent.indexOf(text);
         const range = document.createRange();
-        range.setStart(heading.firstChild, startIndex);
-        range.setEnd(heading.firstChild, startIndex + word.length);
+        range.setStart(element.firstChild, startIndex);
+        range.setEnd(element.firstChild, startIndex + text.length);
         return range.getClientRects().length;
-      }, name);
+      }, word);
 
     expect(lineCount).toBe(1);
   });

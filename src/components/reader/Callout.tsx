@@ -8,8 +8,12 @@ import { RADII } from '@/constants/theme';
 import { usePalette } from '@/lib/theme/ThemeScope';
 import { MarkdownContent } from './markdown/MarkdownContent';
 import type { BlockMatches } from './markdown/text-marker';
+import { useTypography } from './markdown/typography';
 
 const PADDING = 16;
+/** Below this column width, long words such as "metacarpophalangeal" need the smaller padding. */
+const NARROW_COLUMN_EM = 13;
+const NARROW_PADDING = 10;
 const BORDER_WIDTH = 1;
 const BORDER_ALPHA_HEX = '40';
 const EXAM = { label: 'Likely on the exam', icon: GraduationCap, tone: 'warning' } as const;
@@ -23,9 +27,11 @@ interface CalloutProps extends PropsWithChildren {
 export function Callout({ block, matches, children }: CalloutProps) {
   const { label, icon, tone } = block.kind === 'exam' ? EXAM : CAUTION;
   const palette = usePalette();
+  const { columnWidth, textSize } = useTypography();
+  const padding = columnWidth < NARROW_COLUMN_EM * textSize ? NARROW_PADDING : PADDING;
   const style = {
     gap: 10,
-    padding: PADDING,
+    padding,
     borderRadius: RADII.lg,
     borderWidth: BORDER_WIDTH,
     borderColor: palette[tone] + BORDER_ALPHA_HEX,
@@ -41,7 +47,7 @@ export function Callout({ block, matches, children }: CalloutProps) {
           {label}
         </Text>
       </View>
-      <MarkdownContent block={block} matches={matches} inset={2 * (PADDING + BORDER_WIDTH)} />
+      <MarkdownContent block={block} matches={matches} inset={2 * (padding + BORDER_WIDTH)} />
       {children}
     </View>
   );
