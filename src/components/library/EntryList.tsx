@@ -12,10 +12,10 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, EmptyState, Heading, Skeleton, Text } from '@/components/ui';
+import { EmptyState, Heading, Skeleton, Text } from '@/components/ui';
 import { formatCount } from '@/lib/format';
 import { useTabEntries } from '@/lib/library/use-tab-entries';
-import { EntryRow } from './EntryRow';
+import { EntryCard } from './EntryRow';
 import { FilterBar } from './FilterBar';
 import { ResultList } from './ResultList';
 
@@ -29,9 +29,7 @@ function renderRow({ item: row }: ListRenderItemInfo<Row>) {
   return typeof row === 'string' ? (
     <Heading className="px-4 py-2">{row}</Heading>
   ) : (
-    <Card isFlush className="mx-gutter mb-2">
-      <EntryRow entry={row} />
-    </Card>
+    <EntryCard entry={row} />
   );
 }
 

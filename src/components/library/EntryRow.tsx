@@ -5,7 +5,7 @@ import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Card, Text } from '@/components/ui';
 import { formatCount } from '@/lib/format';
 import { getItemHref } from '@/lib/navigation';
 import { ReferralBadge } from './Referral';
@@ -32,22 +32,15 @@ function listFacts(entry: LibrarySummary): string[] {
   return compact([getCategoryLabel(entry), regionLabel]);
 }
 
-interface EntryRowProps {
-  entry: LibrarySummary;
-  /** Draws a hairline above the row. */
-  hasDivider?: boolean;
-}
-
-/** One Library entry in a flush `Card`. Pressing it opens the entry. */
-export const EntryRow = memo(function EntryRow({ entry, hasDivider }: EntryRowProps) {
+function EntryContent({ entry }: { entry: LibrarySummary }) {
   const facts = listFacts(entry);
+  const factsLine = facts.length > 0 && (
+    <Text variant="caption" color="info" className="shrink pt-0.5">
+      {facts.join(' · ')}
+    </Text>
+  );
   return (
-    <Pressable
-      testID="entry-row"
-      role="button"
-      onPress={() => router.navigate(getItemHref(entry))}
-      className={`min-h-14 flex-row items-center gap-3 border-line px-gutter py-3 active:bg-surface-muted ${hasDivider ? 'border-t' : ''}`}
-    >
+    <>
       {entry.thumbnail ? <Thumbnail path={entry.thumbnail} /> : null}
       <View className="flex-1 gap-0.5">
         <Text testID="entry-title" variant="strong">
@@ -56,15 +49,48 @@ export const EntryRow = memo(function EntryRow({ entry, hasDivider }: EntryRowPr
         <Text variant="small" color="muted" numberOfLines={2}>
           {entry.summary}
         </Text>
-        {facts.length > 0 && (
-          <View className="flex-row items-center gap-2 pt-0.5">
-            <Text variant="caption" color="info" className="flex-1">
-              {facts.join(' · ')}
-            </Text>
+        {entry.referral ? (
+          <View className="flex-row items-center justify-between gap-2">
+            {factsLine}
             <ReferralBadge referral={entry.referral} />
           </View>
+        ) : (
+          factsLine
         )}
       </View>
+    </>
+  );
+}
+
+interface EntryRowProps {
+  entry: LibrarySummary;
+  /** Draws a hairline above the row. */
+  hasDivider?: boolean;
+}
+
+/** One Library entry in a flush `Card`. Pressing it opens the entry. */
+export const EntryRow = memo(function EntryRow({ entry, hasDivider }: EntryRowProps) {
+  return (
+    <Pressable
+      testID="entry-row"
+      role="button"
+      onPress={() => router.navigate(getItemHref(entry))}
+      className={`min-h-14 flex-row items-center gap-3 border-line px-gutter py-3 active:bg-surface-muted ${hasDivider ? 'border-t' : ''}`}
+    >
+      <EntryContent entry={entry} />
     </Pressable>
   );
 });
+
+/** One Library entry as a card of its own, for a recycling list. */
+export function EntryCard({ entry }: { entry: LibrarySummary }) {
+  return (
+    <Card
+      testID="entry-row"
+      onPress={() => router.navigate(getItemHref(entry))}
+      className="mx-gutter mb-2 flex-row items-center gap-3"
+    >
+      <EntryContent entry={entry} />
+    </Card>
+  );
+}
