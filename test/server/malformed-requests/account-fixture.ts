@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createBlankSession } from '@plinth/domain/records/fields';
 import { expect } from 'vitest';
 import { getDate } from '../../support/daily-case';
 import { PASSWORD, type TestServer } from '../../support/test-server';
@@ -20,13 +21,10 @@ export async function createAccountFixture(server: TestServer) {
     complaint: 'Knee pain',
   });
   const fields = {
-    date: createdAt,
+    ...createBlankSession(),
     notes: 'Knee pain on stairs.',
     pain: 5,
     isDraft: false,
-    transcript: null,
-    summary: null,
-    summaryStatus: 'none',
   };
   await user.request('POST', '/patients/sync', {
     cursor: 0,
