@@ -21,7 +21,11 @@ function isAnswerShortest({ options, answerIndex }: KeyedQuestion): boolean {
 }
 
 /** Rejects `questions` when picking by option length or by one index beats chance clearly. */
-export function checkAnswerKey(file: string, field: string, questions: KeyedQuestion[]): ContentError[] {
+export function checkAnswerKey(
+  file: string,
+  field: string,
+  questions: KeyedQuestion[],
+): ContentError[] {
   if (questions.length < MIN_QUESTION_COUNT) return [];
   const optionCount = Math.min(...questions.map(({ options }) => options.length));
   const maxHitCount = Math.floor(questions.length * (1 / optionCount + MAX_ADVANTAGE));

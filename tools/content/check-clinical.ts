@@ -10,7 +10,8 @@ function checkPatterns(content: Content): ContentError[] {
   for (const { file, entry } of content.concepts) {
     const field = `${entry.id}.patterns`;
     for (const part of entry.patterns.flatMap(parsePattern)) {
-      if (part.hasEmptyPhrase) errors.push({ file, field, message: 'A phrase has only filler words' });
+      if (part.hasEmptyPhrase)
+        errors.push({ file, field, message: 'A phrase has only filler words' });
       for (const id of part.conceptIds.filter((reference) => !conceptIds.has(reference))) {
         errors.push({ file, field, message: `No earlier concept has id "${id}"` });
       }
@@ -34,13 +35,22 @@ function checkRedFlagRules({ concepts, redFlagRules }: Content): ContentError[] 
 function checkDescribedIds(content: Content, idsByType: Map<string, Set<string>>): ContentError[] {
   const references = [
     ...content.presentations.map(({ file, entry }) => ({ file, type: 'pathology', id: entry.id })),
-    ...content.layDescriptions.flatMap(({ file, entry }) => Object.keys(entry.descriptionById).map((id) => ({ file, type: entry.type, id }))),
+    ...content.layDescriptions.flatMap(({ file, entry }) =>
+      Object.keys(entry.descriptionById).map((id) => ({ file, type: entry.type, id })),
+    ),
   ];
   return references
     .filter(({ type, id }) => !idsByType.get(type)?.has(id))
     .map(({ file, type, id }) => ({ file, field: id, message: `No ${type} has id "${id}"` }));
 }
 
-export function checkClinicalContent(content: Content, idsByType: Map<string, Set<string>>): ContentError[] {
-  return [...checkPatterns(content), ...checkRedFlagRules(content), ...checkDescribedIds(content, idsByType)];
+export function checkClinicalContent(
+  content: Content,
+  idsByType: Map<string, Set<string>>,
+): ContentError[] {
+  return [
+    ...checkPatterns(content),
+    ...checkRedFlagRules(content),
+    ...checkDescribedIds(content, idsByType),
+  ];
 }

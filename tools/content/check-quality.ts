@@ -53,7 +53,9 @@ function findDuplicatePrompts(content: Content): ContentError[] {
     const normalizedPrompt = foldText(prompt).replace(/\s+/g, ' ').trim();
     const previousLocation = locationByPrompt.get(normalizedPrompt);
     locationByPrompt.set(normalizedPrompt, `"${id}" in ${path.relative(content.directory, file)}`);
-    return previousLocation ? [{ file, field: `${id}.prompt`, message: `Duplicates the prompt of ${previousLocation}` }] : [];
+    return previousLocation
+      ? [{ file, field: `${id}.prompt`, message: `Duplicates the prompt of ${previousLocation}` }]
+      : [];
   });
 }
 
@@ -90,11 +92,19 @@ export function checkQuality(content: Content): ContentError[] {
     ...findDuplicatePrompts(content),
     ...content.subjects.flatMap(({ entry }) => checkSubjectAnswerKey(content, entry.id)),
     ...checkFields(content.tests, ['steps', 'positiveCriteria', 'interpretation'], 55),
-    ...checkFields(content.pathologies, ['signs', 'symptoms', 'causes', 'riskFactors', 'treatment'], 90),
+    ...checkFields(
+      content.pathologies,
+      ['signs', 'symptoms', 'causes', 'riskFactors', 'treatment'],
+      90,
+    ),
     ...checkFields(content.glossary, ['definition'], 10),
     ...checkFields(content.anatomy, ['description'], 25),
     ...checkFields(content.exercises, ['technique'], 30),
-    ...checkFields(content.cases, ['patient', 'history', 'reasoning', 'rebuttals', 'management'], 160),
+    ...checkFields(
+      content.cases,
+      ['patient', 'history', 'reasoning', 'rebuttals', 'management'],
+      160,
+    ),
     ...checkAnswerKey(path.join(content.directory, 'cases'), 'answer key', caseQuestions),
     ...checkSimulator(content),
   ];

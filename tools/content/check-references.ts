@@ -101,7 +101,9 @@ export function checkReferences(content: Content): ContentError[] {
     ...missingTopicErrors,
     ...checkClinicalContent(content, idsByType),
     ...Object.values(collections).flatMap(findDuplicateIds),
-    ...Object.values(collections).flat().flatMap((entry) => findUnknownIds(entry, idsByType)),
+    ...Object.values(collections)
+      .flat()
+      .flatMap((entry) => findUnknownIds(entry, idsByType)),
     ...content.topics.flatMap((topic) => checkTopic(topic, content, idsByType)),
   ];
 }

@@ -11,8 +11,17 @@ import {
   type TopicFrontMatter,
 } from '@plinth/domain/content/curriculum';
 import { exerciseSchema } from '@plinth/domain/content/exercise';
-import { benignPresentationSchema, presentationSchema, redFlagRuleSchema } from '@plinth/domain/content/clinical-rules';
-import { conceptSchema, layDescriptionsSchema, layTermSchema, shorthandSchema } from '@plinth/domain/content/lexicon';
+import {
+  benignPresentationSchema,
+  presentationSchema,
+  redFlagRuleSchema,
+} from '@plinth/domain/content/clinical-rules';
+import {
+  conceptSchema,
+  layDescriptionsSchema,
+  layTermSchema,
+  shorthandSchema,
+} from '@plinth/domain/content/lexicon';
 import {
   clinicalTestSchema,
   glossaryTermSchema,
@@ -64,7 +73,10 @@ export function loadContent(directory: string) {
     layDescriptions: reader.readDirectory('clinical/lay-descriptions', layDescriptionsSchema),
     redFlagRules: reader.readDirectory('clinical/red-flags', redFlagRuleSchema),
     presentations: reader.readDirectory('clinical/presentations', presentationSchema),
-    benignPresentations: reader.readFile(path.join(directory, 'clinical/benign-presentations.yaml'), benignPresentationSchema),
+    benignPresentations: reader.readFile(
+      path.join(directory, 'clinical/benign-presentations.yaml'),
+      benignPresentationSchema,
+    ),
     symptoms: reader.readFile(path.join(directory, 'symptoms.yaml'), symptomSchema),
     pathologies: reader.readDirectory('pathologies', pathologySchema),
     anatomy: reader.readDirectory('anatomy', anatomyItemSchema),
@@ -72,8 +84,14 @@ export function loadContent(directory: string) {
     glossary: reader.readDirectory('glossary', glossaryTermSchema),
     cases: reader.readDirectory('cases', clinicalCaseSchema),
     scenarios: reader.readDirectory('scenarios', scenarioSchema),
-    simulatorQuestions: reader.readDirectory('questions/simulator', createQuestionSetSchema(SIMULATOR_INTENTS)),
-    caseChatQuestions: reader.readDirectory('questions/case-chat', createQuestionSetSchema(CASE_CHAT_INTENTS)),
+    simulatorQuestions: reader.readDirectory(
+      'questions/simulator',
+      createQuestionSetSchema(SIMULATOR_INTENTS),
+    ),
+    caseChatQuestions: reader.readDirectory(
+      'questions/case-chat',
+      createQuestionSetSchema(CASE_CHAT_INTENTS),
+    ),
   };
   return { content, errors: reader.errors };
 }

@@ -46,7 +46,10 @@ export function splitBlocks(title: string, body: string, resolveImage: ImageReso
 
   function createBlock(tokens: Token[]): Block {
     const [opening, inline] = tokens;
-    const markdown = lines.slice(...(opening?.map ?? [])).join('\n').trimEnd();
+    const markdown = lines
+      .slice(...(opening?.map ?? []))
+      .join('\n')
+      .trimEnd();
     const fields = extractText(tokens);
 
     if (opening?.type === 'heading_open') {

@@ -22,16 +22,19 @@ const scaleOptionSchema = z.strictObject({
   alert: textSchema.optional(),
 });
 
-const scaleItemSchema = z.strictObject({
-  text: textSchema,
-  input: z.enum(['radio', 'slider']).default('radio'),
-  /** Items with the same subscale name get a subtotal beside the total. */
-  subscale: textSchema.optional(),
-  options: z.array(scaleOptionSchema).min(2),
-}).refine(
-  ({ input, options }) => input !== 'slider' || options.every(({ points }, index) => points === index),
-  { path: ['options'], message: 'The points of each slider option must equal its index' },
-);
+const scaleItemSchema = z
+  .strictObject({
+    text: textSchema,
+    input: z.enum(['radio', 'slider']).default('radio'),
+    /** Items with the same subscale name get a subtotal beside the total. */
+    subscale: textSchema.optional(),
+    options: z.array(scaleOptionSchema).min(2),
+  })
+  .refine(
+    ({ input, options }) =>
+      input !== 'slider' || options.every(({ points }, index) => points === index),
+    { path: ['options'], message: 'The points of each slider option must equal its index' },
+  );
 
 export const scaleSchema = z.strictObject({
   id: slugSchema,

@@ -23,7 +23,9 @@ export function createBlobStore(api: ApiClient, files: Files, directory: string)
 
   async function download(file: PackFile, signal?: AbortSignal): Promise<void> {
     const url = `/pack/files/${file.path}`;
-    const bytes = new Uint8Array(await api.request<ArrayBuffer>({ url, signal, responseType: 'arraybuffer' }));
+    const bytes = new Uint8Array(
+      await api.request<ArrayBuffer>({ url, signal, responseType: 'arraybuffer' }),
+    );
     if ((await computeSha256(bytes)) !== file.sha256) {
       throw new AppError('hash_mismatch', 'The download arrived damaged. Try again.');
     }
@@ -31,7 +33,11 @@ export function createBlobStore(api: ApiClient, files: Files, directory: string)
   }
 
   /** Starts no download after the first failure, and settles only when none is in flight. */
-  async function downloadAll(packFiles: PackFile[], onDownloaded: (file: PackFile) => void, signal?: AbortSignal) {
+  async function downloadAll(
+    packFiles: PackFile[],
+    onDownloaded: (file: PackFile) => void,
+    signal?: AbortSignal,
+  ) {
     const limit = pLimit(DOWNLOAD_CONCURRENCY);
     const errors: unknown[] = [];
 

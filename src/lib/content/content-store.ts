@@ -33,7 +33,13 @@ interface SyncOptions {
 const sumBytes = (packFiles: PackFile[]) => sumBy(packFiles, (file) => file.sizeBytes);
 
 /** The one loader of pack files: from the device when installed, otherwise from the server. */
-export function createContentStore({ api, files, directory, isPro, onFilesChanged }: ContentStoreOptions) {
+export function createContentStore({
+  api,
+  files,
+  directory,
+  isPro,
+  onFilesChanged,
+}: ContentStoreOptions) {
   const blobs = createBlobStore(api, files, `${directory}/blobs`);
   const index = createInstalledIndex(files, `${directory}/index.json`);
   const { fetchManifest, runWithManifest } = createManifestClient(api);
@@ -62,7 +68,10 @@ export function createContentStore({ api, files, directory, isPro, onFilesChange
     return blobs.getPath(await runWithManifest((manifest) => installFile(path, manifest)));
   }
 
-  async function downloadMissingFiles(targetFiles: PackFile[], { signal, onProgress }: SyncOptions) {
+  async function downloadMissingFiles(
+    targetFiles: PackFile[],
+    { signal, onProgress }: SyncOptions,
+  ) {
     const missingFiles = await blobs.listMissing(targetFiles);
     const totalBytes = sumBytes(targetFiles);
     let storedBytes = totalBytes - sumBytes(missingFiles);
@@ -82,7 +91,9 @@ export function createContentStore({ api, files, directory, isPro, onFilesChange
     await updateIndex();
     const after = await index.load();
     const paths = [...before.keys(), ...after.keys()];
-    onFilesChanged(new Set(paths.filter((path) => before.get(path)?.sha256 !== after.get(path)?.sha256)));
+    onFilesChanged(
+      new Set(paths.filter((path) => before.get(path)?.sha256 !== after.get(path)?.sha256)),
+    );
   }
 
   /** Downloads every changed file before it replaces any, so old files serve until then. */

@@ -14,7 +14,9 @@ export function createManifestClient(api: ApiClient) {
   }
 
   /** Runs `action` with the cached manifest, and once more with a fresh one if that was stale. */
-  async function runWithManifest<Result>(action: (manifest: Manifest) => Promise<Result>): Promise<Result> {
+  async function runWithManifest<Result>(
+    action: (manifest: Manifest) => Promise<Result>,
+  ): Promise<Result> {
     try {
       return await action(cachedManifest ?? (await fetchManifest()));
     } catch (error) {

@@ -22,7 +22,10 @@ export type PackState = 'none' | 'downloading' | 'paused' | 'failed' | 'ready';
 
 const IDLE_TRANSFER: PackTransfer = { isActive: false, progress: null, error: null };
 
-export function getPackState({ mode, completePack }: PackSettings, transfer: PackTransfer): PackState {
+export function getPackState(
+  { mode, completePack }: PackSettings,
+  transfer: PackTransfer,
+): PackState {
   if (mode === 'off') return 'none';
   if (mode === 'paused') return 'paused';
   // Checking for an update, or failing to, leaves a complete pack ready.
@@ -52,7 +55,9 @@ export async function openOfflinePack(prefix: string, content: ContentStore, isP
         onProgress: (progress) => transfer.setState({ progress }),
       });
       if (settings.getState().completePack?.version !== version) {
-        settings.setState({ completePack: { version, sizeBytes, downloadedAt: new Date().toISOString() } });
+        settings.setState({
+          completePack: { version, sizeBytes, downloadedAt: new Date().toISOString() },
+        });
       }
       transfer.setState(IDLE_TRANSFER);
     } catch (error) {

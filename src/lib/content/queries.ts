@@ -23,9 +23,14 @@ export function usePackFile<Value>(path: string) {
 
 export function usePackFileUri(path: string) {
   const { content } = useAccount();
-  return useQuery({ queryKey: ['pack', path, 'uri'], queryFn: () => content.getUri(path), staleTime: Infinity });
+  return useQuery({
+    queryKey: ['pack', path, 'uri'],
+    queryFn: () => content.getUri(path),
+    staleTime: Infinity,
+  });
 }
 
 export const useCatalogue = () => usePackFile<Catalogue>(CATALOGUE_PATH);
 export const useTopic = (topicId: string) => usePackFile<TopicDocument>(getTopicPath(topicId));
-export const useSubjectQuiz = (subjectId: string) => usePackFile<QuizItem[]>(getQuizPath(subjectId));
+export const useSubjectQuiz = (subjectId: string) =>
+  usePackFile<QuizItem[]>(getQuizPath(subjectId));

@@ -1,16 +1,25 @@
 import { scaleSchema, type Scale } from '@plinth/domain/content/scale';
-import { getTotalRange, listAlerts, listSubtotals, scoreScale } from '@plinth/domain/scales/scoring';
+import {
+  getTotalRange,
+  listAlerts,
+  listSubtotals,
+  scoreScale,
+} from '@plinth/domain/scales/scoring';
 import { describe, expect, it } from 'vitest';
 import { CONTENT_SOURCE_DIRECTORY } from '../../directories';
 import { SourceReader } from '../source-reader';
 import { PUBLISHED_RANGES } from './published-ranges';
 
-const scales = new SourceReader(CONTENT_SOURCE_DIRECTORY).readDirectory('scales', scaleSchema).map(({ entry }) => entry);
+const scales = new SourceReader(CONTENT_SOURCE_DIRECTORY)
+  .readDirectory('scales', scaleSchema)
+  .map(({ entry }) => entry);
 const getScale = (id: string) => scales.find((scale) => scale.id === id);
 
 function listReachableTotals({ items }: Scale): number[] {
   return items.reduce(
-    (totals, { options }) => [...new Set(totals.flatMap((total) => options.map(({ points }) => total + points)))],
+    (totals, { options }) => [
+      ...new Set(totals.flatMap((total) => options.map(({ points }) => total + points))),
+    ],
     [0],
   );
 }
@@ -53,7 +62,9 @@ it('scores "No" on items 1, 5, 7, 11 and 13 of the GDS-15', () => {
 it.each([1, 2, 3])('alerts on option %i of PHQ-9 item 9 before any other answer', (optionIndex) => {
   const answers = [...Array(8).fill(null), optionIndex];
 
-  expect(listAlerts(getScale('phq-9'), answers)).toEqual([expect.stringContaining('suicide risk assessment')]);
+  expect(listAlerts(getScale('phq-9'), answers)).toEqual([
+    expect.stringContaining('suicide risk assessment'),
+  ]);
 });
 
 it('reports the three parts of the Glasgow Coma Scale', () => {

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { splitBlocks } from '../split-blocks';
 
-const splitBody = (body: string) => splitBlocks('Title', body, (path) => ({ path, aspectRatio: 2 })).slice(1);
+const splitBody = (body: string) =>
+  splitBlocks('Title', body, (path) => ({ path, aspectRatio: 2 })).slice(1);
 
 test('a callout keeps its nested Markdown and loses its marker', () => {
   expect(splitBody('> [!EXAM]\n> Roots:\n>\n> - **C5**\n> - C6')).toMatchObject([
@@ -24,7 +25,10 @@ test('an image alone in its paragraph is a figure', () => {
 });
 
 const markdownArbitrary = fc
-  .array(fc.tuple(fc.constantFrom('', '## ', '### ', '- ', '1. ', '> ', '> [!EXAM]\n> '), fc.lorem()), { minLength: 1 })
+  .array(
+    fc.tuple(fc.constantFrom('', '## ', '### ', '- ', '1. ', '> ', '> [!EXAM]\n> '), fc.lorem()),
+    { minLength: 1 },
+  )
   .map((parts) => ({
     body: parts.map((part) => part.join('')).join('\n\n'),
     text: parts.map(([, words]) => words).join('\n'),
@@ -33,7 +37,11 @@ const markdownArbitrary = fc
 test('the blocks hold all of the text, in order', () => {
   fc.assert(
     fc.property(markdownArbitrary, ({ body, text }) => {
-      expect(splitBody(body).map((block) => block.text).join('\n')).toBe(text);
+      expect(
+        splitBody(body)
+          .map((block) => block.text)
+          .join('\n'),
+      ).toBe(text);
     }),
   );
 });

@@ -2,9 +2,21 @@ import { SAVE_FAILED_MESSAGE } from '@/constants/messages';
 import { AppError } from '../../api/errors';
 import { createPackHarness } from './pack-harness';
 
-const FIRST_PACK = { 'catalogue.json': 'catalogue 1', 'free.json': 'free 1', 'old.json': 'old 1', 'paid.json': 'paid 1' };
-const SECOND_PACK = { 'catalogue.json': 'catalogue 2', 'free.json': 'free 1', 'new.json': 'new 2', 'paid.json': 'paid 2' };
-const LARGE_PACK = Object.fromEntries(Array.from({ length: 50 }, (_, index) => [`${index}.json`, `file ${index}`]));
+const FIRST_PACK = {
+  'catalogue.json': 'catalogue 1',
+  'free.json': 'free 1',
+  'old.json': 'old 1',
+  'paid.json': 'paid 1',
+};
+const SECOND_PACK = {
+  'catalogue.json': 'catalogue 2',
+  'free.json': 'free 1',
+  'new.json': 'new 2',
+  'paid.json': 'paid 2',
+};
+const LARGE_PACK = Object.fromEntries(
+  Array.from({ length: 50 }, (_, index) => [`${index}.json`, `file ${index}`]),
+);
 
 function failRequestsFor(server, failingPath: string | null) {
   server.interceptFile = (path) => {
@@ -59,7 +71,9 @@ describe('download', () => {
 
     const { content } = await launchApp();
 
-    expect(await Promise.all(Object.keys(FIRST_PACK).map(content.readJson))).toEqual(Object.values(FIRST_PACK));
+    expect(await Promise.all(Object.keys(FIRST_PACK).map(content.readJson))).toEqual(
+      Object.values(FIRST_PACK),
+    );
   });
 
   test('after a failure and a relaunch, requests only the missing file', async () => {
@@ -175,7 +189,9 @@ describe('update', () => {
 
     await pack.sync();
 
-    expect(onFilesChanged).toHaveBeenLastCalledWith(new Set(['catalogue.json', 'new.json', 'paid.json', 'old.json']));
+    expect(onFilesChanged).toHaveBeenLastCalledWith(
+      new Set(['catalogue.json', 'new.json', 'paid.json', 'old.json']),
+    );
   });
 
   test('the old pack serves until the new one is whole', async () => {
@@ -185,7 +201,9 @@ describe('update', () => {
 
     await expect(pack.sync()).rejects.toMatchObject({ code: 'offline' });
 
-    expect(await Promise.all(Object.keys(FIRST_PACK).map(content.readJson))).toEqual(Object.values(FIRST_PACK));
+    expect(await Promise.all(Object.keys(FIRST_PACK).map(content.readJson))).toEqual(
+      Object.values(FIRST_PACK),
+    );
   });
 
   test('a paused update replaces no file', async () => {

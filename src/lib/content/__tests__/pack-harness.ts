@@ -32,7 +32,12 @@ function createPackServer(initialValues: Record<string, string>) {
       if (knownVersion === version) return '';
       const files = Object.entries(valuesByPath).map(([path, value]) => {
         const json = JSON.stringify(value);
-        return { path, sha256: computeSha256(json), sizeBytes: json.length, paid: path.startsWith('paid') };
+        return {
+          path,
+          sha256: computeSha256(json),
+          sizeBytes: json.length,
+          paid: path.startsWith('paid'),
+        };
       });
       const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
       return { formatVersion: 1, version, sizeBytes, files };
@@ -60,7 +65,9 @@ export function createPackHarness(valuesByPath: Record<string, string>) {
     canWrite: (_path: string) => true,
     async listBlobValues(): Promise<string[]> {
       const names = await storage.list(`${directory}/blobs`);
-      const texts = await Promise.all(names.map((name) => storage.readText(`${directory}/blobs/${name}`)));
+      const texts = await Promise.all(
+        names.map((name) => storage.readText(`${directory}/blobs/${name}`)),
+      );
       return texts.map((text) => JSON.parse(text)).sort();
     },
   };
