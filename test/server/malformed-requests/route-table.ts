@@ -3,10 +3,13 @@ import { startFileServer } from '../../support/file-server';
 
 /** Starts a test server, and collects its routes and the ones whose handler a request reached. */
 export async function startObservedServer() {
-  const routes = [];
+  // The channel also reports the stand-in speech server, which is another Fastify instance.
+  const routesByHttpServer = new Map();
   const reachedRouteNames = new Set<string>();
 
   function observeRoutes({ fastify }) {
+    const routes = [];
+    routesByHttpServer.set(fastify.server, routes);
     fastify.addHook('onRoute', ({ method, url, schema = {} }) => {
       // HEAD repeats GET, and OPTIONS is answered by the CORS plugin.
       if (method !== 'HEAD' && method !== 'OPTIONS')
@@ -20,5 +23,5 @@ export async function startObservedServer() {
   subscribe('fastify.initialization', observeRoutes);
   const server = await startFileServer();
   unsubscribe('fastify.initialization', observeRoutes);
-  return { server, routes, reachedRouteNames };
+  return { server, routes: routesByHttpServer.get(server.fastify.server), reachedRouteNames };
 }
