@@ -25,6 +25,33 @@ async function createUserWithPhone() {
 }
 
 describe('sign-in by emailed code', () => {
+  test('revokes the password and sessions of whoever registered the email first', async () => {
+    const firstRegistrant = await server.createUser();
+    const { email } = firstRegistrant;
+    await server.request('POST', '/auth/sign-up', {
+      email,
+      password: 'the owner tries',
+      displayName: 'Owner',
+    });
+    await requestCode(email);
+
+    await confirmCode(email, await takeCode(server, email));
+
+    expect((await firstRegistrant.request('GET', '/profile')).status).toBe(401);
+    expect(
+      (await server.request('POST', '/auth/sign-in', { email, password: PASSWORD })).status,
+    ).toBe(401);
+  });
+
+  test('keeps the other sessions of an uncontested account', async () => {
+    const user = await server.createUser();
+    await requestCode(user.email);
+
+    await confirmCode(user.email, await takeCode(server, user.email));
+
+    expect((await user.request('GET', '/profile')).status).toBe(200);
+  });
+
   test('opens a session for the account', async () => {
     const { id, email } = await server.createUser();
     await requestCode(email);

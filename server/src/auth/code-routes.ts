@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   codeChannelSchema,
   resetConfirmationSchema,
@@ -13,7 +14,7 @@ import { runInTransaction } from '../database/pool';
 import { setPhoneNumber } from '../profile/queries';
 import { createCodeSender } from './code-sender';
 import { redeemCode, type CodePurpose } from './codes';
-import { findUserByEmail, replacePassword } from './queries';
+import { findUserByEmail, replacePassword, setEmailContested } from './queries';
 import { createSession } from './sessions';
 
 const channelsSchema = { response: { 200: z.object({ channels: z.array(codeChannelSchema) }) } };
@@ -32,6 +33,14 @@ export const codeRoutes: FastifyPluginAsyncZod = async (server) => {
     return redeemCode(database, { userId: user?.id, purpose }, code);
   }
 
+  function replaceCredentials(userId: string, password: string): Promise<void> {
+    return runInTransaction(database, async (transaction) => {
+      await replacePassword(transaction, userId, password);
+      // Whoever knew the previous password could have confirmed their own number.
+      await setPhoneNumber(transaction, userId, null);
+    });
+  }
+
   server.post('/auth/reset', { schema: { body: resetRequestSchema } }, async ({ body }, reply) => {
     await requestCode({ email: body.email, purpose: 'reset', channel: 'email' });
     return reply.code(202).send({});
@@ -42,11 +51,8 @@ export const codeRoutes: FastifyPluginAsyncZod = async (server) => {
     { schema: { body: resetConfirmationSchema, response } },
     async ({ body }) => {
       const userId = await redeemCodeByEmail(body, 'reset');
-      await runInTransaction(database, async (transaction) => {
-        await replacePassword(transaction, userId, body.password);
-        // Whoever knew the previous password could have confirmed their own number.
-        await setPhoneNumber(transaction, userId, null);
-      });
+      await replaceCredentials(userId, body.password);
+      await setEmailContested(database, body.email, false);
       return createSession(database, userId);
     },
   );
@@ -61,6 +67,13 @@ export const codeRoutes: FastifyPluginAsyncZod = async (server) => {
   server.post(
     '/auth/code/confirm',
     { schema: { body: signInCodeConfirmationSchema, response } },
-    async ({ body }) => createSession(database, await redeemCodeByEmail(body, 'sign-in')),
+    async ({ body }) => {
+      const userId = await redeemCodeByEmail(body, 'sign-in');
+      // Sign-up does not verify the email, so a contested account may have been created by someone
+      // other than the email's owner. Their password and sessions must not outlive this sign-in.
+      const user = await findUserByEmail(database, body.email);
+      if (user?.isEmailContested) await replaceCredentials(userId, randomUUID());
+      return createSession(database, userId);
+    },
   );
 };

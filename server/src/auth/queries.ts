@@ -26,8 +26,10 @@ export async function findUserByEmail(database: Queryable, email: string) {
     id: string;
     passwordHash: string;
     phoneNumber: string | null;
+    isEmailContested: boolean;
   }>(
-    `SELECT id, password_hash AS "passwordHash", phone_number AS "phoneNumber"
+    `SELECT id, password_hash AS "passwordHash", phone_number AS "phoneNumber",
+            is_email_contested AS "isEmailContested"
      FROM users WHERE email = $1`,
     [email],
   );
@@ -56,6 +58,13 @@ export async function replacePassword(
      UPDATE users SET password_hash = $2 WHERE id = $1`,
     [userId, await hashPassword(password), keptTokenHash],
   );
+}
+
+export async function setEmailContested(database: Queryable, email: string, isContested: boolean) {
+  await database.query('UPDATE users SET is_email_contested = $2 WHERE email = $1', [
+    email,
+    isContested,
+  ]);
 }
 
 /** Every user-owned table cascades from `users`. */

@@ -6,7 +6,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { HttpError } from '../http/errors';
 import { createRateLimit } from '../http/rate-limit';
 import { codeRoutes } from './code-routes';
-import { findUserByEmail, hashPassword, insertUser } from './queries';
+import { findUserByEmail, hashPassword, insertUser, setEmailContested } from './queries';
 import { createSession, revokeSession } from './sessions';
 
 export const authRoutes: FastifyPluginAsyncZod = async (server) => {
@@ -31,6 +31,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (server) => {
   server.post('/auth/sign-up', { schema: { body: signUpSchema, response } }, async ({ body }) => {
     const userId = await insertUser(database, body);
     if (!userId) {
+      await setEmailContested(database, body.email, true);
       throw new HttpError(
         409,
         'email_taken',
