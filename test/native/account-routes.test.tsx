@@ -28,7 +28,7 @@ test('the background sync toggle schedules the task at a 12-hour interval', asyn
   const services = await renderApp('/settings/offline', { profile: PRO_PROFILE });
   await expectTextOnScreen('Background sync');
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(await screen.findByRole('switch'), 'valueChange', true);
 
   expect(services.backgroundSync.schedule.mock.calls).toEqual([[720]]);
 });

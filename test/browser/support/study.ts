@@ -1,19 +1,10 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
-import type { Catalogue } from '@plinth/domain/pack/catalogue';
-import { CATALOGUE_PATH, getQuizPath } from '@plinth/domain/pack/paths';
+import { getQuizPath } from '@plinth/domain/pack/paths';
 import type { QuizItem } from '@plinth/domain/pack/quiz';
-import { CONTENT_OUTPUT_DIRECTORY } from '../../../tools/directories';
+import { readBuiltCatalogue, readPackJson } from '../../support/built-pack';
 
-function readPackFile(packPath: string) {
-  return JSON.parse(readFileSync(path.join(CONTENT_OUTPUT_DIRECTORY, 'pack', packPath), 'utf8'));
-}
-
-const CATALOGUE: Catalogue = readPackFile(CATALOGUE_PATH);
-
-export const QUIZ_ITEMS: QuizItem[] = CATALOGUE.subjects.flatMap(({ id }) =>
-  readPackFile(getQuizPath(id)),
+export const QUIZ_ITEMS: QuizItem[] = readBuiltCatalogue().subjects.flatMap(({ id }) =>
+  readPackJson(getQuizPath(id)),
 );
 
 /** Returns the item on screen. */

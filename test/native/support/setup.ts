@@ -7,10 +7,12 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-crypto', () => {
-  const { webcrypto, randomUUID } = jest.requireActual('node:crypto');
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
   return {
     CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-    digest: (algorithm, bytes) => webcrypto.subtle.digest(algorithm, bytes),
+    // Synchronous, because fake timers would let a query time out during thread-pool work.
+    digest: async (_algorithm, bytes) =>
+      new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
     randomUUID,
   };
 });
