@@ -1,9 +1,10 @@
 import type { PatientChart } from '@plinth/domain/records/chart';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useRef } from 'react';
 import { Screen, ScreenScroll } from '@/components/shell/Screen';
 import { Button, IconButton } from '@/components/ui';
 import { useDeleteRecord } from '@/lib/records/use-delete-record';
@@ -22,6 +23,14 @@ export function PatientDetailScreen({ chart }: { chart: PatientChart }) {
   const { patient } = chart;
   const deletion = useDeleteRecord(() => router.dismissTo('/patients'));
 
+  // One id for each visit to this screen, so a double tap opens one session.
+  const newSessionIdRef = useRef('');
+  useFocusEffect(
+    useCallback(() => {
+      newSessionIdRef.current = randomUUID();
+    }, []),
+  );
+
   const actions = (
     <IconButton
       icon={Pencil}
@@ -33,7 +42,7 @@ export function PatientDetailScreen({ chart }: { chart: PatientChart }) {
     <Button
       icon={NotebookPen}
       label="New session"
-      onPress={() => router.navigate(`/patient/${patient.id}/session/${randomUUID()}`)}
+      onPress={() => router.navigate(`/patient/${patient.id}/session/${newSessionIdRef.current}`)}
     />
   );
 
