@@ -18,7 +18,7 @@ const MAX_PREVIEW_WORD_COUNT = 400;
 export interface ReaderState extends ReadingState {
   /** The position before the latest run of jumps. */
   returnPosition: Position | null;
-  /** True while the user only views a linked passage. No progress is saved during a preview. */
+  /** True while the user only views a linked passage, which leaves the saved position as it is. */
   isPreview: boolean;
 }
 

@@ -36,18 +36,17 @@ function openReaderSession(account: Account, document: TopicDocument, target: To
   const progress = getSavedProgress(account, document);
   const savedPosition = progress ? resolveAnchor(document, progress.anchor) : null;
   const targetPosition = resolveTarget(account, document, target);
-  const hasReadingHistory = account.reading.getState().lastTopicId !== null;
   const initialState = {
     position: targetPosition ?? savedPosition ?? getBlockStart(0),
     returnPosition: null,
     readHeadingIds: progress?.readHeadingIds ?? [],
     isAtEnd: !targetPosition && (progress?.isAtEnd ?? false),
-    isPreview: targetPosition !== null && hasReadingHistory,
+    isPreview: targetPosition !== null && savedPosition !== null,
   };
   return createReaderSession(document, initialState, account.reading.saveProgress);
 }
 
-/** Makes the topic and position of `session` the ones that Home continues. */
+/** Makes the topic of `session` the one that Home continues. */
 function recordOpening(account: Account, session: ReaderSession): void {
   // A second Reader for the same topic, opened above this one, may have saved more sections.
   session.addReadHeadingIds(getSavedProgress(account, session.document)?.readHeadingIds ?? []);
@@ -61,7 +60,6 @@ function handlePreviewEnd(account: Account, session: ReaderSession): void {
   if (progress && !progress.isAtEnd) {
     session.store.setState({ returnPosition: resolveAnchor(session.document, progress.anchor) });
   }
-  recordOpening(account, session);
 }
 
 /** Opens `document` once: a content update applies at the next opening, not during reading. */
@@ -71,7 +69,7 @@ export function useReaderSession(document: TopicDocument, target: TopicTarget): 
 
   useFocusEffect(
     useCallback(() => {
-      if (!session.store.getState().isPreview) recordOpening(account, session);
+      recordOpening(account, session);
       const unsubscribe = session.store.subscribe((state, previousState) => {
         if (previousState.isPreview && !state.isPreview) handlePreviewEnd(account, session);
       });
