@@ -1,5 +1,5 @@
 import { stemWord } from '@plinth/domain/clinical-text/stem';
-import { getItemKey } from '@plinth/domain/content/vocabulary';
+import { getItemKey, REGIONS, type Region } from '@plinth/domain/content/vocabulary';
 import { canOpenTopic } from '@plinth/domain/pack/access';
 import type { SearchResult } from '@plinth/domain/search/documents';
 import { isNameQuery } from '@plinth/domain/search/merge-results';
@@ -12,6 +12,8 @@ import type { IndexedDocument, SearchIndex } from './search-index';
 
 export const MAX_RESULT_COUNT = 30;
 const REQUESTED_TYPE_FACTOR = 1.25;
+/** Lowers, without hiding, an entry for another region: pain can be referred. */
+const OTHER_REGION_FACTOR = 0.75;
 const SECTION_FACTOR = 0.9;
 /** What the first text match adds to a score between 0 and 1. Later matches add less. */
 const TEXT_RANK_WEIGHTS = { name: 1.5, question: 0.4 };
@@ -21,6 +23,18 @@ function selectSnippet(sentences: string[], termWeights: TermWeights): string | 
   return maxBy(sentences, (sentence) =>
     sumBy(uniq(tokenizeText(sentence)), (word) => termWeights.get(stemWord(word)) ?? 0),
   );
+}
+
+function listNamedRegions(query: string): Region[] {
+  const words = tokenizeText(query);
+  return REGIONS.filter(
+    (region) => region !== 'whole-body' && region.split('-').some((word) => words.includes(word)),
+  );
+}
+
+function isOtherRegion({ regions }: IndexedDocument, namedRegions: Region[]): boolean {
+  if (regions.length === 0 || namedRegions.length === 0) return false;
+  return regions.every((region) => region !== 'whole-body' && !namedRegions.includes(region));
 }
 
 interface SearchOptions {
@@ -36,6 +50,7 @@ export function searchByMeaning(
   { textResults, isPro }: SearchOptions,
 ): SearchResult[] {
   const { termWeights, itemTypes } = interpretQuery(index, query);
+  const namedRegions = listNamedRegions(query);
   const scores = index.scorer.scoreDocuments(termWeights);
   const maxScore = scores.reduce((max, score) => Math.max(max, score), 1);
   const textRankByKey = new Map(textResults.map((result, rank) => [getItemKey(result), rank]));
@@ -43,7 +58,8 @@ export function searchByMeaning(
 
   function computeScore(document: IndexedDocument, documentIndex: number): number {
     const typeFactor = itemTypes.includes(document.type) ? REQUESTED_TYPE_FACTOR : 1;
-    const meaningScore = (scores[documentIndex]! / maxScore) * typeFactor;
+    const regionFactor = isOtherRegion(document, namedRegions) ? OTHER_REGION_FACTOR : 1;
+    const meaningScore = (scores[documentIndex]! / maxScore) * typeFactor * regionFactor;
     if (document.section) return meaningScore * SECTION_FACTOR;
     const textRank = textRankByKey.get(getItemKey(document)) ?? Infinity;
     return meaningScore + textRankWeight / (textRank + 1);

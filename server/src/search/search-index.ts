@@ -3,7 +3,7 @@ import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { parsePattern } from '@plinth/domain/clinical-text/patterns';
 import type { LayTerm } from '@plinth/domain/content/lexicon';
-import type { ItemReference } from '@plinth/domain/content/vocabulary';
+import type { ItemReference, Region } from '@plinth/domain/content/vocabulary';
 import { CATALOGUE_PATH } from '@plinth/domain/pack/paths';
 import { listSearchDocuments } from '@plinth/domain/search/documents';
 import { buildTextIndex } from '@plinth/domain/search/text-index';
@@ -18,6 +18,8 @@ export interface IndexedDocument extends ItemReference {
   title: string;
   /** From the catalogue, so free to every user. */
   summary: string;
+  /** Empty for a topic or a glossary term. */
+  regions: Region[];
   section?: { headingId: string; sentences: string[]; isSample: boolean };
 }
 

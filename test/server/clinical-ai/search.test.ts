@@ -33,6 +33,7 @@ test('/health reports that search by meaning is ready', async () => {
 test.each([
   ['lay words', 'why does my heel hurt when I get out of bed', 'plantar-heel-pain'],
   ['a description of a test', 'squeezing the calf to see whether the foot moves', 'thompson'],
+  ['a named region', 'how do i check if the knee ligament is torn', 'knee-valgus-stress'],
   ['a misspelt name', 'lachmann', 'lachman'],
   ['a half-typed name', 'finkels', 'finkelstein'],
 ])('finds an entry from %s', async (_title, query, expectedId) => {

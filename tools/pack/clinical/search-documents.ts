@@ -1,5 +1,5 @@
 import { splitSentences } from '@plinth/domain/clinical-text/tokenize';
-import { getItemKey } from '@plinth/domain/content/vocabulary';
+import { getItemKey, type Region } from '@plinth/domain/content/vocabulary';
 import type { LibraryEntries, LibraryEntryByType, LibraryType } from '@plinth/domain/pack/library';
 import { listSections } from '@plinth/domain/reader/document';
 import { listSearchDocuments, type SearchDocument } from '@plinth/domain/search/documents';
@@ -10,6 +10,7 @@ import type { ClinicalSources } from './sources';
 
 interface Item extends SearchDocument {
   layTexts: string[];
+  regions: Region[];
 }
 
 interface DocumentSource {
@@ -62,11 +63,11 @@ function listLayTexts(
 }
 
 function buildItemSource(
-  { type, id, title, snippet, otherNames, keywords, layTexts }: Item,
+  { type, id, title, snippet, otherNames, keywords, layTexts, regions }: Item,
   body: Field,
 ): DocumentSource {
   return {
-    document: { type, id, title, summary: snippet },
+    document: { type, id, title, summary: snippet, regions },
     fields: [
       { weight: 4, texts: [title] },
       { weight: 2, texts: otherNames },
@@ -113,8 +114,12 @@ function listTopicSources(
 
 export function listDocumentSources(sources: ClinicalSources): DocumentSource[] {
   const textsByKey = indexEntryTexts(sources.library);
+  const regionsByKey = new Map(
+    sources.catalogue.library.map((entry) => [getItemKey(entry), entry.regions]),
+  );
   return listSearchDocuments(sources.catalogue).flatMap((document) => {
-    const item = { ...document, layTexts: listLayTexts(sources, document) };
+    const regions = regionsByKey.get(getItemKey(document)) ?? [];
+    const item = { ...document, regions, layTexts: listLayTexts(sources, document) };
     const topic = item.type === 'topic' && sources.topics.find(({ id }) => id === item.id);
     return topic
       ? listTopicSources(item, topic)
