@@ -149,7 +149,7 @@
 - id: plantar-heel-pain
   name: Plantar heel pain
   otherNames: [Plantar fasciitis, Plantar fasciopathy, Policeman's heel, Heel spur syndrome]
-  summary: Pain at the calcaneal origin of the plantar fascia, at its worst on the first steps after rest.
+  summary: Pain at the calcaneal origin of the plantar fascia, at its worst on the first steps in the morning or after rest.
   area: musculoskeletal
   regions: [ankle-foot]
   presentation: Getting out of bed feels like treading on a drawing pin under my heel. It eases as I get going, then comes back after a long shift on my feet.

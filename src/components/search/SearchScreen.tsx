@@ -3,6 +3,7 @@ import { MAX_QUERY_LENGTH } from '@plinth/domain/search/parse-query';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { AiNotice } from '@/components/ai/AiNotice';
 import { AdSlot } from '@/components/shell/AdSlot';
 import { Screen, ScreenScroll } from '@/components/shell/Screen';
 import {
@@ -91,6 +92,11 @@ function SearchPanel({ initialQuery }: { initialQuery: string }) {
             )
           }
         </QueryState>
+      )}
+      {response?.mode === 'meaning' && (
+        <View className="border-t border-line px-gutter py-2">
+          <AiNotice />
+        </View>
       )}
     </View>
   );
