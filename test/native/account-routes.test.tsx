@@ -28,7 +28,7 @@ test('the background sync toggle schedules the task at a 12-hour interval', asyn
   const services = await renderApp('/settings/offline', { profile: PRO_PROFILE });
   await expectTextOnScreen('Background sync');
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Background sync'), 'valueChange', true);
 
   expect(services.backgroundSync.schedule.mock.calls).toEqual([[720]]);
 });
