@@ -6,7 +6,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { Button, FormField, Notice, SegmentedControl } from '@/components/ui';
+import { Button, FormField, FormSubmit, SegmentedControl } from '@/components/ui';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { AuthScreen } from './AuthScreen';
 import { EMAIL_FIELD_PROPS } from './field-props';
@@ -92,13 +92,7 @@ export function CodeFlowScreen({
           )}
         />
       )}
-      <Notice tone="danger" message={form.submitError} />
-      <Button
-        testID="submit"
-        label="Send me a code"
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <FormSubmit form={form} label="Send me a code" />
     </AuthScreen>
   );
 }

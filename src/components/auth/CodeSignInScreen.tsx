@@ -1,5 +1,5 @@
 import { signInCodeConfirmationSchema } from '@plinth/domain/account/credentials';
-import { Button, FormField, Notice } from '@/components/ui';
+import { FormField, FormSubmit } from '@/components/ui';
 import { useSession } from '@/lib/account/context';
 import { useIsSmsAvailable } from '@/lib/account/use-is-sms-available';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
@@ -20,8 +20,7 @@ function SignInCodeForm({ email }: { email: string }) {
         autoFocus
         onSubmitEditing={form.submit}
       />
-      <Notice tone="danger" message={form.submitError} />
-      <Button testID="submit" label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label="Sign in" />
     </>
   );
 }

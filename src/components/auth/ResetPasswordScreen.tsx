@@ -1,5 +1,5 @@
 import { resetConfirmationSchema } from '@plinth/domain/account/credentials';
-import { Button, FormField, Notice } from '@/components/ui';
+import { FormField, FormSubmit } from '@/components/ui';
 import { useSession } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { CodeFlowScreen } from './CodeFlowScreen';
@@ -23,13 +23,7 @@ function NewPasswordForm({ email }: { email: string }) {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="danger" message={form.submitError} />
-      <Button
-        testID="submit"
-        label="Save and sign in"
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <FormSubmit form={form} label="Save and sign in" />
     </>
   );
 }

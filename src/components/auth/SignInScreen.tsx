@@ -1,7 +1,7 @@
 import { signInSchema } from '@plinth/domain/account/credentials';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
-import { Button, FormField, Notice } from '@/components/ui';
+import { Button, FormField, FormSubmit, Notice } from '@/components/ui';
 import { useSession } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { AuthScreen } from './AuthScreen';
@@ -56,8 +56,7 @@ export function SignInScreen() {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="danger" message={form.submitError} />
-      <Button testID="submit" label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label="Sign in" />
     </AuthScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { signUpSchema } from '@plinth/domain/account/credentials';
 import { router } from 'expo-router';
-import { Button, FormField, Notice } from '@/components/ui';
+import { Button, FormField, FormSubmit } from '@/components/ui';
 import { useSession } from '@/lib/account/context';
 import { useValidatedForm } from '@/lib/hooks/use-validated-form';
 import { AuthScreen } from './AuthScreen';
@@ -52,13 +52,7 @@ export function SignUpScreen() {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="danger" message={form.submitError} />
-      <Button
-        testID="submit"
-        label="Create account"
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <FormSubmit form={form} label="Create account" />
     </AuthScreen>
   );
 }

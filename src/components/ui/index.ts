@@ -8,6 +8,7 @@ export * from './ConfirmSheet';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FormField';
+export * from './FormSubmit';
 export * from './HeroCard';
 export * from './Icon';
 export * from './IconButton';
